@@ -1,0 +1,24 @@
+/** In the order that a sale moves through them. */
+export const PLOT_STATUSES = ["coming_soon", "available", "reserved", "sold"];
+
+export const PLOT_STATUS_LABELS = {
+  coming_soon: "Coming soon",
+  available: "Available",
+  reserved: "Reserved",
+  sold: "Sold",
+};
+
+const MOVES = {
+  coming_soon: ["available"],
+  available: ["reserved"],
+  reserved: ["available", "sold"],
+  sold: [],
+};
+
+export const nextStatuses = (status) => MOVES[status];
+
+/** A price list may take several forward steps at once; everyone else takes one. */
+export const canMoveStatus = (from, to, { skipForward = false } = {}) =>
+  from === to ||
+  MOVES[from].includes(to) ||
+  (skipForward && PLOT_STATUSES.indexOf(to) > PLOT_STATUSES.indexOf(from));

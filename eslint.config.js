@@ -1,0 +1,67 @@
+import js from "@eslint/js";
+import react from "eslint-plugin-react";
+import reactHooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: ["**/*.test.js"],
+  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+
+export default [
+  { ignores: ["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/"] },
+  js.configs.recommended,
+  {
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    rules: {
+      eqeqeq: ["error", "always", { null: "ignore" }],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "no-var": "error",
+      "prefer-const": "error",
+    },
+  },
+  { ignores: ["app/src/**", "domain/**"], languageOptions: { globals: globals.node } },
+  // These pass functions to the page, where they run with the browser's globals.
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["app/**/*.js"],
+    plugins: { react, "react-hooks": reactHooks },
+    settings: { react: { version: "detect" } },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals["shared-node-browser"],
+        __DEV__: "readonly",
+        require: "readonly",
+        process: "readonly",
+        requestAnimationFrame: "readonly",
+        cancelAnimationFrame: "readonly",
+      },
+    },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs["jsx-runtime"].rules,
+      "react/prop-types": "off",
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+    },
+  },
+  // Only a browser twin may touch the DOM: elsewhere it would fail on a phone.
+  { files: ["**/*.web.js"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["app/**/*.test.js", "app/test/**"],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  forbidImports(["domain/**"], ["node:*", "**/server/**", "**/app/**"], "The rules do no I/O."),
+  forbidImports(
+    ["app/src/{screens,components,modals}/**"],
+    ["axios", "**/services/api", "**/services/api/**"],
+    "Screens reach the server through hooks.",
+  ),
+  forbidImports(
+    ["app/src/{services,redux,utils,constants}/**"],
+    ["**/screens/**", "**/components/**", "**/modals/**", "**/hooks/**"],
+    "Imports run one way: screens, hooks, services, domain.",
+  ),
+];
