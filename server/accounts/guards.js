@@ -1,0 +1,43 @@
+import { findById } from "../db/queries.js";
+import { forbidden, unauthorised } from "../http/errors.js";
+
+const sessionEnded = () => unauthorised("Your session has ended. Sign in again.");
+
+/** An `onRequest` hook. Sets `request.user` from the database, so a change there acts at once. */
+export const requireUser = async (request) => {
+  if (!request.headers.authorization) throw unauthorised();
+  const claims = await request.jwtVerify().catch(() => Promise.reject(sessionEnded()));
+  const user = await findById(request.server.db, "users", claims.sub);
+  if (!user || user.tokenVersion !== claims.tokenVersion) throw sessionEnded();
+  request.user = user;
+};
+
+/** For routes that guests may use too: `request.user` stays null without a token. */
+export const optionalUser = async (request) => {
+  if (request.headers.authorization) await requireUser(request);
+};
+
+/** As `requireUser`, and adds `editorDevelopmentIds`. */
+export const requireEditor = async (request) => {
+  await requireUser(request);
+  if (request.user.role !== "editor") throw forbidden("Only editors can do this.");
+  const scopes = await request.server.db
+    .selectFrom("editorScopes")
+    .select("developmentId")
+    .where("userId", "=", request.user.id)
+    .execute();
+  request.user.editorDevelopmentIds = scopes.map((scope) => scope.developmentId);
+};
+
+export const assertInScope = (editor, developmentId) => {
+  if (editor.hasAllDevelopments || editor.editorDevelopmentIds.includes(developmentId)) return;
+  throw forbidden("This development is not one of yours.");
+};
+
+/** Narrows a query to an editor's developments: `query.$call(inScope(editor, "developmentId"))`. */
+export const inScope = (editor, column) => (query) =>
+  editor.hasAllDevelopments
+    ? query
+    : query.where(column, "in", (eb) =>
+        eb.selectFrom("editorScopes").select("developmentId").where("userId", "=", editor.id),
+      );

@@ -1,0 +1,20 @@
+import jwt from "@fastify/jwt";
+
+const TOKEN_LIFETIME = "30d";
+
+export const registerTokens = async (app) => {
+  const { value: secret } = await app.db
+    .selectFrom("secrets")
+    .select("value")
+    .where("name", "=", "tokenSigning")
+    .executeTakeFirstOrThrow();
+  await app.register(jwt, {
+    secret,
+    sign: { expiresIn: TOKEN_LIFETIME },
+    verify: { algorithms: ["HS256"] },
+  });
+};
+
+/** Raising a user's `tokenVersion` ends every token signed before. */
+export const signToken = (app, { id, role, tokenVersion }) =>
+  app.jwt.sign({ sub: id, role, tokenVersion });

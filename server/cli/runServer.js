@@ -1,0 +1,40 @@
+import { buildApp } from "../app.js";
+import { OperatorError } from "../OperatorError.js";
+
+const explainListenFailure = ({ code }, { host, port }) =>
+  ({
+    EADDRINUSE: `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+    EACCES: `This user may not listen on port ${port}. Set PORT to one above 1023.`,
+    EADDRNOTAVAIL: `HOST ${host} is not an address of this machine.`,
+    ENOTFOUND: `HOST ${host} is not an address of this machine.`,
+    EAI_AGAIN: `HOST ${host} is not an address of this machine.`,
+  })[code];
+
+const listen = async (app, settings) => {
+  try {
+    // Every phone reconnects at once after a restart, so the queue of connections is a long one.
+    return await app.listen({ host: settings.host, port: settings.port, backlog: 8192 });
+  } catch (error) {
+    const explanation = explainListenFailure(error, settings);
+    throw explanation ? new OperatorError(explanation) : error;
+  }
+};
+
+const stopSignal = () =>
+  new Promise((resolve) => {
+    process.once("SIGINT", resolve);
+    process.once("SIGTERM", resolve);
+  });
+
+/** Serves until told to stop, then finishes the requests in hand. */
+export const runServer = async ({ db, settings }, onListening) => {
+  const app = await buildApp({ db, settings });
+  try {
+    const address = await listen(app, settings);
+    const stopped = stopSignal();
+    onListening(settings.publicUrl ?? address);
+    await stopped;
+  } finally {
+    await app.close();
+  }
+};

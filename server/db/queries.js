@@ -1,0 +1,26 @@
+// Both engines limit the values in one statement, SQLite to 32,766.
+const ROWS_PER_STATEMENT = 500;
+
+export const inBatches = function* (rows, size = ROWS_PER_STATEMENT) {
+  for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
+};
+
+/** Inserts any number of rows, none included. */
+export const insertAll = async (db, table, rows) => {
+  for (const batch of inBatches(rows)) await db.insertInto(table).values(batch).execute();
+};
+
+export const findById = (db, table, id) =>
+  db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
+
+export const updateById = (db, table, id, fields) =>
+  db.updateTable(table).set(fields).where("id", "=", id).returningAll().executeTakeFirst();
+
+export const deleteById = (db, table, id) => db.deleteFrom(table).where("id", "=", id).execute();
+
+/** Runs several queries against one moment of the database, without blocking writers. */
+export const readTogether = (db, read) =>
+  db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(read);
+
+export const isUniqueViolation = ({ code }) =>
+  ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);

@@ -1,0 +1,41 @@
+import { ApiError, invalid } from "./errors.js";
+
+const CODES = {
+  401: "unauthorised",
+  403: "forbidden",
+  404: "not_found",
+  413: "too_large",
+  415: "unsupported_type",
+};
+
+const fromValidation = ({ validation, validationContext }) => {
+  const fields = {};
+  for (const { instancePath, message } of validation) {
+    fields[instancePath.slice(1).replaceAll("/", ".") || validationContext] ??= message;
+  }
+  return invalid(fields);
+};
+
+const toApiError = (error) => {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return fromValidation(error);
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError(error.statusCode, CODES[error.statusCode] ?? "invalid", error.message);
+  }
+  return new ApiError(500, "server_error", "The server could not do that. Try again shortly.");
+};
+
+/** Gives every failure the one shape `{error: {code, message, fields?}}`. */
+export const errorHandler = (error, request, reply) => {
+  const { statusCode, code, message, headers, details } = toApiError(error);
+  if (statusCode >= 500) {
+    // Not the whole error: PostgreSQL's `detail` quotes the row, which can be personal.
+    const fault = { code: error.code, stack: error.stack };
+    request.log.error({ route: request.routeOptions?.url, fault }, "request failed");
+  }
+  return reply
+    .code(statusCode)
+    .headers({ ...headers, "cache-control": "no-store" })
+    .type("application/json")
+    .send(JSON.stringify({ error: { code, message, ...details } }));
+};
