@@ -1,0 +1,4 @@
+// Shell, owner: alerts. Props: none
+const AlertListener = () => null;
+
+export default AlertListener;

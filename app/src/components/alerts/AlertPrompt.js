@@ -1,0 +1,4 @@
+// Shell, owner: alerts. Props: { development?, plot? }. Brings no side gutters.
+const AlertPrompt = () => null;
+
+export default AlertPrompt;

@@ -1,0 +1,4 @@
+// Shell, owner: alerts. Props: none
+const AlertSettings = () => null;
+
+export default AlertSettings;

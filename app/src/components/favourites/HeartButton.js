@@ -1,0 +1,4 @@
+// Shell, owner: data. Props: { plot, isFlat } (a RoundButton)
+const HeartButton = () => null;
+
+export default HeartButton;

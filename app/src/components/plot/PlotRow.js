@@ -1,0 +1,43 @@
+import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
+import { formatSquareFeet } from "@new-homes/domain/units";
+import { dotted } from "@new-homes/domain/words";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+import HeartButton from "../favourites/HeartButton";
+import Picture from "../ui/Picture";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import StatusPill from "./StatusPill";
+
+/** A plot in any list. `place` names its development where the list spans several. */
+const PlotRow = ({ plot, place }) => {
+  const navigation = useNavigation();
+  return (
+    <View testID="plot-row" className="mx-4 flex-row items-center border-b border-hairline">
+      <Touchable
+        className="flex-1 flex-row items-center gap-3 py-3"
+        onPress={() => navigation.push("Plot", { plotId: plot.id })}
+      >
+        <Picture url={plot.imageUrl} className="h-[76px] w-[76px] rounded-[20px]" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong">{plotTitle(plot)}</Text>
+          <Text variant="caption" tone="slate">
+            {dotted(place, `${plot.bedrooms} bed`, formatSquareFeet(plot.areaM2))}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {plot.status !== "sold" && (
+              <Text variant="strong" className="shrink">
+                {plotPriceLabel(plot)}
+              </Text>
+            )}
+            <StatusPill status={plot.status} />
+          </View>
+        </View>
+      </Touchable>
+      <HeartButton plot={plot} isFlat />
+    </View>
+  );
+};
+
+export default memo(PlotRow);

@@ -1,0 +1,9 @@
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { statusTones } from "../../constants/theme";
+import Pill from "../ui/Pill";
+
+const StatusPill = ({ status, className }) => (
+  <Pill label={PLOT_STATUS_LABELS[status]} tone={statusTones[status]} className={className} />
+);
+
+export default StatusPill;

@@ -1,0 +1,8 @@
+import { Pressable } from "react-native";
+
+/** Anything that can be pressed: it has a role, and dims under the finger. */
+const Touchable = ({ role = "button", className = "", ...props }) => (
+  <Pressable role={role} className={`active:opacity-60 ${className}`} {...props} />
+);
+
+export default Touchable;

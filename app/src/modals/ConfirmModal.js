@@ -1,0 +1,42 @@
+import { Modal, ScrollView, View } from "react-native";
+import Button from "../components/ui/Button";
+import Text from "../components/ui/Text";
+
+// Our own dialog, because Alert.alert does nothing in a browser.
+const ConfirmModal = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive,
+  onAnswer,
+}) => (
+  <Modal
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    aria-label={title}
+    onRequestClose={() => onAnswer(false)}
+  >
+    <View className="flex-1 items-center justify-center bg-black/40 px-6 py-16">
+      <ScrollView
+        className="w-full max-w-sm grow-0 rounded-sheet bg-paper"
+        contentContainerClassName="gap-2 p-6"
+      >
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {message && <Text tone="slate">{message}</Text>}
+        <Button
+          className="mt-4"
+          label={confirmLabel}
+          kind={isDestructive ? "danger" : "primary"}
+          onPress={() => onAnswer(true)}
+        />
+        <Button label={cancelLabel} kind="secondary" onPress={() => onAnswer(false)} />
+      </ScrollView>
+    </View>
+  </Modal>
+);
+
+export default ConfirmModal;

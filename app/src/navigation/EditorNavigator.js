@@ -1,0 +1,4 @@
+// Shell, owner: editor. Props: none. The Editor tab's own stack, loaded lazily.
+const EditorNavigator = () => null;
+
+export default EditorNavigator;

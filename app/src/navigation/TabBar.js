@@ -1,0 +1,72 @@
+import { View } from "react-native";
+import CompareBar from "../components/compare/CompareBar";
+import Icon from "../components/ui/Icon";
+import Text from "../components/ui/Text";
+import Touchable from "../components/ui/Touchable";
+
+// Five labels share 320 points, so they grow less than other text, as the systems' own do.
+const LABEL_SCALE_LIMIT = 1.2;
+
+const Tab = ({ options: { title, icon, tabBarBadge }, isActive, onPress }) => {
+  const tone = isActive ? "ink" : "slate";
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={tabBarBadge ? `${title}, ${tabBarBadge} changed` : title}
+      className="min-h-[56px] flex-1 items-center justify-center gap-0.5"
+      onPress={onPress}
+    >
+      <View>
+        <Icon name={`${icon}-outline`} size={24} tone={tone} />
+        {tabBarBadge > 0 && (
+          <View className="absolute -top-1 left-[14px] min-w-[18px] items-center rounded-full bg-danger px-1">
+            <Text
+              variant="tag"
+              tone="paper"
+              allowFontScaling={false}
+              style={{ fontSize: 11, lineHeight: 18 }}
+            >
+              {tabBarBadge}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant={isActive ? "tag" : "caption"}
+        tone={tone}
+        maxFontSizeMultiplier={LABEL_SCALE_LIMIT}
+        style={{ fontSize: 11, lineHeight: 16 }}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+};
+
+const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const open = (route) => {
+    // Stacks and lists listen for this to return to their top.
+    const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  };
+  return (
+    <View className="bg-paper">
+      <CompareBar />
+      <View className="border-t border-hairline" style={{ paddingBottom: insets.bottom }}>
+        <View role="tablist" className="w-full max-w-page flex-row self-center">
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              options={descriptors[route.key].options}
+              isActive={index === state.index}
+              onPress={() => open(route)}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+export default TabBar;

@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import FavouritesScreen from "../screens/FavouritesScreen";
+import MapScreen from "../screens/MapScreen";
+import SearchScreen from "../screens/SearchScreen";
+import { AccountScreen } from "./lazyScreens";
+import { screenLayout } from "./screenLayout";
+import TabBar from "./TabBar";
+
+const Tabs = createBottomTabNavigator();
+
+const TabNavigator = () => (
+  <Tabs.Navigator
+    screenOptions={{ headerShown: false }}
+    screenLayout={screenLayout}
+    tabBar={(props) => <TabBar {...props} />}
+  >
+    <Tabs.Screen name="Map" component={MapScreen} options={{ title: "Map", icon: "map" }} />
+    <Tabs.Screen
+      name="Search"
+      component={SearchScreen}
+      options={{ title: "Search", icon: "search" }}
+    />
+    <Tabs.Screen
+      name="Favourites"
+      component={FavouritesScreen}
+      options={{ title: "Favourites", icon: "heart" }}
+    />
+    <Tabs.Screen
+      name="Account"
+      component={AccountScreen}
+      options={{ title: "Account", icon: "person-circle" }}
+    />
+  </Tabs.Navigator>
+);
+
+export default TabNavigator;

@@ -1,0 +1,4 @@
+// Shell, owner: site. Props: { navigation }
+const CompareScreen = () => null;
+
+export default CompareScreen;

@@ -1,0 +1,4 @@
+// Shell, owner: lead. Props: route
+const DevelopmentScreen = () => null;
+
+export default DevelopmentScreen;

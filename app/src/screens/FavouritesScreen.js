@@ -1,0 +1,4 @@
+// Shell, owner: data. Props: { navigation }
+const FavouritesScreen = () => null;
+
+export default FavouritesScreen;

@@ -1,0 +1,4 @@
+// Shell, owner: site. Props: { route }
+const FloorPlanScreen = () => null;
+
+export default FloorPlanScreen;

@@ -1,0 +1,4 @@
+// Shell, owner: map. Props: { navigation }
+const MapScreen = () => null;
+
+export default MapScreen;

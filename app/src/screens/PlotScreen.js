@@ -1,0 +1,4 @@
+// Shell, owner: lead. Props: route
+const PlotScreen = () => null;
+
+export default PlotScreen;

@@ -1,0 +1,4 @@
+// Shell, owner: map. Props: { navigation }
+const SearchScreen = () => null;
+
+export default SearchScreen;

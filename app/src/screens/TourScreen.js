@@ -1,0 +1,4 @@
+// Shell, owner: site. Props: { route }
+const TourScreen = () => null;
+
+export default TourScreen;

@@ -1,0 +1,4 @@
+// Shell, owner: accounts. Props: { navigation, route }. Loaded lazily.
+const PrivacyScreen = () => null;
+
+export default PrivacyScreen;

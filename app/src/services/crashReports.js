@@ -1,0 +1,2 @@
+// Shell, owner: ops.
+export const reportError = (error, where) => console.warn(where, error);

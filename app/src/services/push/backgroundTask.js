@@ -1,0 +1,1 @@
+// Shell, owner: alerts.

@@ -1,0 +1,31 @@
+const { colours, PAGE_WIDTH } = require("./src/constants/theme");
+
+const rem = (points) => `${points / 16}rem`;
+const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
+
+module.exports = {
+  content: ["./App.js", "./src/**/*.js"],
+  presets: [require("nativewind/preset")],
+  // The app is always light; with the default, NativeWind refuses Expo's attempt to say so.
+  darkMode: "class",
+  theme: {
+    extend: {
+      colors: colours,
+      fontFamily: {
+        inter:
+          process.env.NATIVEWIND_OS === "web" ? ["Inter", "system-ui", "sans-serif"] : ["Inter"],
+      },
+      fontSize: {
+        title: type(25, 31),
+        heading: type(18, 24),
+        strong: type(16, 22),
+        body: type(15, 22),
+        label: type(14, 20),
+        caption: type(13, 18),
+        tag: type(12, 16),
+      },
+      borderRadius: { picture: "24px", sheet: "30px" },
+      maxWidth: { page: `${PAGE_WIDTH}px` },
+    },
+  },
+};
