@@ -1,0 +1,73 @@
+import { formatPrice } from "../money.js";
+import { plotPriceLabel } from "../plots.js";
+import { formatDay, ukDay } from "../ukTime.js";
+import { countOf, dotted } from "../words.js";
+
+const MOST_NAMED = 3;
+
+const HEADLINES = {
+  released: "has been released",
+  reduced: "has been reduced",
+  reserved: "has been reserved",
+  available_again: "is available again",
+};
+
+const listSome = (items) => {
+  const more = items.length - MOST_NAMED;
+  return dotted(...items.slice(0, MOST_NAMED), more > 0 && `and ${more} more`);
+};
+
+const bedroomRange = ({ minBedrooms, maxBedrooms }) => {
+  if (maxBedrooms == null) return null;
+  if (minBedrooms === maxBedrooms) return countOf(maxBedrooms, "bedroom");
+  return `${minBedrooms}–${maxBedrooms} bedrooms`;
+};
+
+const priceHint = ({ fromPriceGbp, availableCount }) => {
+  if (fromPriceGbp !== null) return `from ${formatPrice(fromPriceGbp)}`;
+  return availableCount > 0 ? "prices to be confirmed" : "register your interest";
+};
+
+export const releaseText = (development) => ({
+  title: `New development: ${development.name}`,
+  body: dotted(development.town, bedroomRange(development), priceHint(development)),
+});
+
+export const offerText = (development, offer, now) => {
+  // An offer that ends at midnight has the day before as its last.
+  const lastDay = ukDay(Date.parse(offer.endsAt) - 1);
+  return {
+    title: `New offer at ${development.name}`,
+    body: dotted(offer.title, `ends ${formatDay(lastDay, now)}`),
+  };
+};
+
+const briefNews = ({ news, plot }) =>
+  news === "reduced"
+    ? `Plot ${plot.plotNumber} now ${plotPriceLabel(plot)}`
+    : `Plot ${plot.plotNumber} ${news.replace("_", " ")}`;
+
+/** `items` holds `{news, plot}` for each of the buyer's plots that one save touched. */
+export const savedPlotsText = (development, items) => {
+  if (items.length > 1) {
+    return {
+      title: `${items.length} saved plots have changed at ${development.name}`,
+      body: listSome(items.map(briefNews)),
+    };
+  }
+  const [{ news, plot }] = items;
+  return {
+    title: `Plot ${plot.plotNumber} at ${development.name} ${HEADLINES[news]}`,
+    body: dotted(plot.houseTypeName, countOf(plot.bedrooms, "bedroom"), plotPriceLabel(plot)),
+  };
+};
+
+/** Stands for many alerts at once. New developments are named first, then the latest news. */
+export const summaryText = (alerts) => {
+  const isRelease = (alert) => Number(alert.kind === "new_development");
+  const ordered = [...alerts].reverse().sort((a, b) => isRelease(b) - isRelease(a));
+  return {
+    title: `${alerts.length} updates on new homes`,
+    body: listSome([...new Set(ordered.map((alert) => alert.title))]),
+  };
+};
