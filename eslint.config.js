@@ -47,6 +47,7 @@ export default [
       "react-hooks/exhaustive-deps": "error",
     },
   },
+  { files: ["app/src/constants/theme.js"], languageOptions: { sourceType: "commonjs" } },
   // Only a browser twin may touch the DOM: elsewhere it would fail on a phone.
   { files: ["**/*.web.js"], languageOptions: { globals: globals.browser } },
   {

@@ -1,0 +1,40 @@
+// Everything in this folder runs before `npm ci` has, so it uses only what Node ships.
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
+export const fromRoot = (...parts) => path.join(ROOT, ...parts);
+
+export const fail = (message) => {
+  console.error(message);
+  process.exit(1);
+};
+
+export const findOnPath = (...names) =>
+  names
+    .flatMap((name) => process.env.PATH.split(path.delimiter).map((dir) => path.join(dir, name)))
+    .find((file) => existsSync(file));
+
+/** Runs a command in view and says whether it succeeded. */
+export const run = async (command, args, { cwd = ROOT, env } = {}) => {
+  const child = spawn(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: "inherit",
+    // npm is a batch file on Windows.
+    shell: command === "npm" && process.platform === "win32",
+  });
+  const [code] = await once(child, "exit");
+  return code === 0;
+};
+
+export const runNode = (args, options) => run(process.execPath, args, options);
+
+export const runExpo = (args, env) =>
+  runNode([fromRoot("node_modules/expo/bin/cli"), ...args], {
+    cwd: fromRoot("app"),
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
+  });

@@ -1,0 +1,46 @@
+import { readdirSync, statSync } from "node:fs";
+import { readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+import { fingerprint } from "./fingerprint.js";
+import { fail, fromRoot, runExpo, runNode } from "./run.js";
+
+const SOURCE_FOLDERS = ["app/src", "app/public", "app/assets", "domain"];
+const NOT_A_SOURCE = /\.test\.js$|backdrop\.json$/;
+const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|ico)$/;
+
+const filesIn = (folder, recursive = true) =>
+  readdirSync(fromRoot(folder), { recursive })
+    .map((name) => path.join(folder, name))
+    .filter((file) => statSync(fromRoot(file)).isFile());
+
+const sources = () =>
+  [
+    "package-lock.json",
+    "scripts/mapBackdrop.js",
+    "scripts/setup/webBuild.js",
+    ...filesIn("app", false),
+    ...SOURCE_FOLDERS.flatMap((folder) => filesIn(folder)),
+  ].filter((file) => !NOT_A_SOURCE.test(file));
+
+/** The server sends these copies as they are, so no visitor waits for compression. */
+const precompress = async (file) => {
+  const bytes = await readFile(file);
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
+};
+
+export const ensureWebBuild = async () => {
+  const build = fingerprint("app/dist/.built", sources());
+  if (build.isCurrent) return;
+  console.log("Building the browser version…");
+  await rm(fromRoot("app/dist"), { recursive: true, force: true });
+  const isBuilt =
+    (await runNode(["scripts/mapBackdrop.js"])) && (await runExpo(["export", "--platform", "web"]));
+  if (!isBuilt) fail("Building the browser version failed; the reason is above.");
+  const files = filesIn("app/dist").filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map((file) => precompress(fromRoot(file))));
+  build.save();
+};
