@@ -1,1 +1,28 @@
-export default async function nearby(_app) {}
+import { isVisibleToBuyers } from "../../domain/developments.js";
+import { findById } from "../db/queries.js";
+import { notFound } from "../http/errors.js";
+import { idParams } from "../http/params.js";
+import { findNearby } from "./findNearby.js";
+
+const schema = {
+  summary: "Schools, transport and shops within 2 km, nearest first",
+  description:
+    "`X-Loaded-Categories` lists the categories that have any data loaded, and `X-Credits` the " +
+    "sources to credit. Both are comma-separated, and each credit is percent-encoded.",
+  tags: ["Nearby"],
+  params: idParams,
+};
+
+export default async function nearby(app) {
+  app.get("/developments/:id/nearby", { schema }, async (request, reply) => {
+    const development = await findById(app.db, "developments", request.params.id);
+    if (!development || !isVisibleToBuyers(development)) throw notFound("That development");
+    const { places, categories, credits } = await findNearby(app.db, development);
+    reply.headers({
+      "cache-control": "no-cache",
+      "x-loaded-categories": categories.join(),
+      "x-credits": credits.map(encodeURIComponent).join(),
+    });
+    return places;
+  });
+}

@@ -1,0 +1,36 @@
+import proj4 from "proj4";
+
+/** EPSG:27700. Without the datum shift, every point would be about 100 m out. */
+const nationalGrid = proj4(
+  "+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy " +
+    "+towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489 +units=m",
+);
+
+const readNumber = (text) => Number(text.replace("\u2212", "-").replace(",", ".") || NaN);
+
+/** Metres on the grid are whole or finer, so a comma before three digits groups thousands. */
+const readMetres = (text) => readNumber(text.replace(/[, ](?=\d{3}\b)/g, ""));
+
+const isInUk = ({ lat, lng }) => lat > 49 && lat < 61 && lng > -9 && lng < 2;
+
+function fromGrid(easting, northing) {
+  const point = [readMetres(easting), readMetres(northing)];
+  if (!point.every((metres) => metres > 0 && metres < 1_300_000)) return null;
+  const [lng, lat] = nationalGrid.inverse(point);
+  return { lat, lng };
+}
+
+/** `{lat, lng}` from a row's degrees or else its grid reference, or `{skipped}` with the reason. */
+export function readPosition({ lat, lng, easting, northing }) {
+  const isGiven = (text) => text !== "" && text !== "0";
+  const hasDegrees = isGiven(lat);
+  if (!hasDegrees && !isGiven(easting)) return { skipped: "no position" };
+
+  const point = hasDegrees
+    ? { lat: readNumber(lat), lng: readNumber(lng) }
+    : fromGrid(easting, northing);
+  if (!point || Number.isNaN(point.lat + point.lng)) return { skipped: "unreadable position" };
+  if (isInUk(point)) return point;
+  const isSwapped = isInUk({ lat: point.lng, lng: point.lat });
+  return { skipped: isSwapped ? "latitude and longitude swapped" : "outside the UK" };
+}

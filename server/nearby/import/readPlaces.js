@@ -1,0 +1,85 @@
+import { readTable, wordKey } from "../../tables/readTable.js";
+import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
+import { FORMATS } from "./formats.js";
+import { readPosition } from "./position.js";
+
+export const MAX_PLACES_BYTES = 300 * 2 ** 20;
+const PROGRESS_EVERY_ROWS = 25_000;
+
+const POSITION_TITLES = {
+  lat: ["lat", "latitude", "lat_wgs"],
+  lng: ["lng", "lon", "long", "longitude", "long_wgs"],
+  easting: ["easting", "bng_e"],
+  northing: ["northing", "bng_n"],
+};
+
+function readHeading(titles) {
+  const keys = titles.map(wordKey);
+  const known = new Map();
+  const indexOf = (title) =>
+    known.get(title) ?? known.set(title, keys.indexOf(wordKey(title))).get(title);
+
+  const format = FORMATS.find(({ needs }) => needs.every((title) => indexOf(title) >= 0));
+  if (!format) return null;
+
+  const titleOf = (field) => POSITION_TITLES[field].find((title) => indexOf(title) >= 0);
+  const position = Object.keys(POSITION_TITLES).map((field) => [field, titleOf(field)]);
+  if (!(titleOf("lat") && titleOf("lng")) && !(titleOf("easting") && titleOf("northing"))) {
+    const hint = format.positionHint ?? "Add lat and lng columns, or Easting and Northing.";
+    throw new UnreadableFileError(`The file has no coordinates. ${hint}`);
+  }
+  return { format, indexOf, position };
+}
+
+function readPlace(cell, { format, position }) {
+  const { skipped, category, kind = null, name } = format.read(cell);
+  if (skipped || !name) return { skipped: skipped ?? "no name" };
+  const texts = position.map(([field, title]) => [field, title ? cell(title) : ""]);
+  return { category, kind, name, ...readPosition(Object.fromEntries(texts)) };
+}
+
+/** "4 not open (rows 7, 9, 12, …)", one line for each reason. */
+export const describeSkipped = (skipped) =>
+  [...skipped].map(([reason, rows]) => {
+    const examples = rows.slice(0, 3).join(", ") + (rows.length > 3 ? ", …" : "");
+    return `${rows.length} skipped: ${reason} (${rows.length === 1 ? "row" : "rows"} ${examples})`;
+  });
+
+/**
+ * Reads a file of places in any known format. Resolves to the format's name, the `lists` that the
+ * file holds (`{id, credit, places}`), and the numbers of the `skipped` rows by reason.
+ */
+export async function readPlaces(bytes, { fileName, credit = null, onProgress }) {
+  const table = await readTable(bytes, { readHeading, maxUnpackedBytes: MAX_PLACES_BYTES });
+  if (!table) {
+    throw new UnreadableFileError(
+      "No heading row was found. Expected the columns category, name, lat and lng, or a download " +
+        "from Get Information About Schools, NaPTAN or Geolytix Retail Points.",
+    );
+  }
+
+  const { format, indexOf } = table.heading;
+  const lists = new Map();
+  const skipped = new Map();
+  table.forEachRow(({ row, cells, overflows }) => {
+    if (row % PROGRESS_EVERY_ROWS === 0) onProgress?.(row);
+    const cell = (title) => cells[indexOf(title)] ?? "";
+    const place = overflows
+      ? { skipped: "more cells than headings" }
+      : readPlace(cell, table.heading);
+    if (place.skipped) {
+      if (!skipped.has(place.skipped)) skipped.set(place.skipped, []);
+      skipped.get(place.skipped).push(row);
+      return;
+    }
+    const source = format.source(cell, { fileName, credit });
+    if (!lists.has(source.id)) lists.set(source.id, { ...source, places: [] });
+    lists.get(source.id).places.push(place);
+  });
+
+  if (lists.size === 0) {
+    const lines = ["The file holds no usable places.", ...describeSkipped(skipped)];
+    throw new UnreadableFileError(lines.join("\n  "));
+  }
+  return { formatName: format.name, lists: [...lists.values()], skipped };
+}

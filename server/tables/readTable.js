@@ -1,0 +1,68 @@
+import { fileTypeFromBuffer } from "file-type";
+import { csvSheets } from "./csv.js";
+import { UnreadableFileError } from "./UnreadableFileError.js";
+import { workbookSheets } from "./workbook.js";
+
+/** Room for a letterhead above the heading. */
+const ROWS_SEARCHED = 50;
+
+/** Letters and digits only, so that "Plot No." and "plot_no" are the same word. */
+export const wordKey = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+
+/** Drops the invisible characters and odd spaces that come with pasted text. */
+const tidy = (cell) =>
+  cell
+    .replace(/[\u200b\ufeff\0]/g, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .normalize();
+
+async function sheetsOf(bytes, maxUnpackedBytes) {
+  // Text has no signature, but UTF-16's byte-order mark passes for that of an MPEG audio frame.
+  const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
+  if (ext === undefined || ext === "mp1") return csvSheets(bytes);
+  if (["xlsx", "xlsm", "zip"].includes(ext)) return workbookSheets(bytes, maxUnpackedBytes);
+  const what = ext === "cfb" ? "an old or password-protected Office file" : `a .${ext} file`;
+  throw new UnreadableFileError(`This is ${what}. Save the list as CSV or XLSX.`, {
+    isWrongType: true,
+  });
+}
+
+function findHeading(sheet, readHeading) {
+  for (const [index, row] of sheet.topRows(ROWS_SEARCHED).entries()) {
+    const titles = row.map(tidy);
+    const heading = readHeading(titles);
+    if (heading) return [{ sheet, index, titles, heading }];
+  }
+  return [];
+}
+
+/**
+ * Finds the table in a CSV file or a workbook: under the first row for which `readHeading(titles)`
+ * returns something. Resolves to null if there is none.
+ *
+ * `forEachRow` visits each row that holds anything, bar repeats of the heading. `row` is the number
+ * that a spreadsheet shows, and `overflows` marks a row with cells beyond the heading's last.
+ */
+export async function readTable(bytes, { readHeading, maxUnpackedBytes }) {
+  const sheets = await sheetsOf(bytes, maxUnpackedBytes);
+  const found = sheets.flatMap((sheet) => findHeading(sheet, readHeading));
+  if (found.length === 0) return null;
+
+  const [{ sheet, index: headingIndex, titles, heading }] = found;
+  if (found.length > 1 && sheet.name) {
+    const names = found.map((table) => `"${table.sheet.name}"`).join(", ");
+    throw new UnreadableFileError(
+      `More than one sheet holds a list: ${names}. Save the right one as a file of its own.`,
+    );
+  }
+
+  const forEachRow = (visit) =>
+    sheet.forEachRow((rawCells, index) => {
+      if (index <= headingIndex || !rawCells.some(Boolean)) return;
+      const cells = rawCells.map(tidy);
+      if (!cells.some(Boolean) || titles.every((title, at) => title === (cells[at] ?? ""))) return;
+      visit({ row: index + 1, cells, overflows: cells.slice(titles.length).some(Boolean) });
+    });
+  return { heading, forEachRow };
+}
