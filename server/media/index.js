@@ -1,1 +1,32 @@
-export default async function media(_app) {}
+import { mkdir } from "node:fs/promises";
+import fastifyStatic from "@fastify/static";
+import { requireEditor } from "../accounts/guards.js";
+import { acceptUploads } from "../http/upload.js";
+import { prepareIncoming, receiveMedia } from "./receiveMedia.js";
+
+const schema = {
+  summary: "Upload a picture or a video as the multipart field `file`, and get its `url`",
+  tags: ["Editor"],
+};
+
+export default async function media(app) {
+  const { settings } = app;
+  await mkdir(settings.mediaDir, { recursive: true });
+  await prepareIncoming(settings);
+  await acceptUploads(app);
+
+  // A stored file never changes: a new upload gets a new address.
+  await app.register(fastifyStatic, {
+    root: settings.mediaDir,
+    prefix: "/media/",
+    maxAge: "1y",
+    immutable: true,
+    index: false,
+    decorateReply: false,
+  });
+
+  app.post("/api/editor/media", { schema, onRequest: requireEditor }, async (request, reply) => {
+    const url = await receiveMedia(request, settings);
+    return reply.code(201).send({ url });
+  });
+}

@@ -4,6 +4,9 @@ import sharp from "sharp";
 import { PICTURE_SIZES } from "../../domain/pictures.js";
 import { inNewMediaFolder } from "./mediaFolder.js";
 
+// Each picture is read once, so sharp's cache would only hold memory and open files.
+sharp.cache(false);
+
 /** People read room names on the larger copies, so those lose the least. */
 const QUALITY = { list: 80, screen: 86, zoom: 90 };
 
@@ -14,7 +17,8 @@ const within = (side) => ({ width: side, height: side, fit: "inside", withoutEnl
  * its `screen` copy. The copies are made from bare pixels, so no GPS position or other tag survives.
  */
 export async function savePicture(mediaDir, picture) {
-  const { data, info } = await sharp(picture, { autoOrient: true })
+  // Some phones write JPEGs that raise a harmless warning, which sharp refuses by default.
+  const { data, info } = await sharp(picture, { autoOrient: true, failOn: "error" })
     .resize(within(PICTURE_SIZES.zoom))
     .toColourspace("srgb")
     .raw()

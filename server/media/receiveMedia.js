@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { statSync } from "node:fs";
+import { mkdir, open, readdir, rm } from "node:fs/promises";
+import { join } from "node:path";
+import sharp from "sharp";
+import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, MAX_VIDEO_BYTES } from "../../domain/uploads.js";
+import { invalid, tooLarge } from "../http/errors.js";
+import { overLimit, readUpload } from "../http/upload.js";
+import { judgeType, SIGNATURE_BYTES } from "./mediaTypes.js";
+import { savePicture } from "./pictureStore.js";
+import { saveVideo } from "./videoStore.js";
+
+const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
+
+/** Apart from the media folder, so that a half-sent file is never served or backed up. */
+const incomingDir = ({ dataDir }) => join(dataDir, "incoming");
+
+/** Makes the folder for uploads in progress, and clears what a crash left in it. */
+export async function prepareIncoming(settings) {
+  const folder = incomingDir(settings);
+  await mkdir(folder, { recursive: true });
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    // Another instance may finish with its file at any moment.
+    const file = statSync(path, { throwIfNoEntry: false });
+    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
+  }
+}
+
+/** Streams the upload to `path`, and refuses it as soon as its type or size is known to be wrong. */
+async function spool(request, path) {
+  let type;
+  const checkSize = (size) => {
+    if (size > MAX_VIDEO_BYTES) throw overLimit("A video", MAX_VIDEO_BYTES);
+    if (size > MAX_PICTURE_BYTES && !type.isVideo) throw overLimit("A picture", MAX_PICTURE_BYTES);
+  };
+  async function* judged() {
+    let head = Buffer.alloc(0);
+    for await (const chunk of readUpload(request, checkSize)) {
+      if (!type) head = Buffer.concat([head, chunk]);
+      if (!type && head.length >= SIGNATURE_BYTES) type = await judgeType(head);
+      yield chunk;
+    }
+    type ??= await judgeType(head);
+  }
+  const file = await open(path, "wx");
+  try {
+    await file.writeFile(judged());
+  } finally {
+    await file.close();
+  }
+  return type;
+}
+
+async function storePicture(mediaDir, path) {
+  try {
+    const { width, height } = await sharp(path, { limitInputPixels: false }).metadata();
+    if (width * height <= MAX_PICTURE_PIXELS) return await savePicture(mediaDir, path);
+  } catch (error) {
+    // A failed system call is our disk's fault; anything else is the decoder's verdict.
+    if (error.syscall) throw error;
+    throw invalid({
+      file: "The picture is damaged or incomplete. Save it again, or choose another.",
+    });
+  }
+  throw tooLarge(`A picture can be up to ${MAX_PICTURE_PIXELS / 1e6} megapixels.`);
+}
+
+/** Stores a request's picture or video, and resolves to its address. A refusal leaves no file. */
+export async function receiveMedia(request, settings) {
+  const path = join(incomingDir(settings), randomUUID());
+  try {
+    const { isVideo, extension } = await spool(request, path);
+    return isVideo
+      ? await saveVideo(settings.mediaDir, path, extension)
+      : await storePicture(settings.mediaDir, path);
+  } finally {
+    await rm(path, { force: true });
+  }
+}
