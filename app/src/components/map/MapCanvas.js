@@ -1,0 +1,98 @@
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { cameraToFit } from "./camera";
+import MapContext from "./MapContext";
+import MapSurface from "./MapSurface";
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const useMeasuredSize = () => {
+  const [size, setSize] = useState(null);
+  const onLayout = ({ nativeEvent: { layout } }) => {
+    // In a browser, a screen that another one covers measures nothing.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  };
+  return [size, onLayout];
+};
+
+/**
+ * The app's map: Google's on a phone and Leaflet in a browser. Its children are `MapPin`s and
+ * `ClusteredPins`. Check `hasMap` before showing one.
+ *
+ * - `fitTo`: positions (at least one) to keep in view until the map is moved, at `maxFitZoom` at
+ *   the closest.
+ * - `insets`: the edges that something covers. A camera's centre is that of the rest.
+ * - `rings`: `{lat, lng, radiusM}` circles.
+ * - `onSettle(camera)` when the map comes to rest, and `onPress({lat, lng})` for a tap on it.
+ * - `ref`: `moveTo({lat, lng, zoom?})` and `fit(positions)`.
+ */
+const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, ...surface }) => {
+  const surfaceRef = useRef(null);
+  const isFollowing = useRef(true);
+  const [size, onLayout] = useMeasuredSize();
+  const [settled, setSettled] = useState(null);
+
+  const { top, right, bottom, left } = { ...NO_INSETS, ...insets };
+  const edges = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+  const width = size ? size.width - left - right : 0;
+  const height = size ? size.height - top - bottom : 0;
+  const view = useMemo(() => ({ width, height }), [width, height]);
+
+  const { lat, lng, zoom } = size ? cameraToFit(fitTo, view, maxFitZoom) : {};
+  const fitted = useMemo(() => (zoom ? { lat, lng, zoom } : null), [lat, lng, zoom]);
+  const camera = settled ?? fitted;
+
+  useEffect(() => {
+    if (isFollowing.current && fitted) surfaceRef.current?.moveTo(fitted);
+  }, [fitted]);
+
+  const stopFollowing = useCallback(() => {
+    isFollowing.current = false;
+  }, []);
+
+  const moveTo = useCallback(
+    (target) => {
+      stopFollowing();
+      // Until the surface is ready there is nothing to animate, so it will open at the target.
+      (surfaceRef.current?.moveTo ?? setSettled)(target);
+    },
+    [stopFollowing],
+  );
+
+  useImperativeHandle(ref, () => ({
+    moveTo: (target) => moveTo({ zoom: camera?.zoom, ...target }),
+    fit: (positions) => moveTo(cameraToFit(positions, view, maxFitZoom)),
+  }));
+
+  const context = useMemo(() => ({ camera, view, moveTo }), [camera, view, moveTo]);
+
+  return (
+    <View style={[{ flex: 1, overflow: "hidden" }, style]} onLayout={onLayout}>
+      {camera && (
+        <MapContext value={context}>
+          <MapSurface
+            {...surface}
+            ref={surfaceRef}
+            camera={camera}
+            size={size}
+            insets={edges}
+            onGesture={stopFollowing}
+            onSettle={(rested) => {
+              setSettled(rested);
+              onSettle?.(rested);
+            }}
+            onPress={
+              onPress &&
+              ((position) => {
+                stopFollowing();
+                onPress(position);
+              })
+            }
+          />
+        </MapContext>
+      )}
+    </View>
+  );
+};
+
+export default MapCanvas;

@@ -1,0 +1,43 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { Marker } from "react-native-maps";
+
+const CENTRE = { x: 0.5, y: 0.5 };
+const SNAPSHOT_AFTER_MS = 600;
+
+// Google's map shows a snapshot of the view, and taking one every frame makes the map stutter.
+const SnapshotMarker = (props) => {
+  const [isDrawing, setDrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawing(false), SNAPSHOT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker {...props} tracksViewChanges={isDrawing} />;
+};
+
+/**
+ * Any view, centred on a position in a box of `width` by `height`. `label` is what a screen reader
+ * says. The pin is drawn afresh only when `label` or `look` changes.
+ */
+const MapPin = ({ lat, lng, width, height, label, look, zIndex = 0, onPress, children }) => (
+  <SnapshotMarker
+    key={`${label} ${look}`}
+    coordinate={{ latitude: lat, longitude: lng }}
+    anchor={CENTRE}
+    zIndex={zIndex}
+    accessible
+    accessibilityRole={onPress ? "button" : "image"}
+    accessibilityLabel={label}
+    stopPropagation
+    onPress={() => onPress?.()}
+  >
+    <View
+      collapsable={false}
+      style={{ width, height, alignItems: "center", justifyContent: "center" }}
+    >
+      {children}
+    </View>
+  </SnapshotMarker>
+);
+
+export default MapPin;
