@@ -1,5 +1,6 @@
 import { findById } from "../db/queries.js";
 import { forbidden, unauthorised } from "../http/errors.js";
+import { scopeOf } from "./users.js";
 
 const sessionEnded = () => unauthorised("Your session has ended. Sign in again.");
 
@@ -21,12 +22,7 @@ export const optionalUser = async (request) => {
 export const requireEditor = async (request) => {
   await requireUser(request);
   if (request.user.role !== "editor") throw forbidden("Only editors can do this.");
-  const scopes = await request.server.db
-    .selectFrom("editorScopes")
-    .select("developmentId")
-    .where("userId", "=", request.user.id)
-    .execute();
-  request.user.editorDevelopmentIds = scopes.map((scope) => scope.developmentId);
+  request.user.editorDevelopmentIds = await scopeOf(request.server.db, request.user.id);
 };
 
 export const assertInScope = (editor, developmentId) => {

@@ -1,1 +1,7 @@
-export default async function accounts(_app) {}
+import resetRoutes from "./resetRoutes.js";
+import sessionRoutes from "./sessionRoutes.js";
+
+export default async function accounts(app) {
+  app.register(sessionRoutes);
+  app.register(resetRoutes);
+}

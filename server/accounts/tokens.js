@@ -16,5 +16,5 @@ export const registerTokens = async (app) => {
 };
 
 /** Raising a user's `tokenVersion` ends every token signed before. */
-export const signToken = (app, { id, role, tokenVersion }) =>
-  app.jwt.sign({ sub: id, role, tokenVersion });
+export const signToken = (app, { id, authSubject, role, tokenVersion }) =>
+  app.jwt.sign({ sub: id, email: authSubject, role, tokenVersion });

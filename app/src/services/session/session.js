@@ -1,0 +1,108 @@
+import { jwtDecode } from "jwt-decode";
+import { roleChanged, selectUser, signedIn, signedOut } from "../../redux/slices/sessionSlice";
+import client from "../api/client";
+import { reportError } from "../crashReports";
+import tokenVault from "./tokenVault";
+
+const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
+const RENEW_RETRY_MS = 60 * 1000;
+const SIGN_OUT_WAIT_MS = 3000;
+
+const signOutTasks = new Set();
+let store;
+/** `{token, user, issuedAt}`, or null for a guest. */
+let current = null;
+
+const readToken = (token) => {
+  const { sub: id, email, role, iat } = jwtDecode(token);
+  return { token, user: { id, email, role }, issuedAt: iat * 1000 };
+};
+
+// Where the keychain fails, the session still works until the app is closed.
+const reportVaultError = (error) => reportError(error, "token storage");
+
+export const beginSession = async (token) => {
+  await tokenVault.write(token).catch(reportVaultError);
+  current = readToken(token);
+  store.dispatch(signedIn(current.user));
+};
+
+export const endSession = async (reason) => {
+  const user = selectUser(store.getState());
+  current = null;
+  if (user) store.dispatch(signedOut({ userId: user.id, reason }));
+  await tokenVault.erase().catch(reportVaultError);
+};
+
+/** Call once the store is restored, and before any request that needs the token. */
+export const startSession = async (appStore) => {
+  store = appStore;
+  current = await tokenVault
+    .read()
+    .then((token) => token && readToken(token))
+    .catch(reportVaultError);
+  // iOS keeps the keychain through a reinstall, so a token alone signs nobody in.
+  if (current?.user.id !== selectUser(store.getState())?.id) await endSession("expired");
+};
+
+/** `task(user)` runs when someone chooses to sign out, while their token still works. */
+export const beforeSignOut = (task) => {
+  signOutTasks.add(task);
+  return () => signOutTasks.delete(task);
+};
+
+/** Waits only briefly for the tasks: signing out has to work with no signal. */
+export const signOut = async () => {
+  const user = selectUser(store.getState());
+  const run = async (task) => task(user);
+  const tasks = [...signOutTasks].map((task) =>
+    run(task).catch((error) => reportError(error, "sign-out")),
+  );
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, SIGN_OUT_WAIT_MS);
+    Promise.all(tasks).then(() => resolve(clearTimeout(timer)));
+  });
+  await endSession("chosen");
+};
+
+const renew = async () => {
+  const session = current;
+  if (Date.now() - session.renewalTriedAt < RENEW_RETRY_MS) return;
+  session.renewalTriedAt = Date.now();
+  try {
+    const { data } = await client.post("/auth/renew", {});
+    if (current !== session) return;
+    // The time carries over so that a phone whose clock runs ahead does not renew without end.
+    current = { ...readToken(data.token), renewalTriedAt: session.renewalTriedAt };
+    store.dispatch(roleChanged(current.user.role));
+    await tokenVault.write(data.token);
+  } catch (error) {
+    reportError(error, "token renewal");
+  }
+};
+
+// A request made for one person (`signedInAs: id`) must never go out with another's token.
+// `signedInAs: null` always goes as a guest.
+client.interceptors.request.use((config) => {
+  const { signedInAs = current?.user.id } = config;
+  if (current && signedInAs === current.user.id) {
+    config.headers.Authorization = `Bearer ${current.token}`;
+  }
+  return config;
+});
+
+client.interceptors.response.use(
+  (response) => {
+    if (current && Date.now() - current.issuedAt > RENEW_AFTER_MS) renew();
+    return response;
+  },
+  async (error) => {
+    // A late answer to an earlier session's request says nothing about this one.
+    if (current && error.config?.headers.Authorization === `Bearer ${current.token}`) {
+      if (error.response?.status === 401) await endSession("expired");
+      // The editor role may have been withdrawn, and a new token says so.
+      if (error.response?.status === 403) renew();
+    }
+    throw error;
+  },
+);

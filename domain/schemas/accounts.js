@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+export const SHORTEST_PASSWORD = 8;
+const LONGEST_PASSWORD = 200;
+
+export const emailAddress = z
+  .string("Enter your e-mail address.")
+  .trim()
+  .toLowerCase()
+  .min(1, "Enter your e-mail address.")
+  .max(254, "That e-mail address is too long.")
+  // The browsers' own rule: zod's default refuses real addresses such as "r&d@example.com".
+  .pipe(
+    z.email({ pattern: z.regexes.html5Email, error: "Enter an address like name@example.com." }),
+  )
+  .refine((address) => /@.+\./.test(address), "Enter an address like name@example.com.");
+
+const typedPassword = z
+  .string("Enter your password.")
+  .max(LONGEST_PASSWORD, `Use at most ${LONGEST_PASSWORD} characters.`);
+
+export const newPassword = typedPassword.min(
+  SHORTEST_PASSWORD,
+  `Use at least ${SHORTEST_PASSWORD} characters.`,
+);
+
+/** A code is accepted in either case, and with the spaces or hyphen that came with it. */
+const resetCode = z
+  .string("Enter the code from the e-mail.")
+  .max(40, "That code is too long.")
+  .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
+  .min(1, "Enter the code from the e-mail.");
+
+export const signInSchema = z.object({
+  email: emailAddress,
+  password: typedPassword.min(1, "Enter your password."),
+});
+
+export const registerSchema = z.object({ email: emailAddress, password: newPassword });
+
+export const resetRequestSchema = z.object({ email: emailAddress });
+
+export const resetSchema = registerSchema.extend({ code: resetCode });
