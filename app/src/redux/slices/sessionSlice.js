@@ -1,24 +1,19 @@
+// Shell: accounts replaces this file.
 import { createSlice } from "@reduxjs/toolkit";
 
-// Only who is signed in. The token never enters Redux, whose storage is not encrypted.
+const initialState = { userId: null };
+
 const sessionSlice = createSlice({
   name: "session",
-  initialState: { user: null, hasExpired: false },
+  initialState,
   reducers: {
-    /** `{id, email, role}` */
-    signedIn: (_state, { payload: user }) => ({ user, hasExpired: false }),
-    roleChanged: (state, { payload: role }) => {
-      state.user.role = role;
-    },
-    /** `{userId, reason}`, where the reason is "chosen", "deleted" or "expired". */
-    signedOut: (_state, { payload }) => ({ user: null, hasExpired: payload.reason === "expired" }),
-  },
-  selectors: {
-    selectUser: (state) => state.user,
-    selectHasExpired: (state) => state.hasExpired,
+    signedIn: (_state, { payload }) => ({ userId: payload.userId }),
+    sessionExpired: () => initialState,
+    signedOut: () => initialState,
   },
 });
 
-export const { signedIn, roleChanged, signedOut } = sessionSlice.actions;
-export const { selectUser, selectHasExpired } = sessionSlice.selectors;
+export const { signedIn, sessionExpired, signedOut } = sessionSlice.actions;
+export const selectUserId = (state) => state.session.userId;
+
 export default sessionSlice.reducer;

@@ -1,0 +1,72 @@
+import { configureStore } from "@reduxjs/toolkit";
+import { persistReducer, persistStore, PERSIST, FLUSH, REHYDRATE } from "redux-persist";
+import createSliceStorage from "../services/storage/sliceStorage";
+import alerts from "./slices/alertsSlice";
+import compare from "./slices/compareSlice";
+import favourites from "./slices/favouritesSlice";
+import outbox from "./slices/outboxSlice";
+import searchFilters from "./slices/searchFiltersSlice";
+import seenReleases from "./slices/seenReleasesSlice";
+import session from "./slices/sessionSlice";
+import viewings from "./slices/viewingsSlice";
+
+const REDUCERS = {
+  alerts,
+  compare,
+  favourites,
+  outbox,
+  searchFilters,
+  seenReleases,
+  session,
+  viewings,
+};
+
+/** When a released slice changes shape, add a function from the old state to the new to its list. */
+const MIGRATIONS = {};
+
+const KEY_PREFIX = "state:";
+const storages = {};
+
+/** Each slice has its own row, so damage to one spares the rest. */
+const persisted = ([name, reducer]) => {
+  const storage = createSliceStorage(KEY_PREFIX + name, MIGRATIONS[name] ?? []);
+  storages[name] = storage;
+  const { version, getStoredState } = storage;
+  // With a timeout, a slow read would be replaced by the defaults.
+  const config = { key: name, keyPrefix: KEY_PREFIX, storage, version, getStoredState, timeout: 0 };
+  return [name, persistReducer(config, reducer)];
+};
+
+const store = configureStore({
+  reducer: Object.fromEntries(Object.entries(REDUCERS).map(persisted)),
+  middleware: (defaults) =>
+    defaults({
+      immutableCheck: false,
+      serializableCheck: { ignoredActions: [PERSIST, FLUSH, REHYDRATE], ignoreState: true },
+    }),
+});
+
+let persistor;
+
+/** Resolves once the stored state is in the store. */
+export const storeRestored = new Promise((resolve) => {
+  persistor = persistStore(store, null, resolve);
+});
+
+/** Resolves once that slice's present state is in storage, and rejects if it could not be written. */
+export const confirmStored = async (sliceName) => {
+  await persistor.flush();
+  await storages[sliceName].settle();
+};
+
+/** Calls `listener(value, previous)` whenever the selected value changes. */
+export const watchStore = (select, listener) => {
+  let value = select(store.getState());
+  return store.subscribe(() => {
+    const previous = value;
+    value = select(store.getState());
+    if (value !== previous) listener(value, previous);
+  });
+};
+
+export default store;

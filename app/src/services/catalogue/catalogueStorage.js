@@ -1,0 +1,138 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reportError } from "../crashReports";
+import { readRows, sizeOf } from "../storage/rows";
+import { EMPTY_CATALOGUE } from "./merge";
+import { packEntry, unpackEntry } from "./packEntry";
+
+// One row per development, then an index that holds the cursor and each row's version. The index
+// is written last and checked on reading, so the cursor is never trusted ahead of the rows.
+
+/** The number is the format's version. A new format takes a new prefix. */
+const PREFIX = "catalogue:1:";
+const INDEX = "index";
+const CONFIRMED_AT = "confirmedAt";
+
+/** Android allows 6 MB in all, and cannot read back a row of about 2 MB. */
+const MOST_BYTES = 3_000_000;
+const MOST_ROW_BYTES = 1_500_000;
+
+const summaryOnly = ({ summary }) => ({ summary, detail: null, plots: null, plotsVersion: -1 });
+
+const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
+  /** What each row holds now: its entry or summary, or the text of the two small rows. */
+  const stored = new Map();
+  const sizes = new WeakMap();
+  let usedAt = {};
+  let room = mostBytes;
+
+  const rowText = (epoch, entry) => JSON.stringify({ epoch, ...packEntry(entry) });
+
+  const sizeOfRow = (entry) => {
+    if (!sizes.has(entry)) sizes.set(entry, sizeOf(rowText("", entry)));
+    return sizes.get(entry);
+  };
+
+  const readEntries = (rows, epoch) => {
+    const entries = {};
+    for (const [id, row] of rows) {
+      if (id === INDEX || id === CONFIRMED_AT) continue;
+      stored.set(id, null);
+      if (row?.epoch !== epoch) continue;
+      try {
+        entries[id] = unpackEntry(row);
+        stored.set(id, entries[id]);
+      } catch (error) {
+        reportError(error, "reading the catalogue");
+      }
+    }
+    return entries;
+  };
+
+  const load = async () => {
+    const rows = await readRows(PREFIX);
+    const index = rows.get(INDEX);
+    const epoch = index?.epoch ?? [...rows.values()].find((row) => row?.epoch)?.epoch ?? null;
+    const entries = readEntries(rows, epoch);
+    const isSound =
+      index?.versions &&
+      Object.entries(index.versions).every(([id, at]) => entries[id]?.summary.version >= at) &&
+      Object.keys(entries).every((id) => id in index.versions);
+    const confirmedAt = rows.get(CONFIRMED_AT);
+    usedAt = index?.usedAt ?? {};
+    return {
+      ...EMPTY_CATALOGUE,
+      ...(isSound && { cursor: index.cursor, version: index.version }),
+      epoch,
+      entries,
+      isListed: isSound ? index.isListed : Object.keys(entries).length > 0,
+      confirmedAt: Date.parse(confirmedAt) ? confirmedAt : null,
+    };
+  };
+
+  /** The developments kept whole: favourites first, then the latest used. Others keep a summary. */
+  const chooseWhole = (entries, keptIds) => {
+    const rank = (id) => (keptIds.has(id) ? Number.MAX_SAFE_INTEGER : (usedAt[id] ?? 0));
+    const whole = new Set();
+    let left = room;
+    for (const id of Object.keys(entries).sort((a, b) => rank(b) - rank(a) || (a < b ? -1 : 1))) {
+      const size = sizeOfRow(entries[id]);
+      if (size > Math.min(left, MOST_ROW_BYTES)) continue;
+      left -= size;
+      whole.add(id);
+    }
+    return whole;
+  };
+
+  const writeRow = async (name, content, toText) => {
+    if (stored.get(name) === content) return;
+    await AsyncStorage.setItem(PREFIX + name, toText());
+    stored.set(name, content);
+  };
+
+  const writeValue = (name, value) => {
+    const text = JSON.stringify(value);
+    return writeRow(name, text, () => text);
+  };
+
+  const write = async ({ epoch, cursor, version, isListed, entries, confirmedAt }, keptIds) => {
+    for (const name of stored.keys()) {
+      if (entries[name] || name === INDEX || name === CONFIRMED_AT) continue;
+      await AsyncStorage.removeItem(PREFIX + name);
+      stored.delete(name);
+    }
+    const whole = chooseWhole(entries, keptIds);
+    const ids = Object.keys(entries);
+    // Rows shrink before others grow, to make the room.
+    for (const id of ids.filter((id) => !whole.has(id))) {
+      await writeRow(id, entries[id].summary, () => rowText(epoch, summaryOnly(entries[id])));
+    }
+    for (const id of whole) await writeRow(id, entries[id], () => rowText(epoch, entries[id]));
+
+    const versions = Object.fromEntries(ids.map((id) => [id, entries[id].summary.version]));
+    await writeValue(INDEX, { epoch, cursor, version, isListed, versions, usedAt });
+    await writeValue(CONFIRMED_AT, confirmedAt);
+    return [...whole].reduce((bytes, id) => bytes + sizeOfRow(entries[id]), 0);
+  };
+
+  let storedBytes = mostBytes;
+
+  return {
+    load,
+    /** Writes the rows that changed. `keptIds` are the developments that are dropped last. */
+    save: async (catalogue, keptIds) => {
+      storedBytes = await write(catalogue, keptIds);
+    },
+    /** Halves what later saves may store. Gives false when there is nothing left to give up. */
+    shrink: () => {
+      const canShrink = room > 0;
+      room = Math.floor(Math.min(room, storedBytes) / 2);
+      if (room < 10_000) room = 0;
+      return canShrink;
+    },
+    noteUsed: (id) => {
+      usedAt = { ...usedAt, [id]: Date.now() };
+    },
+  };
+};
+
+export default createCatalogueStorage;

@@ -1,0 +1,97 @@
+import { onlineManager } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { entriesRemoved, entryQueued, selectOutbox } from "../../redux/slices/outboxSlice";
+import { selectUserId } from "../../redux/slices/sessionSlice";
+import store, { confirmStored, watchStore } from "../../redux/store";
+import oneAtATime from "../../utils/oneAtATime";
+import ApiError from "../api/ApiError";
+import backOff from "../api/backOff";
+import { reportError } from "../crashReports";
+
+// What the buyer did and the server has yet to hear. Entries of one kind go in order. Each kind
+// has its own lane, so that trouble with one does not hold up another.
+
+let lanes = new Map();
+const beingWritten = new Set();
+
+const isOwnerSignedIn = ({ ownerId }) =>
+  ownerId !== null && ownerId === selectUserId(store.getState());
+
+const createLane = (kind, { send, onRefused, needsOwner = false }) => {
+  let failures = 0;
+  let timer;
+  let isOpen = true;
+
+  const nextEntry = () =>
+    selectOutbox(store.getState()).find(
+      (entry) => entry.kind === kind && (!needsOwner || isOwnerSignedIn(entry)),
+    );
+
+  const deliver = async (entry) => {
+    try {
+      await send(entry, { asGuest: !isOwnerSignedIn(entry) });
+    } catch (error) {
+      if (!error.isRefusal) throw error;
+      await onRefused(entry, error);
+    }
+    store.dispatch(entriesRemoved([entry.id]));
+  };
+
+  const drain = oneAtATime(async () => {
+    clearTimeout(timer);
+    try {
+      for (let entry = nextEntry(); isOpen && entry; entry = nextEntry()) {
+        if (beingWritten.has(entry.id)) return;
+        await deliver(entry);
+        failures = 0;
+      }
+    } catch (error) {
+      if (!(error instanceof ApiError)) reportError(error, `sending ${kind}`);
+      if (isOpen) timer = setTimeout(drain, backOff(++failures));
+    }
+  });
+
+  const close = () => {
+    isOpen = false;
+    clearTimeout(timer);
+  };
+
+  return { drain, close };
+};
+
+/** Tries everything that is waiting. Resolves when each lane is empty or has met a fault. */
+export const sendOutbox = () => Promise.all([...lanes.values()].map((lane) => lane.drain()));
+
+/** Resolves with the entry once it is in storage. If it cannot be stored, rejects and drops it. */
+export const enqueue = async (kind, payload, ownerId = selectUserId(store.getState())) => {
+  const entry = { id: randomUUID(), kind, ownerId, payload };
+  beingWritten.add(entry.id);
+  store.dispatch(entryQueued(entry));
+  try {
+    await confirmStored("outbox");
+    return entry;
+  } catch (error) {
+    store.dispatch(entriesRemoved([entry.id]));
+    throw error;
+  } finally {
+    beingWritten.delete(entry.id);
+    lanes.get(kind)?.drain();
+  }
+};
+
+/**
+ * Sends until the returned function is called. `senders` maps each kind to:
+ * - `send(entry, requestOptions)`, which may be repeated after a lost reply;
+ * - `onRefused(entry, error)`, for a 4xx, after which the entry is dropped;
+ * - `needsOwner`, to hold entries until their owner is signed in. Otherwise they go as a guest's.
+ */
+export const runOutbox = (senders) => {
+  lanes = new Map(Object.entries(senders).map(([kind, how]) => [kind, createLane(kind, how)]));
+  const stops = [
+    onlineManager.subscribe((isOnline) => isOnline && sendOutbox()),
+    watchStore(selectUserId, sendOutbox),
+    ...[...lanes.values()].map((lane) => lane.close),
+  ];
+  sendOutbox();
+  return () => stops.forEach((stop) => stop());
+};

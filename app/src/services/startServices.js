@@ -1,0 +1,27 @@
+import { storeRestored } from "../redux/store";
+import { watchForeground, whileInFront } from "./api/foreground";
+import keepCatalogueLive from "./catalogue/keepCatalogueLive";
+import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
+import { runClock } from "./clock";
+import { runOutbox } from "./outbox/outbox";
+import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
+
+/** How each kind of queued entry is sent. */
+const SENDERS = {};
+
+/** Reads what the device holds. It never waits for the network, and never fails. */
+export const restoreDevice = () =>
+  Promise.all([storeRestored, restoreCatalogue(), restoreQueries()]);
+
+/** Starts the work that belongs to no screen, and returns the function that stops it. */
+export const startServices = () => {
+  const stops = [
+    watchForeground(),
+    runClock(),
+    keepCatalogueStored(),
+    keepQueriesStored(),
+    whileInFront(keepCatalogueLive),
+    whileInFront(() => runOutbox(SENDERS)),
+  ];
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,71 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import oneAtATime from "../../utils/oneAtATime";
+import { makeRoom } from "../catalogue/keepCatalogueStored";
+import { reportError } from "../crashReports";
+
+// Left to itself, redux-persist overwrites a row that it failed to read with the defaults, and
+// `flush()` resolves even when the write failed. This storage engine does neither.
+
+const parseRow = (text) =>
+  Object.fromEntries(
+    Object.entries(JSON.parse(text)).map(([key, json]) => [key, JSON.parse(json)]),
+  );
+
+const writeMakingRoom = async (key, text) => {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch (error) {
+    if (!(await makeRoom())) throw error;
+    await writeMakingRoom(key, text);
+  }
+};
+
+/** One slice's row. `migrations[n]` turns the state of version n + 1 into that of version n + 2. */
+const createSliceStorage = (key, migrations) => {
+  const version = migrations.length + 1;
+  /** Set when the row may hold something that this run could not take in. */
+  let lock = null;
+  let wanted = null;
+  let written = null;
+
+  const read = async () => {
+    const text = await AsyncStorage.getItem(key);
+    written = wanted = text;
+    if (text === null) return undefined;
+    let state, storedVersion;
+    try {
+      state = parseRow(text);
+      storedVersion = state._persist.version;
+    } catch (error) {
+      reportError(error, `reading ${key}`);
+      return undefined;
+    }
+    if (storedVersion > version) throw new Error(`${key} was stored by a newer version of the app`);
+    return migrations.slice(storedVersion - 1).reduce((older, migrate) => migrate(older), state);
+  };
+
+  /** Resolves once the latest state is in storage, and rejects if it cannot be put there. */
+  const settle = oneAtATime(async () => {
+    if (lock) throw lock;
+    const text = wanted;
+    if (text === written) return;
+    await writeMakingRoom(key, text);
+    written = text;
+  });
+
+  return {
+    version,
+    settle,
+    getStoredState: () =>
+      read().catch((error) => {
+        lock = error;
+        reportError(error, `reading ${key}`);
+      }),
+    setItem: (_key, text) => {
+      wanted = text;
+      return settle().catch((error) => reportError(error, `writing ${key}`));
+    },
+  };
+};
+
+export default createSliceStorage;
