@@ -5,7 +5,7 @@ const UNKNOWN = { isSample: false, canResetByEmail: false, supportContact: null 
 
 const aboutQuery = {
   queryKey: ["about"],
-  queryFn: async () => (await client.get("/about", { asGuest: true })).data,
+  queryFn: async () => (await client.get("/about", { signedInAs: null })).data,
   staleTime: 60 * 60 * 1000,
   meta: { persist: true },
 };

@@ -1,9 +1,10 @@
-import { storeRestored } from "../redux/store";
+import store, { storeRestored } from "../redux/store";
 import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
 import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
 import { runClock } from "./clock";
 import { runOutbox } from "./outbox/outbox";
+import { startSession } from "./session/session";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
 
 /** How each kind of queued entry is sent. */
@@ -11,7 +12,11 @@ const SENDERS = {};
 
 /** Reads what the device holds. It never waits for the network, and never fails. */
 export const restoreDevice = () =>
-  Promise.all([storeRestored, restoreCatalogue(), restoreQueries()]);
+  Promise.all([
+    storeRestored.then(() => startSession(store)),
+    restoreCatalogue(),
+    restoreQueries(),
+  ]);
 
 /** Starts the work that belongs to no screen, and returns the function that stops it. */
 export const startServices = () => {

@@ -1,19 +1,24 @@
-// Shell: accounts replaces this file.
 import { createSlice } from "@reduxjs/toolkit";
 
-const initialState = { userId: null };
-
+// Only who is signed in. The token never enters Redux, whose storage is not encrypted.
 const sessionSlice = createSlice({
   name: "session",
-  initialState,
+  initialState: { user: null, hasExpired: false },
   reducers: {
-    signedIn: (_state, { payload }) => ({ userId: payload.userId }),
-    sessionExpired: () => initialState,
-    signedOut: () => initialState,
+    /** `{id, email, role}` */
+    signedIn: (_state, { payload: user }) => ({ user, hasExpired: false }),
+    roleChanged: (state, { payload: role }) => {
+      state.user.role = role;
+    },
+    /** `{userId, reason}`, where the reason is "chosen", "deleted" or "expired". */
+    signedOut: (_state, { payload }) => ({ user: null, hasExpired: payload.reason === "expired" }),
+  },
+  selectors: {
+    selectUser: (state) => state.user,
+    selectHasExpired: (state) => state.hasExpired,
   },
 });
 
-export const { signedIn, sessionExpired, signedOut } = sessionSlice.actions;
-export const selectUserId = (state) => state.session.userId;
-
+export const { signedIn, roleChanged, signedOut } = sessionSlice.actions;
+export const { selectUser, selectHasExpired } = sessionSlice.selectors;
 export default sessionSlice.reducer;

@@ -4,12 +4,14 @@ const PASSING_STATUSES = [401, 408, 429];
 
 /** What every failed request rejects with. Its `message` and `fields` are fit to show. */
 export default class ApiError extends Error {
-  constructor(response) {
+  constructor(config, response) {
     // Without our error shape, an answer came from a proxy or a Wi-Fi login page.
     const ours = response?.data?.error?.code ? response.data.error : null;
     const status = ours || response?.status >= 500 ? response.status : null;
     super(status >= 500 ? SERVER_FAULT : (ours?.message ?? NO_ANSWER));
     this.name = "ApiError";
+    this.config = config;
+    this.response = ours ? response : undefined;
     this.status = status;
     this.code = ours?.code ?? "unreachable";
     this.fields = ours?.fields ?? null;

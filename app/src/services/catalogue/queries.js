@@ -9,7 +9,7 @@ import { selectIdsWithoutPlots } from "./selectors";
 
 const FETCHES_KEY = ["catalogueFetch"];
 
-const get = (path, params) => client.get(path, { params, asGuest: true });
+const get = (path, params) => client.get(path, { params, signedInAs: null });
 
 const showingFailure = (fetchAndMerge) => async () => {
   try {

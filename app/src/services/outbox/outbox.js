@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { entriesRemoved, entryQueued, selectOutbox } from "../../redux/slices/outboxSlice";
-import { selectUserId } from "../../redux/slices/sessionSlice";
+import { selectUser } from "../../redux/slices/sessionSlice";
 import store, { confirmStored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
 import ApiError from "../api/ApiError";
@@ -13,6 +13,8 @@ import { reportError } from "../crashReports";
 
 let lanes = new Map();
 const beingWritten = new Set();
+
+const selectUserId = (state) => selectUser(state)?.id ?? null;
 
 const isOwnerSignedIn = ({ ownerId }) =>
   ownerId !== null && ownerId === selectUserId(store.getState());
@@ -29,7 +31,7 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
 
   const deliver = async (entry) => {
     try {
-      await send(entry, { asGuest: !isOwnerSignedIn(entry) });
+      await send(entry, { signedInAs: entry.ownerId });
     } catch (error) {
       if (!error.isRefusal) throw error;
       await onRefused(entry, error);
