@@ -1,34 +1,80 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import accounts from "./accounts/index.js";
 import { registerTokens } from "./accounts/tokens.js";
 import alerts from "./alerts/index.js";
+import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js";
 import favourites from "./favourites/index.js";
 import { errorHandler } from "./http/errorHandler.js";
-import { notFound } from "./http/errors.js";
+import { OPEN_API } from "./http/openApi.js";
+import { SECURITY_HEADERS } from "./http/securityHeaders.js";
+import serviceRoutes from "./http/serviceRoutes.js";
+import { closeConnectionsOnShutdown } from "./http/shutdown.js";
+import webBuild from "./http/webBuild.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
 import tours from "./tours/index.js";
 import viewings from "./viewings/index.js";
 
+const API_FEATURES = [
+  serviceRoutes,
+  editorRoutes,
+  accounts,
+  favourites,
+  alerts,
+  viewings,
+  nearby,
+  priceList,
+];
+
+// The route's pattern is logged and not its address, so nothing personal reaches the log.
+const logWrite = async ({ method, routeOptions, user, log }, { statusCode, elapsedTime }) => {
+  if (method === "GET" || method === "HEAD") return;
+  const ms = Math.round(elapsedTime);
+  log.info({ method, route: routeOptions.url, userId: user?.id, statusCode, ms }, "request");
+};
+
+/** All but the catalogue's reads, which carry their own headers and are compressed ahead of time. */
+const features = async (app) => {
+  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook("onResponse", logWrite);
+  app.register(
+    async (api) => {
+      await api.register(compress, { globalDecompression: false });
+      api.addHook("onRequest", async (_request, reply) => {
+        reply.header("cache-control", "no-store");
+      });
+      for (const feature of API_FEATURES) api.register(feature);
+    },
+    { prefix: "/api" },
+  );
+  for (const feature of [media, tours, webBuild]) app.register(feature);
+};
+
 /** The whole server, not yet listening. `plugins` go in first, which is how tests add faults. */
 export const buildApp = async ({ db, settings, plugins = [] }) => {
   const app = Fastify({
     logger: { level: settings.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: errorHandler,
+    // Loading a large catalogue, or waiting for a busy database, is no reason not to start.
+    pluginTimeout: 0,
   });
   app.decorate("db", db);
   app.decorate("settings", settings);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(errorHandler);
-  app.setNotFoundHandler(async () => Promise.reject(notFound("That address")));
   for (const plugin of plugins) await app.register(plugin);
+  await app.register(swagger, OPEN_API);
   await registerTokens(app);
-  for (const feature of [accounts, favourites, alerts, viewings, nearby, priceList]) {
-    app.register(feature, { prefix: "/api" });
-  }
-  for (const feature of [media, tours]) app.register(feature);
+  attachCatalogue(app);
+  closeConnectionsOnShutdown(app);
+  app.register(buyerRoutes, { prefix: "/api" });
+  app.register(features);
   return app;
 };

@@ -1,18 +1,16 @@
 #!/usr/bin/env node
-import { createRequire } from "node:module";
 import { Command } from "commander";
 import { OperatorError } from "../OperatorError.js";
+import { VERSION } from "../version.js";
 import accountsCommands from "./commands/accounts.js";
 import backupCommands from "./commands/backup.js";
 import demoCommand from "./commands/demo.js";
 import importAmenitiesCommands from "./commands/importAmenities.js";
 import serveCommand from "./commands/serve.js";
 
-const { version } = createRequire(import.meta.url)("../../package.json");
-
 const program = new Command("new-homes")
   .description("The server behind New Homes Browser. Settings come from the environment.")
-  .version(version);
+  .version(VERSION);
 
 serveCommand(program);
 demoCommand(program);

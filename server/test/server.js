@@ -1,6 +1,7 @@
 import { buildApp } from "../app.js";
 import { openDatabase } from "../db/index.js";
 import { readSettings } from "../settings.js";
+import { catalogueBuilders } from "./catalogue.js";
 import { createClient } from "./client.js";
 import { createFaults } from "./faults.js";
 import { createStorage } from "./storage.js";
@@ -42,6 +43,8 @@ export const startServer = async (t, { env, settings, sharing } = {}) => {
   else t?.after(server.close);
   server.apiUrl = `${server.origin}/api`;
   server.guest = createClient(server.apiUrl);
-  server.make = { ...userBuilders(server) };
+  const { make, change } = catalogueBuilders(server);
+  server.make = { ...make, ...userBuilders(server) };
+  server.change = change;
   return server;
 };

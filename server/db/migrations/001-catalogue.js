@@ -54,6 +54,7 @@ const catalogueTables = (db) => [
     .addColumn("publishAt", "text")
     .addColumn("releasedAt", "text")
     .addColumn("visibleSince", "text")
+    .addColumn("figures", "text", required)
     .addColumn("updatedAt", "text", required)
     .addColumn("version", "bigint", required)
     .addColumn("detailVersion", "bigint", required),

@@ -1,0 +1,158 @@
+import { z } from "zod";
+import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../listingFacts.js";
+import { formatNumber } from "../money.js";
+import { PLOT_STATUSES } from "../plotStatus.js";
+import { toUkE164 } from "../ukPhone.js";
+import { id, optionalText, text } from "./text.js";
+
+export const MEDIA_KINDS = ["tour_panorama", "tour_web", "video", "image"];
+
+const within = (schema, message, min, max) => schema(message).min(min, message).max(max, message);
+
+const number = (label, min, max) =>
+  within(z.number, `${label} must be a number from ${min} to ${max}.`, min, max);
+
+const wholeNumber = (label, min, max) => {
+  const message = `${label} must be a whole number from ${min} to ${formatNumber(max)}.`;
+  return within(z.int, message, min, max);
+};
+
+const list = (item, what, max) =>
+  z.array(item, `The ${what} must be a list.`).max(max, `There can be at most ${max} ${what}.`);
+
+const yesOrNo = z.boolean("Choose yes or no.").optional();
+
+/** Stored in UTC, so that times compare as text. */
+const instant = (label) => {
+  const message = `${label} must be a date and time.`;
+  return z.iso
+    .datetime({ offset: true, error: message })
+    .regex(/^2\d{3}-/, message)
+    .transform((iso) => new Date(iso).toISOString());
+};
+
+const httpsUrl = z.url({ protocol: /^https$/ });
+const isHttps = (url) => /^https:\/\/\S+$/i.test(url) && httpsUrl.safeParse(url).success;
+const isOurs = (url) => /^\/[\w-][\w./-]*$/.test(url) && !url.includes("..");
+
+const address = (label, asText = optionalText) =>
+  asText(label, { max: 2000 }).refine(
+    (url) => !url || isOurs(url) || isHttps(url),
+    `${label} must be an uploaded file or an https address.`,
+  );
+
+const listingFacts = {
+  tenure: z.enum(Object.keys(TENURE_LABELS), "Choose a tenure.").nullish(),
+  leaseYears: wholeNumber("Lease length", 1, 9999).nullish(),
+  serviceChargeGbp: wholeNumber("The yearly charge", 0, 1_000_000).nullish(),
+  councilTaxBand: z.enum(COUNCIL_TAX_BANDS, "Choose a band from A to H.").nullish(),
+  energyRating: z.enum(ENERGY_RATINGS, "Choose a rating from A to G.").nullish(),
+  propertyStyle: optionalText("Property style", { max: 80 }),
+  parking: optionalText("Parking", { max: 160 }),
+};
+
+const unlessSavedSince = { expectedUpdatedAt: instant("expectedUpdatedAt").optional() };
+const changesTo = (schema) => schema.partial().extend(unlessSavedSince);
+
+export const developmentSchema = z.object({
+  name: text("Name", { max: 120 }),
+  town: text("Town", { max: 80 }),
+  county: text("County", { max: 80 }),
+  lat: number("Latitude", -90, 90),
+  lng: number("Longitude", -180, 180),
+  summary: text("Summary", { max: 5000 }),
+  sitePlanImageUrl: address("The site plan"),
+  heroMediaUrl: address("The hero"),
+  heroIsCgi: yesOrNo,
+  ...listingFacts,
+});
+
+export const developmentChangesSchema = changesTo(developmentSchema).extend({
+  status: z
+    .enum(["draft", "published", "archived"], "Choose draft, published or archived.")
+    .optional(),
+  publishAt: instant("The release time").nullish(),
+});
+
+export const salesSuiteSchema = z.object({
+  name: optionalText("Name", { max: 120 }),
+  phone: text("Phone", { max: 40 })
+    .transform(toUkE164)
+    .pipe(z.string("Enter a UK phone number, such as 01962 496000.")),
+  email: text("E-mail", { max: 254 }).pipe(z.email("Enter an e-mail address.")),
+  openingHours: text("Opening hours", { max: 500 }),
+  address: text("Address", { max: 500 }),
+  ...unlessSavedSince,
+});
+
+export const roomSchema = z.object({
+  name: text("Room name", { max: 80 }),
+  lengthM: number("Length", 0.1, 100),
+  widthM: number("Width", 0.1, 100),
+});
+
+export const floorPlanSchema = z.object({
+  floorLabel: text("Floor name", { max: 60 }),
+  imageUrl: address("The floor plan"),
+  rooms: list(roomSchema, "rooms", 60).optional(),
+});
+
+export const houseTypeSchema = z.object({
+  name: text("Name", { max: 120 }),
+  bedrooms: wholeNumber("Bedrooms", 0, 20),
+  bathrooms: wholeNumber("Bathrooms", 0, 20),
+  areaM2: number("Floor area", 1, 5000),
+  imageUrl: address("The picture"),
+  floorPlans: list(floorPlanSchema, "floors", 12).optional(),
+});
+
+export const houseTypeChangesSchema = changesTo(houseTypeSchema);
+
+export const plotSchema = z.object({
+  houseTypeId: id("Choose a house type."),
+  plotNumber: text("Plot number", { max: 20 }),
+  status: z.enum(PLOT_STATUSES, "Choose coming soon, available, reserved or sold."),
+  priceGbp: wholeNumber("Price", 1, 100_000_000).nullish(),
+  hotspotX: number("The place across the plan", 0, 1).nullish(),
+  hotspotY: number("The place down the plan", 0, 1).nullish(),
+  completionNote: optionalText("Completion note", { max: 300 }),
+  ...listingFacts,
+});
+
+export const plotChangesSchema = changesTo(plotSchema);
+
+// A rule between two fields also has to hold when only one of them is changed, so each is a
+// function of the whole record that gives `{field: message}`, or null when all is well.
+const obeying = (findProblem) => (record, context) => {
+  for (const [field, message] of Object.entries(findProblem(record) ?? {})) {
+    context.addIssue({ code: "custom", path: [field], message });
+  }
+};
+
+export const findOfferProblem = ({ startsAt, endsAt }) =>
+  endsAt <= startsAt ? { endsAt: "The end must be after the start." } : null;
+
+const offerFields = z.object({
+  title: text("Title", { max: 120 }),
+  body: text("Details", { max: 5000 }),
+  startsAt: instant("The start"),
+  endsAt: instant("The end"),
+  plotIds: list(id(), "plots", 5000).nullish(),
+});
+
+export const offerSchema = offerFields.superRefine(obeying(findOfferProblem));
+export const offerChangesSchema = changesTo(offerFields);
+
+export const findMediaProblem = ({ kind, url }) =>
+  kind === "tour_web" && !isHttps(url) ? { url: "A tour page needs an https address." } : null;
+
+const mediaFields = z.object({
+  kind: z.enum(MEDIA_KINDS, "Choose a picture, video, panorama or tour page."),
+  url: address("The address", text),
+  title: text("Title", { max: 120 }),
+  isCgi: yesOrNo,
+  sortOrder: wholeNumber("The order", 0, 1_000_000).optional(),
+});
+
+export const mediaSchema = mediaFields.superRefine(obeying(findMediaProblem));
+export const mediaChangesSchema = changesTo(mediaFields);

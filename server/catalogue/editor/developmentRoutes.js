@@ -1,0 +1,88 @@
+import { z } from "zod";
+import {
+  developmentChangesSchema,
+  developmentSchema,
+  salesSuiteSchema,
+} from "../../../domain/schemas/catalogue.js";
+import { insertAll, readTogether } from "../../db/queries.js";
+import { editorDetailShape, editorSummaryShape, salesSuiteShape } from "../shapes.js";
+import { findSalesSuite } from "../write/developments.js";
+import { createDevelopment, saveSalesSuite, updateDevelopment } from "../write/index.js";
+import { mustFind } from "../write/records.js";
+import { assertNotSavedSince, editorRoute, recordRoute } from "./checks.js";
+import { listDevelopments, readDevelopment } from "./queries.js";
+
+export default async function developmentRoutes(app) {
+  const { catalogue, db } = app;
+  const read = (id) => readTogether(db, (trx) => readDevelopment(trx, id));
+
+  app.get(
+    "/developments",
+    editorRoute({
+      summary: "The editor's developments",
+      response: { 200: z.array(editorSummaryShape) },
+    }),
+    ({ user }) => listDevelopments(db, user),
+  );
+
+  app.post(
+    "/developments",
+    editorRoute({
+      summary: "Start a draft, in its creator's scope",
+      body: developmentSchema,
+      response: { 201: editorDetailShape },
+    }),
+    async ({ user, body }, reply) => {
+      const developmentId = await catalogue.write(user.id, async (change) => {
+        const { id } = await createDevelopment(change, body);
+        await insertAll(change.trx, "editorScopes", [{ userId: user.id, developmentId: id }]);
+        return id;
+      });
+      reply.code(201);
+      return read(developmentId);
+    },
+  );
+
+  app.get(
+    "/developments/:id",
+    recordRoute("developments", {
+      summary: "A development with all its parts",
+      response: { 200: editorDetailShape },
+    }),
+    ({ params }) => read(params.id),
+  );
+
+  app.patch(
+    "/developments/:id",
+    recordRoute("developments", {
+      summary: "Change, publish, schedule or archive a development",
+      body: developmentChangesSchema,
+      response: { 200: editorDetailShape },
+    }),
+    async ({ user, params: { id }, body: { expectedUpdatedAt, ...fields } }) => {
+      await catalogue.write(user.id, async (change) => {
+        const row = await mustFind(change.trx, "developments", id);
+        await assertNotSavedSince(expectedUpdatedAt, row, async () =>
+          editorDetailShape.parse(await readDevelopment(change.trx, id)),
+        );
+        await updateDevelopment(change, id, fields);
+      });
+      return read(id);
+    },
+  );
+
+  app.put(
+    "/developments/:id/sales-suite",
+    recordRoute("developments", {
+      summary: "Set the sales suite",
+      body: salesSuiteSchema,
+      response: { 200: salesSuiteShape },
+    }),
+    ({ user, params: { id }, body: { expectedUpdatedAt, ...fields } }) =>
+      catalogue.write(user.id, async (change) => {
+        const row = await findSalesSuite(change.trx, id);
+        if (row) await assertNotSavedSince(expectedUpdatedAt, row, () => row);
+        return saveSalesSuite(change, id, fields);
+      }),
+  );
+}

@@ -1,0 +1,19 @@
+import developmentRoutes from "./editor/developmentRoutes.js";
+import partRoutes from "./editor/partRoutes.js";
+import { Catalogue } from "./live/Catalogue.js";
+
+export { default as buyerRoutes } from "./read/routes.js";
+
+/** Gives every feature `app.catalogue`, running for as long as the server does. */
+export const attachCatalogue = (app) => {
+  const catalogue = new Catalogue(app.db, app.log);
+  app.decorate("catalogue", catalogue);
+  app.addHook("onReady", () => catalogue.start(app.settings));
+  app.addHook("preClose", async () => catalogue.streams.closeAll());
+  app.addHook("onClose", () => catalogue.stop());
+};
+
+export async function editorRoutes(app) {
+  app.register(developmentRoutes, { prefix: "/editor" });
+  app.register(partRoutes, { prefix: "/editor" });
+}

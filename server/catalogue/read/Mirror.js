@@ -1,0 +1,159 @@
+import { LRUCache } from "lru-cache";
+import { isVisibleToBuyers } from "../../../domain/developments.js";
+import { ReadyAnswer } from "../../http/ReadyAnswer.js";
+import { readCursor, toCursor } from "../cursor.js";
+import { inPlotOrder, toBuyerPlot, toSummary } from "./buyerRecords.js";
+
+const SYNC_ANSWER_BYTES = 64 * 1024 * 1024;
+
+const byName = new Intl.Collator("en-GB").compare;
+
+/**
+ * What buyers may see of the catalogue, held in memory with its answers ready to send. Applying a
+ * change costs in proportion to that change, and drops only the answers that it makes untrue.
+ */
+export class Mirror {
+  epoch = null;
+  version = 0;
+  // Work on a draft raises `version` but not this, so it costs phones nothing and tells them nothing.
+  #publicVersion = 0;
+  // Every development ever released. A withdrawn one has no summary, and its plots are `removed`.
+  #entries = new Map();
+  #listAnswer = null;
+  #wholeAnswers = {};
+  #syncAnswers = new LRUCache({
+    max: 500,
+    maxSize: SYNC_ANSWER_BYTES,
+    sizeCalculation: (answer) => answer.size,
+  });
+
+  get position() {
+    return { cursor: toCursor(this.epoch, this.#publicVersion), epoch: this.epoch };
+  }
+
+  apply({ epoch, version, developments, parts, plots, removedPlots }) {
+    Object.assign(this, { epoch, version });
+    for (const row of developments) this.#applyDevelopment(row, parts.get(row.id));
+    for (const row of plots) this.#applyPlot(row, { isDeleted: false });
+    for (const row of removedPlots) this.#applyPlot(row, { isDeleted: true });
+    if (developments.length > 0) {
+      this.#listAnswer = null;
+      this.#wholeAnswers = {};
+      this.#syncAnswers.clear();
+    }
+    return this;
+  }
+
+  #applyDevelopment(row, newParts) {
+    const {
+      plots = new Map(),
+      removed = new Map(),
+      parts: heldParts,
+    } = this.#entries.get(row.id) ?? {};
+    const parts = newParts ?? heldParts;
+    const { id, version, detailVersion } = row;
+    const summary = isVisibleToBuyers(row) ? toSummary(row, parts) : null;
+    this.#entries.set(id, {
+      id,
+      version,
+      detailVersion,
+      summary,
+      parts,
+      plots,
+      removed,
+      answer: null,
+    });
+    this.#publicVersion = Math.max(this.#publicVersion, version);
+  }
+
+  #applyPlot(row, { isDeleted }) {
+    const entry = this.#entries.get(row.developmentId);
+    if (!entry) return;
+    if (isDeleted || !entry.summary) {
+      entry.plots.delete(row.id);
+      entry.removed.set(row.id, row.version);
+    } else {
+      const houseType = entry.parts.houseTypes.find(({ id }) => id === row.houseTypeId);
+      entry.plots.set(row.id, toBuyerPlot(row, houseType));
+      entry.removed.delete(row.id);
+    }
+  }
+
+  #entriesAfter(version) {
+    return [...this.#entries.values()].filter((entry) => entry.version > version);
+  }
+
+  #versionAt(cursor) {
+    return readCursor(cursor, { epoch: this.epoch, version: this.version });
+  }
+
+  #everything() {
+    const shown = this.#entriesAfter(-1).filter((entry) => entry.summary);
+    return {
+      plots: shown.flatMap((entry) => [...entry.plots.values()]),
+      removedIds: [],
+      developments: shown.map((entry) => entry.summary),
+      removedDevelopmentIds: [],
+      ...this.position,
+    };
+  }
+
+  /** `cursor` must be one that this mirror can honour. */
+  changesSince(cursor) {
+    const version = this.#versionAt(cursor);
+    const entries = this.#entriesAfter(version);
+    return {
+      plots: entries.flatMap(({ plots }) =>
+        [...plots.values()].filter((plot) => plot.version > version),
+      ),
+      removedIds: entries.flatMap(({ removed }) =>
+        [...removed.keys()].filter((id) => removed.get(id) > version),
+      ),
+      developments: entries.map((entry) => entry.summary).filter(Boolean),
+      removedDevelopmentIds: entries.filter((entry) => !entry.summary).map((entry) => entry.id),
+      ...this.position,
+    };
+  }
+
+  detailsChangedAfter(version) {
+    return this.#entriesAfter(version)
+      .filter((entry) => entry.detailVersion > version)
+      .map(({ id, detailVersion }) => ({ developmentId: id, detailVersion }));
+  }
+
+  #ready(body) {
+    return new ReadyAnswer(body, { "x-epoch": this.epoch });
+  }
+
+  listAnswer() {
+    return (this.#listAnswer ??= this.#ready(
+      this.#entriesAfter(-1)
+        .map((entry) => entry.summary)
+        .filter(Boolean)
+        .sort((a, b) => byName(a.name, b.name) || byName(a.id, b.id)),
+    ));
+  }
+
+  /** Null for a development that buyers cannot see. */
+  detailAnswer(id) {
+    const entry = this.#entries.get(id);
+    if (!entry?.summary) return null;
+    return (entry.answer ??= this.#ready({
+      ...entry.parts,
+      ...entry.summary,
+      plots: inPlotOrder(entry.plots.values()),
+    }));
+  }
+
+  syncAnswer(cursor) {
+    if (!cursor) return (this.#wholeAnswers.first ??= this.#ready(this.#everything()));
+    const held = this.#syncAnswers.get(cursor);
+    if (held) return held;
+    if (this.#versionAt(cursor) === null) {
+      return (this.#wholeAnswers.reset ??= this.#ready({ ...this.#everything(), reset: true }));
+    }
+    const answer = this.#ready(this.changesSince(cursor));
+    this.#syncAnswers.set(cursor, answer);
+    return answer;
+  }
+}

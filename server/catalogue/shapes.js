@@ -1,0 +1,142 @@
+// The catalogue's answers, for the OpenAPI document. Tests hold the real answers to them.
+import { z } from "zod";
+import { DEVELOPMENT_STATUSES } from "../../domain/developments.js";
+import { PLOT_STATUSES } from "../../domain/plotStatus.js";
+import { MEDIA_KINDS } from "../../domain/schemas/catalogue.js";
+
+const [id, time, string, number] = [z.guid(), z.iso.datetime(), z.string(), z.number()];
+const [maybeTime, maybeString, maybeNumber] = [time, string, number].map((type) => type.nullable());
+
+const partOfDevelopment = (fields) =>
+  z.object({ id, developmentId: id, ...fields, updatedAt: time });
+
+const listingFacts = z.object({
+  tenure: maybeString,
+  leaseYears: maybeNumber,
+  serviceChargeGbp: maybeNumber,
+  councilTaxBand: maybeString,
+  energyRating: maybeString,
+  propertyStyle: maybeString,
+  parking: maybeString,
+});
+
+export const salesSuiteShape = partOfDevelopment({
+  name: maybeString,
+  phone: string,
+  email: string,
+  openingHours: string,
+  address: string,
+});
+
+const roomShape = z.object({ id, floorPlanId: id, name: string, lengthM: number, widthM: number });
+
+const floorPlanShape = z.object({
+  id,
+  houseTypeId: id,
+  floorLabel: string,
+  imageUrl: maybeString,
+  sortOrder: number,
+  rooms: z.array(roomShape),
+});
+
+const home = { bedrooms: number, bathrooms: number, areaM2: number, imageUrl: maybeString };
+
+export const houseTypeShape = partOfDevelopment({
+  name: string,
+  ...home,
+  floorPlans: z.array(floorPlanShape),
+});
+
+export const plotShape = partOfDevelopment({
+  houseTypeId: id,
+  houseTypeName: string,
+  ...home,
+  plotNumber: string,
+  status: z.enum(PLOT_STATUSES),
+  priceGbp: maybeNumber,
+  wasPriceGbp: maybeNumber,
+  reducedAt: maybeTime,
+  hotspotX: maybeNumber,
+  hotspotY: maybeNumber,
+  completionNote: maybeString,
+  ...listingFacts.partial().shape,
+  version: number,
+});
+
+export const mediaShape = partOfDevelopment({
+  kind: z.enum(MEDIA_KINDS),
+  url: string,
+  title: string,
+  isCgi: z.boolean(),
+  sortOrder: number,
+});
+
+export const offerShape = partOfDevelopment({
+  title: string,
+  body: string,
+  startsAt: time,
+  endsAt: time,
+  plotIds: z.array(id).nullable(),
+});
+
+const developmentShape = z.object({
+  id,
+  name: string,
+  town: string,
+  county: string,
+  lat: number,
+  lng: number,
+  summary: string,
+  status: z.enum(DEVELOPMENT_STATUSES),
+  sitePlanImageUrl: maybeString,
+  heroMediaUrl: maybeString,
+  heroIsCgi: z.boolean(),
+  ...listingFacts.shape,
+  fromPriceGbp: maybeNumber,
+  availableCount: number,
+  reservedCount: number,
+  comingSoonCount: number,
+  plotCount: number,
+  minBedrooms: maybeNumber,
+  maxBedrooms: maybeNumber,
+  releasedAt: maybeTime,
+  updatedAt: time,
+  version: number,
+  detailVersion: number,
+});
+
+const parts = {
+  salesSuite: salesSuiteShape.nullable(),
+  houseTypes: z.array(houseTypeShape),
+  plots: z.array(plotShape),
+  media: z.array(mediaShape),
+  offers: z.array(offerShape),
+};
+
+export const summaryShape = developmentShape.extend({
+  imageUrl: maybeString,
+  offers: parts.offers,
+});
+export const detailShape = summaryShape.extend(parts);
+
+export const syncShape = z.object({
+  plots: parts.plots,
+  removedIds: z.array(id),
+  developments: z.array(summaryShape),
+  removedDevelopmentIds: z.array(id),
+  cursor: string,
+  epoch: string,
+  reset: z.literal(true).optional(),
+});
+
+export const editorSummaryShape = developmentShape.extend({ publishAt: maybeTime });
+export const editorDetailShape = editorSummaryShape.extend(parts);
+
+export const historyShape = z.object({
+  priceGbp: maybeNumber,
+  status: plotShape.shape.status,
+  previousPriceGbp: maybeNumber,
+  previousStatus: plotShape.shape.status.nullable(),
+  changedAt: time,
+  changedBy: maybeString,
+});

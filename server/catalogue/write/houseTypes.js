@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+import { countOf } from "../../../domain/words.js";
+import { deleteById, insertAll } from "../../db/queries.js";
+import { conflict } from "../../http/errors.js";
+import { insertRecord, mustFind, resendPlots, touchDetail, updateRecord } from "./records.js";
+
+const replaceFloorPlans = async ({ trx }, houseTypeId, floorPlans) => {
+  const replaced = await trx
+    .deleteFrom("floorPlans")
+    .where("houseTypeId", "=", houseTypeId)
+    .returning(["id", "sortOrder"])
+    .execute();
+  for (const [sortOrder, { rooms = [], ...floorPlan }] of floorPlans.entries()) {
+    // Each floor keeps its id, so a plan that a buyer has open stays open.
+    const id =
+      replaced.find((old) => old.sortOrder === sortOrder)?.id ?? floorPlan.id ?? randomUUID();
+    await insertAll(trx, "floorPlans", [{ ...floorPlan, id, houseTypeId, sortOrder }]);
+    const toRow = (room, index) => ({
+      id: randomUUID(),
+      ...room,
+      floorPlanId: id,
+      sortOrder: index,
+    });
+    await insertAll(trx, "rooms", rooms.map(toRow));
+  }
+};
+
+export const createHouseType = async (change, developmentId, { floorPlans = [], ...fields }) => {
+  await touchDetail(change, developmentId);
+  const row = await insertRecord(change, "houseTypes", { ...fields, developmentId });
+  await replaceFloorPlans(change, row.id, floorPlans);
+  return row;
+};
+
+export const updateHouseType = async (change, id, { floorPlans, ...fields }) => {
+  const row = await mustFind(change.trx, "houseTypes", id);
+  await touchDetail(change, row.developmentId);
+  if (floorPlans) await replaceFloorPlans(change, id, floorPlans);
+  await resendPlots(change, "houseTypeId", id);
+  return updateRecord(change, "houseTypes", row, fields);
+};
+
+export const deleteHouseType = async (change, id) => {
+  const row = await mustFind(change.trx, "houseTypes", id);
+  const plots = await change.trx
+    .selectFrom("plots")
+    .select("id")
+    .where("houseTypeId", "=", id)
+    .execute();
+  if (plots.length > 0) {
+    throw conflict(
+      `${row.name} is the house type of ${countOf(plots.length, "plot")}, so it cannot be deleted.`,
+    );
+  }
+  await touchDetail(change, row.developmentId);
+  await deleteById(change.trx, "houseTypes", id);
+};

@@ -1,0 +1,31 @@
+import { once } from "node:events";
+import { get } from "node:http";
+import { createInterface } from "node:readline";
+
+/**
+ * Opens a server's event stream and waits for its greeting, kept as `hello`. `next(name)` gives
+ * the data of the next event of that name; `events` holds all so far; `ended` resolves at its end.
+ */
+export const openStream = async ({ apiUrl }) => {
+  const [response] = await once(get(`${apiUrl}/events`, { agent: false }), "response");
+  const events = [];
+  const taken = new Set();
+  const lines = createInterface({ input: response });
+  // A stream that is cut off has ended, as far as a test is concerned.
+  lines.on("error", () => lines.close());
+  let name;
+  lines.on("line", (line) => {
+    if (line.startsWith("event: ")) name = line.slice(7);
+    if (line.startsWith("data: ")) events.push({ name, data: JSON.parse(line.slice(6)) });
+  });
+  const ended = new Promise((resolve) => response.on("close", resolve));
+
+  const next = async (wanted) => {
+    for (;;) {
+      const event = events.find((each) => each.name === wanted && !taken.has(each));
+      if (event) return taken.add(event) && event.data;
+      await once(lines, "line");
+    }
+  };
+  return { hello: await next("hello"), events, next, ended, close: () => response.destroy() };
+};
