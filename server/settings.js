@@ -22,6 +22,7 @@ const environment = z.object({
     .optional(),
   PUBLIC_URL: address(/^https?$/, "https://homes.example.com"),
   SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
+  MAIL_FROM: z.string().optional(),
   SUPPORT_CONTACT: z.string().optional(),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info")
@@ -49,6 +50,7 @@ export const readSettings = (env = process.env, { isSample = false } = {}) => {
     databaseUrl: isSample ? null : (given.DATABASE_URL ?? null),
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, "") ?? null,
     smtpUrl: given.SMTP_URL ?? null,
+    mailFrom: given.MAIL_FROM ?? null,
     supportContact: given.SUPPORT_CONTACT ?? null,
     logLevel: given.LOG_LEVEL,
   };

@@ -126,6 +126,7 @@ export const syncShape = z.object({
   removedDevelopmentIds: z.array(id),
   cursor: string,
   epoch: string,
+  version: number,
   reset: z.literal(true).optional(),
 });
 

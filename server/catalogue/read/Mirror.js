@@ -28,7 +28,9 @@ export class Mirror {
   });
 
   get position() {
-    return { cursor: toCursor(this.epoch, this.#publicVersion), epoch: this.epoch };
+    const { epoch } = this;
+    const version = this.#publicVersion;
+    return { cursor: toCursor(epoch, version), epoch, version };
   }
 
   apply({ epoch, version, developments, parts, plots, removedPlots }) {
