@@ -79,7 +79,7 @@ export const activeFilters = (filters) => [
 
 const UNREADABLE_PRICE = "Type a price such as 450000, £450,000 or 450k";
 
-/** Reads a typed minimum and maximum as `{range}`, or as `{errors}` to show beside the fields. */
+/** Reads a typed minimum and maximum as `{range, errors}`. A bound with an error sets no limit. */
 export const readPriceRange = (typed) => {
   const range = {};
   const errors = {};
@@ -90,8 +90,9 @@ export const readPriceRange = (typed) => {
   if (range.maxPriceGbp !== null && range.minPriceGbp > range.maxPriceGbp) {
     const [min, max] = [range.minPriceGbp, range.maxPriceGbp].map(formatPrice);
     errors.maxPriceGbp = `The minimum, ${min}, is above the maximum, ${max}`;
+    range.maxPriceGbp = null;
   }
-  return Object.keys(errors).length > 0 ? { errors } : { range };
+  return { range, errors };
 };
 
 // One price change re-sorts the whole catalogue, so each plot's key is worked out only once.

@@ -117,15 +117,18 @@ test("prices are read however they are typed, and a blank is no limit", () => {
   for (const typed of ["450000", "£450,000", "450k", " 450K "]) {
     assert.deepEqual(readPriceRange({ minPriceGbp: " ", maxPriceGbp: typed }), {
       range: { minPriceGbp: null, maxPriceGbp: 450_000 },
+      errors: {},
     });
   }
 });
 
 test("an unreadable price and a minimum above the maximum are explained", () => {
   assert.deepEqual(readPriceRange({ minPriceGbp: "lots", maxPriceGbp: "" }), {
+    range: { minPriceGbp: null, maxPriceGbp: null },
     errors: { minPriceGbp: "Type a price such as 450000, £450,000 or 450k" },
   });
   assert.deepEqual(readPriceRange({ minPriceGbp: "500k", maxPriceGbp: "450k" }), {
+    range: { minPriceGbp: 500_000, maxPriceGbp: null },
     errors: { maxPriceGbp: "The minimum, £500,000, is above the maximum, £450,000" },
   });
 });

@@ -1,4 +1,47 @@
-// Shell, owner: map. Props: { navigation }
-const SearchScreen = () => null;
+import { countOf } from "@new-homes/domain/words";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import Page from "../components/page/Page";
+import PageTitle from "../components/page/PageTitle";
+import FilterBar from "../components/search/FilterBar";
+import SearchResults from "../components/search/SearchResults";
+import Button from "../components/ui/Button";
+import Text from "../components/ui/Text";
+import usePlotSearch from "../hooks/search/usePlotSearch";
+import SearchFiltersModal from "../modals/SearchFiltersModal";
+
+const SearchScreen = () => {
+  const search = usePlotSearch();
+  const { matches, hasPlots, filters, setFilters } = search;
+  const [isChoosing, setChoosing] = useState(false);
+  const isFocused = useIsFocused();
+
+  return (
+    <Page>
+      <PageTitle title="Search">
+        {hasPlots && (
+          <Button
+            label="Filters"
+            icon="options-outline"
+            kind="secondary"
+            isSmall
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </PageTitle>
+      <FilterBar filters={filters} onChange={setFilters} />
+      {matches.length > 0 && (
+        <Text variant="caption" tone="slate" aria-live="polite" className="px-4 py-1.5">
+          {countOf(matches.length, "plot")}
+          {matches.length > 1 && " · available first, lowest price first"}
+        </Text>
+      )}
+      <SearchResults search={search} />
+      {isChoosing && isFocused && (
+        <SearchFiltersModal search={search} onClose={() => setChoosing(false)} />
+      )}
+    </Page>
+  );
+};
 
 export default SearchScreen;

@@ -1,19 +1,12 @@
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import useMeasuredSize from "../../hooks/useMeasuredSize";
 import { cameraToFit } from "./camera";
 import MapContext from "./MapContext";
 import MapSurface from "./MapSurface";
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-
-const useMeasuredSize = () => {
-  const [size, setSize] = useState(null);
-  const onLayout = ({ nativeEvent: { layout } }) => {
-    // In a browser, a screen that another one covers measures nothing.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
-  };
-  return [size, onLayout];
-};
 
 /**
  * The app's map: Google's on a phone and Leaflet in a browser. Its children are `MapPin`s and
@@ -30,6 +23,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   const surfaceRef = useRef(null);
   const isFollowing = useRef(true);
   const [size, onLayout] = useMeasuredSize();
+  const reducesMotion = useReducedMotion();
   const [settled, setSettled] = useState(null);
 
   const { top, right, bottom, left } = { ...NO_INSETS, ...insets };
@@ -76,6 +70,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
             camera={camera}
             size={size}
             insets={edges}
+            reducesMotion={reducesMotion}
             onGesture={stopFollowing}
             onSettle={(rested) => {
               setSettled(rested);

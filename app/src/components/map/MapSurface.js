@@ -1,7 +1,6 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
-import { useReducedMotion } from "react-native-reanimated";
 import { MAX_ZOOM, MIN_ZOOM } from "./camera";
 import MAP_COLOURS from "./mapColours";
 
@@ -29,11 +28,10 @@ const toGoogleCamera = ({ lat, lng, zoom }) => ({
 const toPosition = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 
 /** Google's map, as `MapCanvas` drives it. */
-const MapSurface = ({ ref, camera, insets, label, rings = [], children, ...on }) => {
+const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], children, ...on }) => {
   const map = useRef(null);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [isReady, setReady] = useState(false);
-  const reducesMotion = useReducedMotion();
 
   useImperativeHandle(ref, () =>
     isReady

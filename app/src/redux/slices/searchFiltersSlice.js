@@ -1,6 +1,18 @@
-// Shell: map replaces this file.
+import { NO_FILTERS } from "@new-homes/domain/plotFilters";
 import { createSlice } from "@reduxjs/toolkit";
 
-const searchFiltersSlice = createSlice({ name: "searchFilters", initialState: {}, reducers: {} });
+const searchFiltersSlice = createSlice({
+  name: "searchFilters",
+  initialState: { chosen: NO_FILTERS },
+  reducers: {
+    filtersChanged: (state, { payload: filters }) => {
+      state.chosen = filters;
+    },
+  },
+});
+
+export const { filtersChanged } = searchFiltersSlice.actions;
+
+export const selectSearchFilters = (state) => state.searchFilters.chosen;
 
 export default searchFiltersSlice.reducer;

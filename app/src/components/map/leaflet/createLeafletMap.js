@@ -5,8 +5,6 @@ import MAP_COLOURS from "../mapColours";
 import drawBackdrop from "./drawBackdrop";
 import "./map.css";
 
-const prefersStill = () => matchMedia("(prefers-reduced-motion: reduce)").matches;
-
 /**
  * Leaflet in `container`, speaking in cameras whose centre is that of the uncovered map.
  * `getProps` gives the surface's props as they are now.
@@ -23,8 +21,8 @@ const createLeafletMap = (container, getProps) => {
     maxZoom: MAX_ZOOM,
     zoomSnap: 0,
     wheelPxPerZoomLevel: 40,
-    zoomAnimation: !prefersStill(),
-    inertia: !prefersStill(),
+    zoomAnimation: !getProps().reducesMotion,
+    inertia: !getProps().reducesMotion,
     zoomControl: false,
     attributionControl: false,
     // A covered screen has no size, and Leaflet would lose its place by measuring it.
@@ -39,7 +37,7 @@ const createLeafletMap = (container, getProps) => {
     waitingCamera = isZooming ? target : null;
     if (isZooming) return;
     const { lat, lng, zoom } = shiftCamera(target, offset(-1));
-    map.setView([lat, lng], zoom, options ?? { animate: !prefersStill() });
+    map.setView([lat, lng], zoom, options ?? { animate: !getProps().reducesMotion });
   };
   moveTo(getProps().camera, { animate: false });
 

@@ -1,0 +1,92 @@
+import { isNewRelease } from "@new-homes/domain/developments";
+import { formatMiles } from "@new-homes/domain/distance";
+import { countOf } from "@new-homes/domain/words";
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef } from "react";
+import { View } from "react-native";
+import useNow from "../../hooks/useNow";
+import AlertPrompt from "../alerts/AlertPrompt";
+import EmptyState from "../ui/EmptyState";
+import LoadFailed from "../ui/LoadFailed";
+import RowsSkeleton from "../ui/RowsSkeleton";
+import Text from "../ui/Text";
+import DevelopmentRow from "./DevelopmentRow";
+import nearestFirst from "./nearestFirst";
+
+const newestFirst = (developments) =>
+  developments
+    .map((development) => ({ development }))
+    .sort((a, b) => Date.parse(b.development.releasedAt) - Date.parse(a.development.releasedAt));
+
+const NoRows = ({ isLoading, error, refresh, isRefreshing }) => {
+  if (isLoading) return <RowsSkeleton />;
+  if (error) return <LoadFailed what="developments" onRetry={refresh} isRetrying={isRefreshing} />;
+  return (
+    <EmptyState
+      icon="home-outline"
+      title="No developments yet"
+      message="New ones appear here the moment they are released."
+    />
+  );
+};
+
+/** Nearest first from `centre`, or newest first when there is none. */
+const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ...listProps }) => {
+  const { developments } = catalogue;
+  const list = useRef(null);
+  const now = useNow();
+  const rows = useMemo(
+    () => (centre ? nearestFirst(developments, centre) : newestFirst(developments)),
+    [developments, centre],
+  );
+
+  const firstId = rows[0]?.development.id;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstId]);
+
+  const count = countOf(rows.length, "development");
+  const order = centre ? "nearest first" : "newest first";
+
+  return (
+    <FlashList
+      {...listProps}
+      ref={list}
+      testID="development-list"
+      data={rows}
+      keyExtractor={({ development }) => development.id}
+      // It would follow a row to its new place each time the list re-sorts.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: { development, metres } }) => (
+        <DevelopmentRow
+          development={development}
+          miles={centre ? formatMiles(metres) : null}
+          isNew={isNewRelease(development, now)}
+          isUnseen={unseen.includes(development)}
+          onOpen={onOpen}
+        />
+      )}
+      ListHeaderComponent={
+        rows.length > 0 ? (
+          <Text
+            variant="label"
+            tone="slate"
+            role="heading"
+            aria-level={2}
+            className="px-4 pb-1 text-center"
+          >
+            {rows.length > 1 ? `${count}, ${order}` : count}
+          </Text>
+        ) : null
+      }
+      ListEmptyComponent={<NoRows {...catalogue} />}
+      ListFooterComponent={
+        <View className="px-4 pt-3" style={{ paddingBottom: 16 + spaceBelow }}>
+          {!catalogue.isLoading && !catalogue.error && <AlertPrompt />}
+        </View>
+      }
+    />
+  );
+};
+
+export default DevelopmentList;

@@ -1,0 +1,55 @@
+import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/developments";
+import { dotted } from "@new-homes/domain/words";
+import { memo } from "react";
+import { View } from "react-native";
+import Icon from "../ui/Icon";
+import Picture from "../ui/Picture";
+import Pill from "../ui/Pill";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+const DevelopmentRow = ({ development, miles, isNew, isUnseen, onOpen }) => {
+  const { id, name, town, county, imageUrl, offers } = development;
+  return (
+    <Touchable
+      testID="development-row"
+      className="flex-row gap-3.5 px-4 py-2"
+      onPress={() => onOpen(id)}
+    >
+      <View className="w-[27%] max-w-[148px]">
+        <Picture url={imageUrl} className="min-h-[96px] grow rounded-picture" />
+        {isNew && <Pill label="New" className="absolute left-2 top-2" />}
+      </View>
+      <View className="flex-1 justify-center gap-px">
+        {isUnseen && (
+          <View className="flex-row items-center gap-1.5">
+            <View className="h-2 w-2 rounded-full bg-heart" />
+            <Text variant="tag" className="shrink">
+              Released since you last looked
+            </Text>
+          </View>
+        )}
+        <Text variant="heading">{name}</Text>
+        <Text variant="caption" tone="slate">
+          {dotted(`${town}, ${county}`, miles)}
+        </Text>
+        <Text variant="price" className="mt-0.5">
+          {fromPriceLabel(development)}
+        </Text>
+        <Text variant="caption" tone="slate">
+          {availabilityLabel(development)}
+        </Text>
+        {offers.length > 0 && (
+          <View className="mt-0.5 flex-row items-center gap-1">
+            <Icon name="pricetag-outline" size={13} tone="pine" />
+            <Text variant="tag" tone="pine" numberOfLines={1} className="shrink">
+              {offers.length === 1 ? offers[0].title : `${offers.length} offers`}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+export default memo(DevelopmentRow);

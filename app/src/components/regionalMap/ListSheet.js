@@ -1,0 +1,76 @@
+import BottomSheet, { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useRef } from "react";
+import { BackHandler, Platform, View } from "react-native";
+import Grabber from "../ui/Grabber";
+import plainSheet from "../ui/plainSheet";
+import Touchable from "../ui/Touchable";
+import DevelopmentList from "./DevelopmentList";
+
+export const STOPS = { low: 0, half: 1, full: 2 };
+
+const HANDLE_HEIGHT = 25;
+
+/** The sheet's height at each stop, on a screen of this `height` whose `top` must stay clear. */
+export const sheetHeights = (height, top) => [64, Math.round(height * 0.44), height - top];
+
+/** A drag moves the sheet. So does a press here, for a mouse, a keyboard or a screen reader. */
+const Handle = ({ isFull }) => {
+  const { snapToIndex } = useBottomSheet();
+  return (
+    // The target reaches down over the list's heading, to be large enough for a thumb.
+    <View style={{ height: HANDLE_HEIGHT }}>
+      <Touchable
+        aria-label={isFull ? "Show the map" : "Show the whole list"}
+        className="h-11 rounded-t-sheet"
+        onPress={() => snapToIndex(isFull ? STOPS.half : STOPS.full)}
+      >
+        <Grabber />
+      </Touchable>
+    </View>
+  );
+};
+
+const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...listProps }) => {
+  const sheet = useRef(null);
+  const snapPoints = useMemo(() => [low, half, full], [low, half, full]);
+  const scrollable = useBottomSheetScrollableCreator();
+  const isFull = stop === STOPS.full;
+  const handle = useCallback(() => <Handle isFull={isFull} />, [isFull]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isFull || Platform.OS !== "android") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        sheet.current.snapToIndex(STOPS.half);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isFull]),
+  );
+
+  return (
+    <BottomSheet
+      {...plainSheet}
+      ref={sheet}
+      index={STOPS.half}
+      snapPoints={snapPoints}
+      animateOnMount={false}
+      animatedPosition={position}
+      handleComponent={handle}
+      onChange={onStop}
+    >
+      {/* In a browser the list draws every row unless something limits its height. */}
+      <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
+        <DevelopmentList
+          {...listProps}
+          renderScrollComponent={scrollable}
+          // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
+          spaceBelow={isFull ? 0 : full - half}
+        />
+      </View>
+    </BottomSheet>
+  );
+};
+
+export default ListSheet;

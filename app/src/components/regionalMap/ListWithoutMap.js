@@ -1,0 +1,25 @@
+import useNearMe from "../../hooks/map/useNearMe";
+import Page from "../page/Page";
+import PageTitle from "../page/PageTitle";
+import DevelopmentList from "./DevelopmentList";
+import NearMeButton from "./NearMeButton";
+
+/** The first screen of a phone build that has no Maps key. */
+const ListWithoutMap = (list) => {
+  const nearMe = useNearMe();
+  return (
+    <Page>
+      <PageTitle title="New homes">
+        <NearMeButton nearMe={nearMe} />
+      </PageTitle>
+      <DevelopmentList
+        {...list}
+        centre={nearMe.position}
+        onRefresh={list.catalogue.refresh}
+        refreshing={list.catalogue.isRefreshing}
+      />
+    </Page>
+  );
+};
+
+export default ListWithoutMap;

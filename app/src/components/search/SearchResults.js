@@ -1,0 +1,59 @@
+import { NO_FILTERS } from "@new-homes/domain/plotFilters";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useLayoutEffect, useRef } from "react";
+import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
+import PlotRow from "../plot/PlotRow";
+import EmptyState from "../ui/EmptyState";
+import LoadFailed from "../ui/LoadFailed";
+import RowsSkeleton from "../ui/RowsSkeleton";
+
+const NoRows = ({ search: { isLoading, error, hasPlots, setFilters }, refresh, isRefreshing }) => {
+  if (isLoading) return <RowsSkeleton />;
+  if (error) return <LoadFailed what="the plots" onRetry={refresh} isRetrying={isRefreshing} />;
+  return hasPlots ? (
+    <EmptyState
+      icon="search-outline"
+      title="No plots match"
+      message="Try another town or a wider price range."
+      action={{ label: "Clear filters", onPress: () => setFilters(NO_FILTERS) }}
+    />
+  ) : (
+    <EmptyState
+      icon="home-outline"
+      title="No plots yet"
+      message="They appear here the moment a development is released."
+    />
+  );
+};
+
+const placeOf = (development) => development && `${development.name}, ${development.town}`;
+
+const SearchResults = ({ search }) => {
+  const { matches, filters, developmentsById } = search;
+  const live = useLiveRefresh();
+  const list = useRef(null);
+  useScrollToTop(list);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="search-results"
+      data={matches}
+      keyExtractor={(plot) => plot.id}
+      // It would follow a row to its new place when a change of price or status re-sorts the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: plot }) => (
+        <PlotRow plot={plot} place={placeOf(developmentsById.get(plot.developmentId))} />
+      )}
+      ListEmptyComponent={<NoRows search={search} {...live} />}
+      onRefresh={live.refresh}
+      refreshing={live.isRefreshing}
+    />
+  );
+};
+
+export default SearchResults;

@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { findMyPosition } from "../../services/location";
+import { showToast } from "../../utils/toast";
+
+const PROBLEMS = {
+  denied: "Location access is turned off for this app.",
+  off: "Location is switched off on this device.",
+  unavailable: "We couldn’t find your location.",
+};
+
+/** `locate()` looks for the buyer and calls `onResult` with their position, or with null. */
+const useNearMe = (onResult) => {
+  const [position, setPosition] = useState(null);
+  const [isLocating, setLocating] = useState(false);
+
+  const locate = async () => {
+    setLocating(true);
+    const { position: found = null, problem } = await findMyPosition();
+    setLocating(false);
+    setPosition(found);
+    onResult?.(found);
+    if (problem) {
+      showToast(`${PROBLEMS[problem]} Showing the southern region.`, { icon: "navigate-outline" });
+    }
+  };
+
+  return { position, isLocating, locate };
+};
+
+export default useNearMe;

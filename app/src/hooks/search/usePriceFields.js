@@ -1,0 +1,44 @@
+import { formatPrice } from "@new-homes/domain/money";
+import { readPriceRange } from "@new-homes/domain/plotFilters";
+import { useEffect, useState } from "react";
+
+/** "450," and a maximum of "4" are both steps towards a good price, so an error waits for a pause. */
+const PAUSE_MS = 700;
+
+const toText = (gbp) => (gbp === null ? "" : formatPrice(gbp));
+
+const textsOf = ({ minPriceGbp, maxPriceGbp }) => ({
+  minPriceGbp: toText(minPriceGbp),
+  maxPriceGbp: toText(maxPriceGbp),
+});
+
+/** The minimum and maximum as they are typed. Each keystroke updates the filters. */
+const usePriceFields = (filters, setFilters) => {
+  const [typed, setTyped] = useState(() => textsOf(filters));
+  const [pausedAt, setPausedAt] = useState(typed);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedAt(typed), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const { errors } = readPriceRange(typed);
+
+  const fieldProps = (bound) => ({
+    value: typed[bound],
+    onChangeText: (text) => {
+      const next = { ...typed, [bound]: text };
+      setTyped(next);
+      setFilters({ ...filters, ...readPriceRange(next).range });
+    },
+  });
+
+  return {
+    fieldProps,
+    isValid: Object.keys(errors).length === 0,
+    errors: pausedAt === typed ? errors : {},
+    resetTo: (shown) => setTyped(textsOf(shown)),
+  };
+};
+
+export default usePriceFields;

@@ -1,0 +1,92 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { NO_FILTERS } from "@new-homes/domain/plotFilters";
+import { countOf } from "@new-homes/domain/words";
+import { useRef } from "react";
+import { Modal, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ChoiceGroup from "../components/search/ChoiceGroup";
+import PriceRange from "../components/search/PriceRange";
+import Button from "../components/ui/Button";
+import Grabber from "../components/ui/Grabber";
+import plainSheet from "../components/ui/plainSheet";
+import Text from "../components/ui/Text";
+import { PAGE_WIDTH } from "../constants/theme";
+import usePriceFields from "../hooks/search/usePriceFields";
+
+const SNAP_POINTS = ["65%", "90%"];
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessibilityLabel="Close filters"
+    accessibilityHint={null}
+  />
+);
+
+/** Each choice takes effect at once, so however the sheet is closed, nothing is lost. */
+const SearchFiltersModal = ({ search: { matches, filters, setFilters, getChoices }, onClose }) => {
+  const sheet = useRef(null);
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const prices = usePriceFields(filters, setFilters);
+  const group = { choices: getChoices(), filters, onChange: setFilters };
+
+  const reset = () => {
+    prices.resetTo(NO_FILTERS);
+    setFilters(NO_FILTERS);
+  };
+
+  return (
+    // The system's modal brings Android's Back, the Escape key and a screen reader's focus with it.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Filters"
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <BottomSheet
+          {...plainSheet}
+          ref={sheet}
+          snapPoints={SNAP_POINTS}
+          enablePanDownToClose
+          backdropComponent={Backdrop}
+          handleComponent={Grabber}
+          style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
+          onClose={onClose}
+        >
+          <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
+            <Text variant="heading" role="heading" aria-level={2} className="grow">
+              Filters
+            </Text>
+            <Button label="Reset" kind="plain" isSmall onPress={reset} />
+            <Button
+              label={`Show ${countOf(matches.length, "plot")}`}
+              aria-live="polite"
+              isSmall
+              disabled={!prices.isValid}
+              onPress={onClose}
+            />
+          </View>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            // At the lower stop a quarter of the sheet is off screen, and a wheel must reach its end.
+            contentContainerStyle={{ paddingBottom: bottom + 16 + height * 0.25 }}
+          >
+            {/* First, and raised on focus, so that the keyboard never covers it. */}
+            <PriceRange prices={prices} onFocus={() => sheet.current.expand()} />
+            <ChoiceGroup title="Bedrooms" icon="bed-outline" list="bedrooms" {...group} />
+            <ChoiceGroup title="Status" icon="key-outline" list="statuses" {...group} />
+            <ChoiceGroup title="Town" icon="location-outline" list="towns" {...group} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+export default SearchFiltersModal;
