@@ -1,0 +1,6 @@
+module.exports = {
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+};
