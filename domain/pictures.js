@@ -6,3 +6,21 @@ export const pictureAtSize = (url, size) =>
   url.replace(/^(\/media\/[\w-]+)\/screen\.webp$/, `$1/${size}.webp`);
 
 export const isVideoUrl = (url) => /\.(mp4|mov|m4v|webm)$/i.test(url);
+
+/** A development's hero, then its other pictures. A summary has no `media`, and gives the first. */
+export const heroSlides = ({ name, heroMediaUrl, heroIsCgi, imageUrl, media }) => {
+  const firstUrl = heroMediaUrl ?? imageUrl;
+  const pictures = (media ?? []).filter(({ kind }) => kind === "image");
+  const first = pictures.find(({ url }) => url === firstUrl) ?? { url: firstUrl, title: name };
+  return [
+    { ...first, isCgi: heroIsCgi || first.isCgi },
+    ...pictures.filter((other) => other !== first),
+  ]
+    .filter(({ url }) => url)
+    .map(({ url, title, isCgi }) => ({
+      url,
+      title,
+      isCgi: Boolean(isCgi),
+      isVideo: isVideoUrl(url),
+    }));
+};

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import AlertListener from "../components/alerts/AlertListener";
 import { colours } from "../constants/theme";
+import useSession from "../hooks/useSession";
 import CompareScreen from "../screens/CompareScreen";
 import DevelopmentScreen from "../screens/DevelopmentScreen";
 import FloorPlanScreen from "../screens/FloorPlanScreen";
@@ -25,39 +26,48 @@ const documentTitle = {
   formatter: (options) => (options?.title ? `${options.title} · New Homes` : "New Homes"),
 };
 
-const RootNavigator = () => (
-  <NavigationContainer
-    ref={navigationRef}
-    linking={linking}
-    theme={theme}
-    documentTitle={documentTitle}
-  >
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={screenLayout}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Development" component={DevelopmentScreen} />
-      <Stack.Screen name="Plot" component={PlotScreen} />
-      <Stack.Screen
-        name="FloorPlan"
-        component={FloorPlanScreen}
-        options={{ title: "Floor plan" }}
-      />
-      <Stack.Screen name="Tour" component={TourScreen} options={{ title: "Tour" }} />
-      <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
-      <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: "Sign in" }} />
-      <Stack.Screen
-        name="Register"
-        component={RegisterScreen}
-        options={{ title: "Create an account" }}
-      />
-      <Stack.Screen
-        name="ForgotPassword"
-        component={ForgotPasswordScreen}
-        options={{ title: "Forgotten password" }}
-      />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
-    </Stack.Navigator>
-    <AlertListener />
-  </NavigationContainer>
-);
+const RootNavigator = () => {
+  const { user } = useSession();
+  const screenOptions = useStackOptions();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+    >
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Development" component={DevelopmentScreen} />
+        <Stack.Screen name="Plot" component={PlotScreen} />
+        <Stack.Screen
+          name="FloorPlan"
+          component={FloorPlanScreen}
+          options={{ title: "Floor plan" }}
+        />
+        <Stack.Screen name="Tour" component={TourScreen} options={{ title: "Tour" }} />
+        <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
+        {/* Signing in drops these from the stack, which returns to wherever they were opened. */}
+        {!user && (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: "Sign in" }} />
+            <Stack.Screen
+              name="Register"
+              component={RegisterScreen}
+              options={{ title: "Create an account" }}
+            />
+            <Stack.Screen
+              name="ForgotPassword"
+              component={ForgotPasswordScreen}
+              options={{ title: "Forgotten password" }}
+            />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      <AlertListener />
+    </NavigationContainer>
+  );
+};
 
 export default RootNavigator;

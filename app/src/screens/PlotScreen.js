@@ -1,4 +1,80 @@
-// Shell, owner: lead. Props: route
-const PlotScreen = () => null;
+import { plotTitle } from "@new-homes/domain/plots";
+import { RefreshControl, ScrollView } from "react-native";
+import CompareBar from "../components/compare/CompareBar";
+import CompareButton from "../components/compare/CompareButton";
+import HeartButton from "../components/favourites/HeartButton";
+import BottomBar from "../components/page/BottomBar";
+import NoLongerListed from "../components/page/NoLongerListed";
+import Page from "../components/page/Page";
+import ShareButton from "../components/page/ShareButton";
+import TopBar from "../components/page/TopBar";
+import PlotDetails from "../components/plot/PlotDetails";
+import PlotSkeleton from "../components/plot/PlotSkeleton";
+import Button from "../components/ui/Button";
+import LoadFailed from "../components/ui/LoadFailed";
+import useDevelopment from "../hooks/catalogue/useDevelopment";
+import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
+import usePlot from "../hooks/catalogue/usePlot";
+import useScreenTitle from "../hooks/useScreenTitle";
+
+const PlotScreen = ({ navigation, route }) => {
+  const { plotId } = route.params;
+  const { plot, error, isWithdrawn } = usePlot(plotId);
+  const developmentId = plot?.developmentId;
+  const { development, detailError } = useDevelopment(developmentId);
+  const { refresh, isRefreshing } = useLiveRefresh();
+  useScreenTitle(plot && plotTitle(plot));
+
+  if (!plot || isWithdrawn) {
+    return (
+      <Page>
+        <TopBar />
+        {isWithdrawn ? (
+          <NoLongerListed what="plot" />
+        ) : error ? (
+          <LoadFailed what="this plot" onRetry={refresh} isRetrying={isRefreshing} />
+        ) : (
+          <PlotSkeleton />
+        )}
+      </Page>
+    );
+  }
+
+  const mainAction =
+    plot.status === "sold"
+      ? { label: "See the other plots", params: { developmentId } }
+      : { label: "Arrange a viewing", params: { developmentId, tab: "contact", plotId } };
+
+  return (
+    <Page>
+      <TopBar>
+        <ShareButton
+          title={[plotTitle(plot), development?.name].filter(Boolean).join(", ")}
+          path={`/plots/${plotId}`}
+        />
+        <CompareButton plot={plot} />
+        <HeartButton plot={plot} />
+      </TopBar>
+      <ScrollView
+        testID="plot-details"
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      >
+        <PlotDetails
+          plot={plot}
+          development={development}
+          isUnreachable={Boolean(detailError)}
+          onRetry={refresh}
+        />
+      </ScrollView>
+      <CompareBar />
+      <BottomBar>
+        <Button
+          label={mainAction.label}
+          onPress={() => navigation.push("Development", mainAction.params)}
+        />
+      </BottomBar>
+    </Page>
+  );
+};
 
 export default PlotScreen;

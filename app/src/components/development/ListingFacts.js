@@ -1,0 +1,13 @@
+import { describeFacts } from "@new-homes/domain/listingFacts";
+import { View } from "react-native";
+import ValueRow from "../ui/ValueRow";
+
+const ListingFacts = ({ facts }) => (
+  <View>
+    {describeFacts(facts).map((fact) => (
+      <ValueRow key={fact.label} {...fact} />
+    ))}
+  </View>
+);
+
+export default ListingFacts;

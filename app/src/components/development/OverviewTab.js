@@ -1,0 +1,109 @@
+import { countOf } from "@new-homes/domain/words";
+import { sortForSearch } from "@new-homes/domain/plotFilters";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { PAGE_WIDTH } from "../../constants/theme";
+import useDevelopmentPlots from "../../hooks/catalogue/useDevelopmentPlots";
+import AlertPrompt from "../alerts/AlertPrompt";
+import CompareBar from "../compare/CompareBar";
+import BottomBar from "../page/BottomBar";
+import PlotRow from "../plot/PlotRow";
+import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
+import Button from "../ui/Button";
+import Grabber from "../ui/Grabber";
+import LoadFailed from "../ui/LoadFailed";
+import SectionHeading from "../ui/SectionHeading";
+import Text from "../ui/Text";
+import DevelopmentHeading from "./DevelopmentHeading";
+import FadingTopBar from "./FadingTopBar";
+import HeroCarousel from "./HeroCarousel";
+import ListingFacts from "./ListingFacts";
+
+// The list re-sorts as plots sell, and FlashList would follow the row that moved.
+const STAY_PUT = { disabled: true };
+
+const renderPlot = ({ item }) => <PlotRow plot={item} />;
+const plotKey = (plot) => plot.id;
+
+const NoPlots = ({ isLoading, error, onRetry }) => {
+  if (isLoading) return <PlotRowsSkeleton />;
+  if (error) return <LoadFailed what="the plots" onRetry={onRetry} />;
+  return (
+    <Text tone="slate" className="p-6 text-center">
+      The plots are still to be announced.
+    </Text>
+  );
+};
+
+const OverviewTab = ({
+  development,
+  isActive,
+  tabs,
+  share,
+  refresh,
+  isRefreshing,
+  onChooseTab,
+}) => {
+  const { plots, isLoading, error } = useDevelopmentPlots(development.id);
+  const ordered = useMemo(() => sortForSearch(plots), [plots]);
+  const window = useWindowDimensions();
+  const heroHeight = Math.round(window.height * 0.44);
+  const scrollY = useSharedValue(0);
+  const hasAvailable = development.availableCount > 0;
+
+  const header = (
+    <>
+      <HeroCarousel
+        development={development}
+        width={Math.min(window.width, PAGE_WIDTH)}
+        height={heroHeight}
+        isActive={isActive}
+      />
+      <View className="-mt-[30px] rounded-t-sheet bg-paper">
+        <Grabber />
+        <DevelopmentHeading development={development} />
+        {tabs}
+        <View className="gap-3 px-4 pt-4">
+          <Text>{development.summary}</Text>
+          {!hasAvailable && <AlertPrompt development={development} />}
+          <ListingFacts facts={development} />
+        </View>
+        {ordered.length > 0 && <SectionHeading>{countOf(ordered.length, "plot")}</SectionHeading>}
+      </View>
+    </>
+  );
+
+  return (
+    <View className="flex-1 bg-paper">
+      <FadingTopBar title={development.name} scrollY={scrollY} solidAt={heroHeight - 90}>
+        {share}
+      </FadingTopBar>
+      <View className="w-full max-w-page flex-1 self-center">
+        <FlashList
+          testID="overview"
+          data={ordered}
+          keyExtractor={plotKey}
+          renderItem={renderPlot}
+          maintainVisibleContentPosition={STAY_PUT}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<NoPlots isLoading={isLoading} error={error} onRetry={refresh} />}
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          scrollEventThrottle={16}
+          onScroll={(event) => scrollY.set(event.nativeEvent.contentOffset.y)}
+        />
+      </View>
+      <CompareBar />
+      <BottomBar>
+        <Button
+          label={hasAvailable ? "Choose a plot" : "Register interest"}
+          onPress={() => onChooseTab(hasAvailable ? "site" : "contact")}
+        />
+      </BottomBar>
+    </View>
+  );
+};
+
+export default OverviewTab;

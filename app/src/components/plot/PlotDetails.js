@@ -1,0 +1,79 @@
+import { factsForPlot } from "@new-homes/domain/listingFacts";
+import { offerAppliesTo } from "@new-homes/domain/offers";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import AlertPrompt from "../alerts/AlertPrompt";
+import ListingFacts from "../development/ListingFacts";
+import OfferBanner from "../development/OfferBanner";
+import LoadFailed from "../ui/LoadFailed";
+import MenuRow from "../ui/MenuRow";
+import Picture from "../ui/Picture";
+import SectionHeading from "../ui/SectionHeading";
+import Skeleton, { Bone } from "../ui/Skeleton";
+import FactStrip from "./FactStrip";
+import FloorPlans from "./FloorPlans";
+import PlotHeading from "./PlotHeading";
+
+const PlansPending = ({ isUnreachable, onRetry }) =>
+  isUnreachable ? (
+    <LoadFailed what="the floor plans" onRetry={onRetry} />
+  ) : (
+    <Skeleton>
+      <Bone className="h-80 rounded-picture" />
+    </Skeleton>
+  );
+
+/** The body of the Plot screen. The price can be known before the development's floor plans are. */
+const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
+  const navigation = useNavigation();
+  const { id: plotId, developmentId } = plot;
+  const facts = factsForPlot(plot, development ?? {});
+  const houseType = development?.houseTypes?.find(({ id }) => id === plot.houseTypeId);
+  return (
+    <View className="gap-4 px-4 pb-6">
+      <PlotHeading plot={plot} development={development} />
+      {plot.status === "coming_soon" && <AlertPrompt plot={plot} />}
+      <FactStrip plot={plot} tenure={facts.tenure} />
+      {houseType ? (
+        <FloorPlans plotId={plotId} floorPlans={houseType.floorPlans} />
+      ) : (
+        <PlansPending isUnreachable={isUnreachable} onRetry={onRetry} />
+      )}
+      {development?.offers
+        .filter((offer) => offerAppliesTo(offer, plot))
+        .map((offer) => (
+          <OfferBanner key={offer.id} offer={offer} />
+        ))}
+      <View>
+        <SectionHeading>About this home</SectionHeading>
+        {plot.imageUrl && (
+          <Picture
+            url={plot.imageUrl}
+            size="screen"
+            label={plot.houseTypeName}
+            className="my-2 aspect-[3/2] rounded-picture"
+          />
+        )}
+        <ListingFacts facts={facts} />
+      </View>
+      <View>
+        {plot.hotspotX !== null && (
+          <MenuRow
+            icon="location-outline"
+            label="Show on the site plan"
+            onPress={() => navigation.push("Development", { developmentId, tab: "site", plotId })}
+          />
+        )}
+        {development && (
+          <MenuRow
+            icon="home-outline"
+            label={`More about ${development.name}`}
+            onPress={() => navigation.push("Development", { developmentId })}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+export default PlotDetails;

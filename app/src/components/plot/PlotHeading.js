@@ -1,0 +1,61 @@
+import { formatPrice } from "@new-homes/domain/money";
+import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { formatDay, ukDay } from "@new-homes/domain/ukTime";
+import { View } from "react-native";
+import useAnnounceChange from "../../hooks/useAnnounceChange";
+import useConnection from "../../hooks/useConnection";
+import useNow from "../../hooks/useNow";
+import Text from "../ui/Text";
+import StatusPill from "./StatusPill";
+
+const LiveMark = () =>
+  useConnection().isLive && (
+    <View
+      accessible
+      aria-label="Live price"
+      role="status"
+      className="flex-row items-center gap-1.5"
+    >
+      <View className="h-2 w-2 rounded-full bg-leaf" />
+      <Text variant="caption" tone="available">
+        Live
+      </Text>
+    </View>
+  );
+
+const PlotHeading = ({ plot, development }) => {
+  const now = useNow();
+  const price = plotPriceLabel(plot);
+  const status = PLOT_STATUS_LABELS[plot.status];
+  useAnnounceChange(
+    `Plot ${plot.plotNumber} is now ${price === status ? status : `${status}, ${price}`}`,
+  );
+  return (
+    <View>
+      <Text variant="title" role="heading" aria-level={1}>
+        {plotTitle(plot)}
+      </Text>
+      {development && <Text tone="slate">{`${development.name}, ${development.town}`}</Text>}
+      <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="title" className="shrink" style={{ fontWeight: 600 }}>
+          {price}
+        </Text>
+        {plot.status !== "sold" && <StatusPill status={plot.status} />}
+      </View>
+      {plot.wasPriceGbp > 0 && (
+        <Text variant="caption" tone="slate">
+          {`was ${formatPrice(plot.wasPriceGbp)} · reduced on ${formatDay(ukDay(plot.reducedAt), now)}`}
+        </Text>
+      )}
+      <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" tone="slate" className="shrink">
+          {plot.completionNote}
+        </Text>
+        <LiveMark />
+      </View>
+    </View>
+  );
+};
+
+export default PlotHeading;

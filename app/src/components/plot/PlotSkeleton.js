@@ -1,0 +1,13 @@
+import Skeleton, { Bone } from "../ui/Skeleton";
+
+const PlotSkeleton = () => (
+  <Skeleton className="gap-3 px-4">
+    <Bone className="h-7 w-4/5 rounded-full" />
+    <Bone className="h-4 w-1/2 rounded-full" />
+    <Bone className="h-7 w-2/5 rounded-full" />
+    <Bone className="h-16 rounded-picture" />
+    <Bone className="h-72 rounded-picture" />
+  </Skeleton>
+);
+
+export default PlotSkeleton;

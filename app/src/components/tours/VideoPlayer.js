@@ -1,0 +1,4 @@
+// Shell, owner: site.
+const VideoPlayer = () => null;
+
+export default VideoPlayer;

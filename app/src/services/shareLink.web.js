@@ -1,0 +1,16 @@
+import { SERVER_URL } from "../constants/api";
+import { showToast } from "../utils/toast";
+
+export const shareLink = async ({ title, path }) => {
+  const url = `${SERVER_URL}${path}`;
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(url);
+    return showToast("Link copied", { icon: "link-outline" });
+  }
+  try {
+    await navigator.share({ title, url });
+  } catch (error) {
+    // Closing the share sheet is no failure.
+    if (error.name !== "AbortError") throw error;
+  }
+};
