@@ -1,0 +1,53 @@
+import { wordKey } from "../tables/readTable.js";
+import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+
+/** The titles that sales teams give each column, as `titleKey` spells them. */
+const COLUMNS = {
+  plotNumber: /^(plot|unit)s?(no|nos|num|number|ref)?$/,
+  houseType: /^(house|home|property|unit)?type(name)?$/,
+  price: /^(asking|list|sale|sales|selling|current|release|plot)?prices?(gbp)?$/,
+  status: /^((plot|sale|sales|current)?status|availability)$/,
+  completion: /^(estimated|est|anticipated|expected|build)?completion(date|note)?$/,
+};
+
+const titleKey = (title) => wordKey(title.replace(/\([^()]*\)/g, ""));
+
+const quoted = (titles) => titles.map((title) => `"${title}"`).join(" and ");
+
+function checkPriceTitles(titles, columns) {
+  const lookalikes = titles.filter((title) => /price|£/i.test(title));
+  if (columns.price === undefined && lookalikes.length > 0) {
+    throw new UnreadableFileError(
+      `It is not clear whether ${quoted(lookalikes)} holds today's prices. Title that column "Price".`,
+    );
+  }
+  const title = titles[columns.price] ?? "";
+  if (/000|\bk\b|thousand|[€$]/i.test(title)) {
+    throw new UnreadableFileError(`The column "${title}" must hold prices in whole pounds.`);
+  }
+}
+
+/**
+ * If these titles are a price list's heading, gives the position of each of its `columns` and the
+ * `ignoredTitles`.
+ */
+export function readHeading(titles) {
+  const keys = titles.map(titleKey);
+  const matches = Object.entries(COLUMNS).map(([column, pattern]) => ({
+    column,
+    positions: [...keys.keys()].filter((at) => pattern.test(keys[at])),
+  }));
+  const columns = Object.fromEntries(matches.map((match) => [match.column, match.positions[0]]));
+  const hasValues = columns.status !== undefined || keys.some((key) => key.includes("price"));
+  if (columns.plotNumber === undefined || !hasValues) return null;
+
+  const doubled = matches.find(({ positions }) => positions.length > 1);
+  if (doubled) {
+    const both = quoted(doubled.positions.slice(0, 2).map((at) => titles[at]));
+    throw new UnreadableFileError(`The columns ${both} mean the same. Rename or delete one.`);
+  }
+  checkPriceTitles(titles, columns);
+
+  const used = Object.values(columns);
+  return { columns, ignoredTitles: titles.filter((title, at) => title && !used.includes(at)) };
+}

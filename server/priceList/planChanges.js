@@ -1,0 +1,144 @@
+import { hash } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import { formatPrice } from "../../domain/money.js";
+import { isBigPriceChange, plotNumberKey } from "../../domain/plots.js";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/plotStatus.js";
+import { plotSchema } from "../../domain/schemas/catalogue.js";
+import { wordKey } from "../tables/readTable.js";
+
+const listedPlotSchema = plotSchema.pick({
+  plotNumber: true,
+  priceGbp: true,
+  completionNote: true,
+});
+
+/** Spreadsheets drop and add zeros, and people add spaces: "007", "7.0" and "7" are one plot. */
+const loosePlotKey = (plotNumber) =>
+  plotNumberKey(plotNumber).replace(/^plot\b|\s|\.0+$|(?<![\d.])0+(?=\d)/g, "");
+
+const looseHouseTypeKey = (name) => wordKey(name.replace(/^the /i, ""));
+
+/** Finds the records with a name: those spelt exactly so, or else those spelt loosely so. */
+function finder(records, nameOf, looseKey) {
+  const byKey = new Map();
+  for (const record of records) {
+    const key = looseKey(nameOf(record));
+    byKey.set(key, [...(byKey.get(key) ?? []), record]);
+  }
+  return (name) => {
+    const similar = byKey.get(looseKey(name)) ?? [];
+    const exact = similar.filter((record) => nameOf(record).toLowerCase() === name.toLowerCase());
+    return exact.length > 0 ? exact : similar;
+  };
+}
+
+const valuesOf = ({ priceGbp, status, completionNote }) => ({
+  priceGbp,
+  status,
+  completionNote,
+});
+
+const statusWord = (status) => PLOT_STATUS_LABELS[status].toLowerCase();
+
+/** What a row leaves empty stays as it is. A new plot with no status is on sale if it has a price. */
+const valuesAfter = (row, plot) => ({
+  priceGbp: row.priceGbp ?? plot?.priceGbp ?? null,
+  status: row.status ?? plot?.status ?? (row.priceGbp ? "available" : "coming_soon"),
+  completionNote: row.completionNote ?? plot?.completionNote ?? null,
+});
+
+function houseTypeError({ plotNumber, houseTypeName }, plot, namedTypes, houseTypes) {
+  if (!houseTypeName) return plot ? null : `Plot ${plotNumber} is new, so it needs a house type.`;
+  if (namedTypes.length === 0) return `This development has no house type "${houseTypeName}".`;
+  if (!plot) return namedTypes.length > 1 ? `Several house types match "${houseTypeName}".` : null;
+  if (namedTypes.some(({ id }) => id === plot.houseTypeId)) return null;
+  const { name } = houseTypes.find(({ id }) => id === plot.houseTypeId);
+  return `Plot ${plot.plotNumber} is ${name}, not ${houseTypeName}. If that has changed, edit the plot first.`;
+}
+
+function statusError({ status }, plot) {
+  if (!plot || !status || canMoveStatus(plot.status, status, { skipForward: true })) return null;
+  return `Plot ${plot.plotNumber} is ${statusWord(plot.status)}, and cannot become ${statusWord(status)}.`;
+}
+
+function* warningsFor(row, plot, after) {
+  const name = `Plot ${plot.plotNumber}`;
+  if (isBigPriceChange(plot.priceGbp, after.priceGbp)) {
+    const percent = Math.round((after.priceGbp / plot.priceGbp - 1) * 100);
+    const change = percent < 0 ? `drops ${-percent}%` : `rises ${percent}%`;
+    const prices = `from ${formatPrice(plot.priceGbp)} to ${formatPrice(after.priceGbp)}`;
+    yield { kind: "big_price_change", message: `${name} ${change}, ${prices}.` };
+  }
+  if (plot.status === "reserved" && after.status === "available") {
+    yield { kind: "frees_reserved", message: `${name} is reserved, and would go back on sale.` };
+  }
+  if (row.isPriceWithheld && plot.priceGbp !== null && after.status !== "sold") {
+    const message = `${name} has no price in the list, and keeps ${formatPrice(plot.priceGbp)}.`;
+    yield { kind: "price_kept", message };
+  }
+  if (
+    !row.status &&
+    row.priceGbp &&
+    row.priceGbp !== plot.priceGbp &&
+    plot.status !== "available"
+  ) {
+    const message = `${name} has a new price but no status, and stays ${statusWord(plot.status)}.`;
+    yield { kind: "status_kept", message };
+  }
+}
+
+/**
+ * Sets a list's rows against a development's plots and house types. The `cursor` stands for this
+ * plan and for the listed plots as they are now, so it differs once either does.
+ */
+export function planChanges(rows, { plots, houseTypes }) {
+  const findPlots = finder(plots, (plot) => plot.plotNumber, loosePlotKey);
+  const findTypes = finder(houseTypes, (type) => type.name, looseHouseTypeKey);
+  const plan = { changes: [], warnings: [], errors: [], unchangedCount: 0 };
+  const firstRows = new Map();
+  const versions = [];
+
+  const repeatError = ({ row, plotNumber }, plot) => {
+    const key = plot?.id ?? loosePlotKey(plotNumber);
+    if (firstRows.has(key)) return `Plot ${plotNumber} is already on row ${firstRows.get(key)}.`;
+    firstRows.set(key, row);
+    return null;
+  };
+
+  for (const row of rows) {
+    const [plot, lookalike] = row.plotNumber ? findPlots(row.plotNumber) : [];
+    const namedTypes = row.houseTypeName ? findTypes(row.houseTypeName) : [];
+    const place = { row: row.row, plotNumber: plot?.plotNumber ?? row.plotNumber ?? null };
+    versions.push(plot?.version);
+
+    const message =
+      (lookalike && `This could be plot ${plot.plotNumber} or plot ${lookalike.plotNumber}.`) ||
+      (row.plotNumber && repeatError(row, plot)) ||
+      row.error ||
+      listedPlotSchema.safeParse(row).error?.issues[0].message ||
+      houseTypeError(row, plot, namedTypes, houseTypes) ||
+      statusError(row, plot);
+    if (message) {
+      plan.errors.push({ ...place, message });
+      continue;
+    }
+
+    const [before, after] = [plot ? valuesOf(plot) : null, valuesAfter(row, plot)];
+    const warnings = plot ? warningsFor(row, plot, after) : [];
+    for (const warning of warnings) plan.warnings.push({ ...place, ...warning });
+    if (isDeepStrictEqual(before, after)) {
+      plan.unchangedCount += 1;
+      continue;
+    }
+    const houseType = plot ? houseTypes.find(({ id }) => id === plot.houseTypeId) : namedTypes[0];
+    plan.changes.push({
+      ...place,
+      plotId: plot?.id ?? null,
+      houseTypeId: houseType.id,
+      houseTypeName: houseType.name,
+      before,
+      after,
+    });
+  }
+  return { ...plan, cursor: hash("sha256", JSON.stringify([plan, versions]), "base64url") };
+}

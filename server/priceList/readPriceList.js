@@ -1,0 +1,112 @@
+import { formatNumber, parsePrice } from "../../domain/money.js";
+import { PLOT_STATUS_LABELS } from "../../domain/plotStatus.js";
+import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
+import { readTable, wordKey } from "../tables/readTable.js";
+import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+import { readHeading } from "./columns.js";
+
+const STATUS_WORDS = new Map([
+  ...Object.entries(PLOT_STATUS_LABELS).map(([status, label]) => [wordKey(label), status]),
+  ["forsale", "available"],
+  ["notreleased", "coming_soon"],
+  ["notyetreleased", "coming_soon"],
+  ["unreleased", "coming_soon"],
+]);
+
+/** Anything less is a price in thousands, or a figure from another column. */
+const LOWEST_LIKELY_GBP = 10_000;
+
+const EMPTY = /^([-–—]*|n\/a)$/i;
+const NO_PRICE_YET = /^(tbc|tba|poa)$/;
+const PHASE_OR_SENTENCE = /^phase \w+$|^(?!plot|\d)(\S+ ){3}/i;
+const TOTAL = /^(sub|grand)?totals?$|^average$/;
+
+const shown = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
+
+/** A price column often holds a status in place of the price. */
+function readPriceCell(cell) {
+  if (!cell) return {};
+  const priceGbp = parsePrice(cell);
+  if (priceGbp >= LOWEST_LIKELY_GBP) return { priceGbp };
+  if (priceGbp !== null) {
+    return { error: `The price ${shown(cell)} is too low for a home. Write it in full.` };
+  }
+  if (STATUS_WORDS.has(wordKey(cell))) return { status: STATUS_WORDS.get(wordKey(cell)) };
+  if (NO_PRICE_YET.test(wordKey(cell))) return { isPriceWithheld: true };
+  return { error: `The price ${shown(cell)} cannot be read. Write whole pounds, as in £450,000.` };
+}
+
+function readValues({ price, status: statusCell }) {
+  const fromPrice = readPriceCell(price);
+  if (!statusCell || fromPrice.error) return fromPrice;
+  const status = STATUS_WORDS.get(wordKey(statusCell));
+  if (!status) {
+    const known = Object.values(PLOT_STATUS_LABELS).join(", ");
+    return { error: `The status ${shown(statusCell)} is not one of: ${known}.` };
+  }
+  if (fromPrice.status && fromPrice.status !== status) {
+    return { error: `The price says ${shown(price)} but the status says ${shown(statusCell)}.` };
+  }
+  return { ...fromPrice, status };
+}
+
+const isValue = (cell) => parsePrice(cell) !== null || STATUS_WORDS.has(wordKey(cell));
+
+/** Totals, phase headings and footnotes. An unquoted footnote spreads over cells at its commas. */
+function isRemark(cells, line) {
+  const { plotNumber, price, status } = line;
+  if (!/\d/.test(plotNumber) && cells.some((cell) => TOTAL.test(wordKey(cell)))) return true;
+  if (isValue(price) || isValue(status)) return false;
+  return Object.values(line).filter(Boolean).length <= 1 || PHASE_OR_SENTENCE.test(plotNumber);
+}
+
+function readRow({ cells, overflows }, columns) {
+  const entries = Object.entries(columns).map(([column, at]) => [column, cells[at] ?? ""]);
+  const line = Object.fromEntries(
+    entries.map(([key, cell]) => [key, EMPTY.test(cell) ? "" : cell]),
+  );
+  if (isRemark(cells, line)) return null;
+
+  const plotNumber = line.plotNumber.replace(/^plot\b\s*(no\b\.?|#)?\s*|^#\s*/i, "");
+  if (!plotNumber) return { error: "The plot number is missing." };
+  if (overflows) {
+    return {
+      plotNumber,
+      error:
+        "The row has more cells than the heading. Give each column a title, and put a price with a comma in quotation marks.",
+    };
+  }
+  return {
+    plotNumber,
+    houseTypeName: line.houseType || undefined,
+    completionNote: line.completion || undefined,
+    ...readValues(line),
+  };
+}
+
+/**
+ * Reads a CSV or XLSX price list into `rows`. Each has its `row` number and `plotNumber`, and then
+ * an `error` or whichever of `houseTypeName`, `priceGbp`, `status` and `completionNote` it gives.
+ */
+export async function readPriceList(bytes) {
+  const table = await readTable(bytes, { readHeading, maxUnpackedBytes: MAX_PRICE_LIST_BYTES });
+  if (!table) {
+    throw new UnreadableFileError(
+      'No heading row was found. The list needs a "Plot" column, and a "Price" or "Status" column.',
+    );
+  }
+
+  const rows = [];
+  table.forEachRow((line) => {
+    const values = readRow(line, table.heading.columns);
+    if (values) rows.push({ row: line.row, ...values });
+    if (rows.length > MAX_PRICE_LIST_ROWS) {
+      const limit = formatNumber(MAX_PRICE_LIST_ROWS);
+      throw new UnreadableFileError(`A price list can have up to ${limit} rows.`, {
+        isTooLarge: true,
+      });
+    }
+  });
+  if (rows.length === 0) throw new UnreadableFileError("The list has no plots under its heading.");
+  return { rows, ignoredColumns: table.heading.ignoredTitles };
+}
