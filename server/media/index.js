@@ -1,13 +1,12 @@
 import { mkdir } from "node:fs/promises";
 import fastifyStatic from "@fastify/static";
-import { requireEditor } from "../accounts/guards.js";
+import { editorRoute } from "../catalogue/editor/checks.js";
 import { acceptUploads } from "../http/upload.js";
 import { prepareIncoming, receiveMedia } from "./receiveMedia.js";
 
-const schema = {
+const uploadRoute = editorRoute({
   summary: "Upload a picture or a video as the multipart field `file`, and get its `url`",
-  tags: ["Editor"],
-};
+});
 
 export default async function media(app) {
   const { settings } = app;
@@ -25,7 +24,7 @@ export default async function media(app) {
     decorateReply: false,
   });
 
-  app.post("/api/editor/media", { schema, onRequest: requireEditor }, async (request, reply) => {
+  app.post("/api/editor/media", uploadRoute, async (request, reply) => {
     const url = await receiveMedia(request, settings);
     return reply.code(201).send({ url });
   });

@@ -19,7 +19,6 @@ export default async function nearby(app) {
     if (!development || !isVisibleToBuyers(development)) throw notFound("That development");
     const { places, categories, credits } = await findNearby(app.db, development);
     reply.headers({
-      "cache-control": "no-cache",
       "x-loaded-categories": categories.join(),
       "x-credits": credits.map(encodeURIComponent).join(),
     });

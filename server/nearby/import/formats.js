@@ -3,7 +3,7 @@ import { wordKey } from "../../tables/readTable.js";
 
 /*
  * A format is known by the columns that it `needs`. `read(cell)` turns a row into a place, or into
- * `{skipped}` with the reason; `cell` takes a column's title.
+ * `{leftOut}` with the reason; `cell` takes a column's title.
  * `source(cell)` names the list that the row belongs to, which a later import replaces.
  */
 
@@ -27,10 +27,10 @@ const schools = {
   source: () => ({ id: "gias", credit: `Department for Education. ${OPEN_GOVERNMENT_LICENCE}` }),
   read(cell) {
     // "Open, but proposed to close" still teaches; "Proposed to open" does not yet.
-    if (!/^open/i.test(cell("EstablishmentStatus (name)"))) return { skipped: "not open" };
+    if (!/^open/i.test(cell("EstablishmentStatus (name)"))) return { leftOut: "not open" };
     const type = cell("TypeOfEstablishment (name)").toLowerCase();
     if (/higher education|children.s centre|online|miscellaneous|secure/.test(type)) {
-      return { skipped: "not a school" };
+      return { leftOut: "not a school" };
     }
     const phase = SCHOOL_PHASES.get(wordKey(cell("PhaseOfEducation (name)")));
     const kind = phase ?? ["special", "independent"].find((word) => type.includes(word));
@@ -57,11 +57,11 @@ const stops = {
   }),
   read(cell) {
     if (/^(ina|del|pen)/i.test(cell("Status")) || /^del/i.test(cell("Modification"))) {
-      return { skipped: "not in use" };
+      return { leftOut: "not in use" };
     }
     const kind = STOP_TYPES.get(cell("StopType").toUpperCase());
     if (!kind || /^flx$/i.test(cell("BusStopType"))) {
-      return { skipped: "an entrance, platform, taxi rank or zone" };
+      return { leftOut: "an entrance, platform, taxi rank or zone" };
     }
     return { category: "transport", kind, name: cell("CommonName") };
   },
@@ -72,7 +72,7 @@ const shops = {
   needs: ["retailer", "store_name"],
   source: () => ({ id: "geolytix", credit: "Contains Geolytix Retail Points data." }),
   read(cell) {
-    if (/^(costco|makro)/i.test(cell("retailer"))) return { skipped: "a wholesaler" };
+    if (/^(costco|makro)/i.test(cell("retailer"))) return { leftOut: "a wholesaler" };
     const size = cell("size_band");
     const kind = size.startsWith("<") ? "convenience" : "supermarket";
     return { category: "shop", kind: size ? kind : null, name: cell("store_name") };
@@ -100,7 +100,7 @@ const ownList = {
   source: (_cell, { fileName, credit }) => ({ id: `file-${fileName.toLowerCase()}`, credit }),
   read(cell) {
     const category = CATEGORIES.get(wordKey(cell("category")));
-    if (!category) return { skipped: "category is not school, transport or shop" };
+    if (!category) return { leftOut: "category is not school, transport or shop" };
     return { category, kind: KINDS.get(wordKey(cell("kind"))), name: cell("name") };
   },
 };

@@ -8,24 +8,18 @@ import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
 import { replaceLists } from "../placeStore.js";
 import { describeSkipped, MAX_PLACES_BYTES, readPlaces } from "./readPlaces.js";
 
-const countPlaces = (lists) =>
-  countOf(
-    lists.reduce((sum, list) => sum + list.places.length, 0),
-    "place",
-  );
-
 async function readLists(path, { credit, report }) {
   report(`Reading ${path}`);
   try {
     if ((await stat(path)).size > MAX_PLACES_BYTES) {
       throw new UnreadableFileError(`The file is over ${formatMegabytes(MAX_PLACES_BYTES)}.`);
     }
-    const { formatName, lists, skipped } = await readPlaces(await readFile(path), {
+    const { formatName, lists, placeCount, skipped } = await readPlaces(await readFile(path), {
       fileName: basename(path),
       credit,
       onProgress: (rows) => report(`  ${formatNumber(rows)} rows…`),
     });
-    report(`  ${formatName}: ${countPlaces(lists)}`);
+    report(`  ${formatName}: ${countOf(placeCount, "place")}`);
     for (const line of describeSkipped(skipped)) report(`  ${line}`);
     return lists;
   } catch (error) {
@@ -47,5 +41,5 @@ export async function importFiles(db, paths, { credit, replaceAll, report }) {
   const lists = [...listsById.values()];
   report("Storing…");
   await replaceLists(db, lists, { removeOthers: replaceAll });
-  report(`Imported ${countPlaces(lists)}.`);
+  report(`Imported ${countOf(lists.flatMap((list) => list.places).length, "place")}.`);
 }

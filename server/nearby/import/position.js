@@ -15,22 +15,23 @@ const isInUk = ({ lat, lng }) => lat > 49 && lat < 61 && lng > -9 && lng < 2;
 
 function fromGrid(easting, northing) {
   const point = [readMetres(easting), readMetres(northing)];
-  if (!point.every((metres) => metres > 0 && metres < 1_300_000)) return null;
+  // No land lies within 1 km of the grid's edge: such a figure is 547.372 written for 547,372.
+  if (!point.every((metres) => metres >= 1000 && metres < 1_300_000)) return null;
   const [lng, lat] = nationalGrid.inverse(point);
   return { lat, lng };
 }
 
-/** `{lat, lng}` from a row's degrees or else its grid reference, or `{skipped}` with the reason. */
+/** `{lat, lng}` from a row's degrees or else its grid reference, or `{fault}` with the reason. */
 export function readPosition({ lat, lng, easting, northing }) {
   const isGiven = (text) => text !== "" && text !== "0";
   const hasDegrees = isGiven(lat);
-  if (!hasDegrees && !isGiven(easting)) return { skipped: "no position" };
+  if (!hasDegrees && !isGiven(easting)) return { fault: "no position" };
 
   const point = hasDegrees
     ? { lat: readNumber(lat), lng: readNumber(lng) }
     : fromGrid(easting, northing);
-  if (!point || Number.isNaN(point.lat + point.lng)) return { skipped: "unreadable position" };
+  if (!point || Number.isNaN(point.lat + point.lng)) return { fault: "unreadable position" };
   if (isInUk(point)) return point;
   const isSwapped = isInUk({ lat: point.lng, lng: point.lat });
-  return { skipped: isSwapped ? "latitude and longitude swapped" : "outside the UK" };
+  return { fault: isSwapped ? "latitude and longitude swapped" : "outside the UK" };
 }

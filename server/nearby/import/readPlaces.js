@@ -32,8 +32,9 @@ function readHeading(titles) {
 }
 
 function readPlace(cell, { format, position }) {
-  const { skipped, category, kind = null, name } = format.read(cell);
-  if (skipped || !name) return { skipped: skipped ?? "no name" };
+  const { leftOut, category, kind = null, name } = format.read(cell);
+  if (leftOut) return { leftOut };
+  if (!name) return { fault: "no name" };
   const texts = position.map(([field, title]) => [field, title ? cell(title) : ""]);
   return { category, kind, name, ...readPosition(Object.fromEntries(texts)) };
 }
@@ -47,7 +48,7 @@ export const describeSkipped = (skipped) =>
 
 /**
  * Reads a file of places in any known format. Resolves to the format's name, the `lists` that the
- * file holds (`{id, credit, places}`), and the numbers of the `skipped` rows by reason.
+ * file holds (`{id, credit, places}`), their `placeCount`, and the `skipped` row numbers by reason.
  */
 export async function readPlaces(bytes, { fileName, credit = null, onProgress }) {
   const table = await readTable(bytes, { readHeading, maxUnpackedBytes: MAX_PLACES_BYTES });
@@ -61,15 +62,18 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
   const { format, indexOf } = table.heading;
   const lists = new Map();
   const skipped = new Map();
+  let faultCount = 0;
   table.forEachRow(({ row, cells, overflows }) => {
     if (row % PROGRESS_EVERY_ROWS === 0) onProgress?.(row);
     const cell = (title) => cells[indexOf(title)] ?? "";
     const place = overflows
-      ? { skipped: "more cells than headings" }
+      ? { fault: "more cells than headings" }
       : readPlace(cell, table.heading);
-    if (place.skipped) {
-      if (!skipped.has(place.skipped)) skipped.set(place.skipped, []);
-      skipped.get(place.skipped).push(row);
+    const reason = place.fault ?? place.leftOut;
+    if (reason) {
+      if (place.fault) faultCount += 1;
+      if (!skipped.has(reason)) skipped.set(reason, []);
+      skipped.get(reason).push(row);
       return;
     }
     const source = format.source(cell, { fileName, credit });
@@ -77,9 +81,11 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
     lists.get(source.id).places.push(place);
   });
 
-  if (lists.size === 0) {
-    const lines = ["The file holds no usable places.", ...describeSkipped(skipped)];
-    throw new UnreadableFileError(lines.join("\n  "));
+  // A garbled file must not replace a good list with the few rows that survived.
+  const placeCount = [...lists.values()].reduce((sum, list) => sum + list.places.length, 0);
+  if (placeCount === 0 || faultCount > placeCount) {
+    const verdict = placeCount ? "Most rows cannot be read." : "The file holds no usable places.";
+    throw new UnreadableFileError([verdict, ...describeSkipped(skipped)].join("\n  "));
   }
-  return { formatName: format.name, lists: [...lists.values()], skipped };
+  return { formatName: format.name, lists: [...lists.values()], placeCount, skipped };
 }

@@ -1,0 +1,171 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { readdir, utimes, writeFile } from "node:fs/promises";
+import { request as httpRequest } from "node:http";
+import { join } from "node:path";
+import { json } from "node:stream/consumers";
+import { test } from "node:test";
+import { setTimeout as pause } from "node:timers/promises";
+import sharp from "sharp";
+import { pictureAtSize } from "../../domain/pictures.js";
+import { MAX_PICTURE_BYTES } from "../../domain/uploads.js";
+import { startServer } from "../test/server.js";
+import { fileForm } from "../test/uploads.js";
+
+const picture = (width, height, background = "green") =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+const mp4 = (size) =>
+  Buffer.concat([Buffer.from("\0\0\0\x18ftypmp42\0\0\0\0mp42isom", "latin1")], size);
+
+async function setUp(t) {
+  const server = await startServer(t);
+  const editor = await server.make.editor({ developmentIds: [] });
+  const incomingDir = join(server.settings.dataDir, "incoming");
+  return {
+    server,
+    incomingDir,
+    upload: (content, name) => editor.post("/editor/media", fileForm(content, name)),
+    download: async (url) => Buffer.from(await (await fetch(server.origin + url)).arrayBuffer()),
+    filesLeft: async () => [
+      ...(await readdir(server.settings.mediaDir)),
+      ...(await readdir(incomingDir)),
+    ],
+    /** Sends the start of a file and leaves the request open. */
+    startUpload(firstBytes) {
+      const request = httpRequest(`${server.apiUrl}/editor/media`, {
+        method: "POST",
+        headers: {
+          authorization: `Bearer ${editor.token}`,
+          "content-type": "multipart/form-data; boundary=edge",
+        },
+      });
+      request.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+      request.write(firstBytes);
+      return request;
+    },
+    editor,
+  };
+}
+
+test("a photo is turned upright, loses its position and comes in three sizes", async (t) => {
+  const { upload, download } = await setUp(t);
+  const photo = await picture(3000, 1500)
+    .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 3/1 0/1" } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  assert.ok((await sharp(photo).metadata()).exif);
+
+  const { status, body } = await upload(photo, "IMG_0001.txt");
+  assert.equal(status, 201);
+  assert.match(body.url, /^\/media\/[\da-f-]{36}\/screen\.webp$/);
+  for (const [size, height] of Object.entries({ list: 720, screen: 1440, zoom: 3000 })) {
+    const copy = await sharp(await download(pictureAtSize(body.url, size))).metadata();
+    assert.deepEqual([copy.width, copy.height, copy.exif], [height / 2, height, undefined]);
+  }
+});
+
+test("print, greyscale and 16-bit pictures keep their colours", async (t) => {
+  const { upload, download } = await setUp(t);
+  const grey = () => picture(40, 40, "#808080").removeAlpha();
+  const pictures = [
+    grey().toColourspace("cmyk").withIccProfile("cmyk").jpeg(),
+    grey().toColourspace("b-w").png(),
+    grey().toColourspace("rgb16").png(),
+  ];
+  for (const source of pictures) {
+    const { body } = await upload(await source.toBuffer());
+    const { channels } = await sharp(await download(body.url)).stats();
+    for (const { mean } of channels) assert.ok(Math.abs(mean - 128) < 20, `grey became ${mean}`);
+  }
+});
+
+test("a video may exceed a picture's limit, and is served in ranges and cached", async (t) => {
+  const { server, upload } = await setUp(t);
+  const size = MAX_PICTURE_BYTES + 1;
+  const { body } = await upload(mp4(size), "../../tour.html");
+  assert.match(body.url, /^\/media\/[\da-f-]{36}\/video\.mp4$/);
+
+  const response = await fetch(server.origin + body.url, { headers: { range: "bytes=4-11" } });
+  assert.equal(response.status, 206);
+  assert.equal(await response.text(), "ftypmp42");
+  assert.equal(response.headers.get("content-range"), `bytes 4-11/${size}`);
+  assert.equal(response.headers.get("content-type"), "video/mp4");
+  assert.equal(response.headers.get("cache-control"), "public, max-age=31536000, immutable");
+});
+
+test("the media folder cannot be listed, and a missing file is not cached", async (t) => {
+  const { server } = await setUp(t);
+  assert.equal((await fetch(`${server.origin}/media/`)).ok, false);
+  const missing = await fetch(`${server.origin}/media/none/screen.webp`);
+  assert.deepEqual([missing.status, missing.headers.get("cache-control")], [404, "no-store"]);
+});
+
+test("anything else is refused with the reason, and leaves no file", async (t) => {
+  const { upload, filesLeft } = await setUp(t);
+  const photo = await picture(800, 800).jpeg({ quality: 100 }).toBuffer();
+  const huge = await picture(11_000, 11_000).jpeg({ optimiseCoding: false }).toBuffer();
+  const refusals = [
+    ["<html><script>alert(1)</script>", 415, /not a picture or a video/],
+    ['<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>', 415, /not a picture/],
+    [Buffer.concat([Buffer.from("%PDF-1.7\n")], 3_000_000), 415, /\.pdf file/],
+    ["\0\0\0\x18ftypheic\0\0\0\0mif1heic", 415, /HEIC photo as a JPEG/],
+    ["", 400, /empty/],
+    [photo.subarray(0, photo.length / 2), 400, /damaged or incomplete/],
+    [Buffer.concat([photo], MAX_PICTURE_BYTES + 1), 413, /up to 40 MB/],
+    [huge, 413, /up to 120 megapixels/],
+  ];
+  for (const [content, status, reason] of refusals) {
+    const answer = await upload(content, "photo.jpg");
+    assert.match(answer.body.error.message, reason);
+    assert.equal(answer.status, status);
+  }
+  assert.deepEqual(await filesLeft(), []);
+});
+
+test("a request without a file is refused", async (t) => {
+  const { editor } = await setUp(t);
+  for (const body of [undefined, { url: "/media/a" }, new FormData()]) {
+    const answer = await editor.post("/editor/media", body);
+    assert.equal(answer.status, 400);
+    assert.ok(answer.body.error.fields.file);
+  }
+});
+
+test("a wrong file is refused before it has all arrived", async (t) => {
+  const { startUpload } = await setUp(t);
+  const request = startUpload(Buffer.alloc(10_000, "text "));
+  const [response] = await once(request, "response");
+  assert.equal((await json(response)).error.code, "unsupported_type");
+  request.destroy();
+});
+
+test("an upload that breaks off leaves no file", { timeout: 30_000 }, async (t) => {
+  const { startUpload, filesLeft } = await setUp(t);
+  const unfinished = startUpload(mp4(100_000)).end();
+  const [response] = await once(unfinished, "response");
+  assert.match((await json(response)).error.message, /did not arrive whole/);
+
+  const dropped = startUpload(mp4(100_000));
+  while ((await filesLeft()).length === 0) await pause(10);
+  await once(dropped.destroy(), "error");
+  while ((await filesLeft()).length > 0) await pause(10);
+});
+
+test("a restart clears abandoned uploads, but not one in progress", async (t) => {
+  const { server, incomingDir, filesLeft } = await setUp(t);
+  for (const name of ["abandoned", "in-progress"]) await writeFile(join(incomingDir, name), "…");
+  await utimes(join(incomingDir, "abandoned"), 0, 0);
+  await server.stop();
+  await server.start();
+  assert.deepEqual(await filesLeft(), ["in-progress"]);
+});
+
+test("guests and buyers cannot upload", async (t) => {
+  const { server, filesLeft } = await setUp(t);
+  const form = fileForm(await picture(10, 10).png().toBuffer());
+  assert.equal((await server.guest.post("/editor/media", form)).status, 401);
+  assert.equal((await (await server.make.buyer()).post("/editor/media", form)).status, 403);
+  assert.deepEqual(await filesLeft(), []);
+});
