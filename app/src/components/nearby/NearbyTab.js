@@ -1,4 +1,76 @@
-// Shell, owner: files. Props: { developmentId, isActive }. Fills the space under the tabs and scrolls itself.
-const NearbyTab = () => null;
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import useDevelopment from "../../hooks/catalogue/useDevelopment";
+import useNearby from "../../hooks/useNearby";
+import hasMap from "../map/hasMap";
+import Chip from "../ui/Chip";
+import EmptyState from "../ui/EmptyState";
+import Skeleton, { Bone } from "../ui/Skeleton";
+import Text from "../ui/Text";
+import NearbyList from "./NearbyList";
+import NearbyMap from "./NearbyMap";
+
+const VIEWS = ["List", "Map"];
+
+const Loading = () => (
+  <Skeleton className="w-full max-w-page gap-4 self-center px-4 pt-6">
+    <Bone className="h-4 w-24 self-center rounded-full" />
+    {[0, 1, 2, 3, 4].map((row) => (
+      <View key={row} className="flex-row items-center gap-3">
+        <Bone className="size-10 rounded-full" />
+        <Bone className="h-4 flex-1 rounded-full" />
+        <Bone className="h-4 w-12 rounded-full" />
+      </View>
+    ))}
+  </Skeleton>
+);
+
+const NearbyTab = ({ developmentId, isActive }) => {
+  const { development } = useDevelopment(developmentId);
+  const { nearby, hasFailed, isRetrying, retry } = useNearby(development, { isActive });
+  const [view, setView] = useState("List");
+
+  if (hasFailed) {
+    return (
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Local information unavailable"
+          message="We couldn’t load the schools, transport and shops near here."
+          action={{ label: "Retry", onPress: retry, isBusy: isRetrying }}
+        />
+      </ScrollView>
+    );
+  }
+  if (!nearby) return <Loading />;
+
+  return (
+    <View className="flex-1">
+      <View className="w-full max-w-page flex-row flex-wrap items-center gap-x-2 self-center px-4 py-1">
+        <Text variant="strong" className="grow">
+          Within 2 km
+        </Text>
+        {hasMap() && (
+          <View role="radiogroup" aria-label="Show places as" className="flex-row gap-2">
+            {VIEWS.map((name) => (
+              <Chip
+                key={name}
+                role="radio"
+                label={name}
+                isChosen={view === name}
+                onPress={() => setView(name)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      {view === "Map" ? (
+        <NearbyMap development={development} places={nearby.places} />
+      ) : (
+        <NearbyList nearby={nearby} />
+      )}
+    </View>
+  );
+};
 
 export default NearbyTab;
