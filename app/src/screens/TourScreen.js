@@ -1,4 +1,41 @@
-// Shell, owner: site. Props: { route }
-const TourScreen = () => null;
+import { ActivityIndicator, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Page from "../components/page/Page";
+import TopBar from "../components/page/TopBar";
+import { toursOf } from "../components/tours/tourKinds";
+import TourViewer from "../components/tours/TourViewer";
+import EmptyState from "../components/ui/EmptyState";
+import LoadFailed from "../components/ui/LoadFailed";
+import { colours } from "../constants/theme";
+import useDevelopment from "../hooks/catalogue/useDevelopment";
+import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
+
+const TourScreen = ({ route }) => {
+  const { developmentId, mediaId } = route.params;
+  const { bottom } = useSafeAreaInsets();
+  const { development, hasDetail, detailError, isWithdrawn } = useDevelopment(developmentId);
+  const { refresh, isRefreshing } = useLiveRefresh();
+  const tour = toursOf(development?.media ?? []).find(({ id }) => id === mediaId);
+
+  const renderBody = () => {
+    if (tour) return <TourViewer tour={tour} />;
+    if (hasDetail || isWithdrawn) {
+      return <EmptyState icon="videocam-off-outline" title="No longer listed" />;
+    }
+    if (detailError) {
+      return <LoadFailed what="this tour" onRetry={refresh} isRetrying={isRefreshing} />;
+    }
+    return <ActivityIndicator aria-label="Loading" color={colours.pine} style={{ flex: 1 }} />;
+  };
+
+  return (
+    <Page isWide hasBanner={false}>
+      <TopBar title={tour?.title ?? "Tour"} />
+      <View className="flex-1" style={{ paddingBottom: bottom }}>
+        {renderBody()}
+      </View>
+    </Page>
+  );
+};
 
 export default TourScreen;

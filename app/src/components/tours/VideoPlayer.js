@@ -1,4 +1,73 @@
-// Shell, owner: site.
-const VideoPlayer = () => null;
+import { useIsFocused } from "@react-navigation/native";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { colours } from "../../constants/theme";
+import { mediaUrl } from "../../utils/mediaUrl";
+import Retryable from "../ui/Retryable";
+
+const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
+  const player = useVideoPlayer(mediaUrl(url), (created) => {
+    created.loop = isBackdrop;
+    created.muted = isBackdrop;
+    // A silent backdrop must not stop the buyer's own music.
+    if (isBackdrop) created.audioMixingMode = "mixWithOthers";
+  });
+
+  const [hasLoaded, setHasLoaded] = useState(false);
+  useEffect(() => {
+    const follow = ({ status }) => {
+      if (status === "readyToPlay") setHasLoaded(true);
+      if (status === "error") onFail();
+    };
+    follow(player);
+    const subscription = player.addListener("statusChange", follow);
+    return () => subscription.remove();
+  }, [player, onFail]);
+
+  const isStill = useReducedMotion() && isBackdrop;
+  const shouldPlay = useIsFocused() && isActive && !isStill;
+  useEffect(() => {
+    // Not before it has loaded: a browser rejects play() on a video that then fails.
+    if (!hasLoaded) return;
+    if (shouldPlay) player.play();
+    else player.pause();
+  }, [player, hasLoaded, shouldPlay]);
+
+  return (
+    <>
+      <VideoView
+        player={player}
+        aria-label={label}
+        nativeControls={!isBackdrop}
+        contentFit={isBackdrop ? "cover" : "contain"}
+        playsInline
+        // Android's default surface ignores the clipping and movement of the views around it.
+        surfaceType="textureView"
+        style={{ width: "100%", height: "100%" }}
+      />
+      {!hasLoaded && (
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colours.paper}
+          style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
+        />
+      )}
+    </>
+  );
+};
+
+/**
+ * Plays while `isActive` and its screen is in front. A backdrop is muted, loops and has no
+ * controls. `style` gives the size.
+ */
+const VideoPlayer = ({ url, label, isActive = true, isBackdrop = false, style }) => (
+  <View className="overflow-hidden bg-ink" style={style}>
+    <Retryable key={url} what="this video">
+      {(onFail) => <Video {...{ url, label, isActive, isBackdrop, onFail }} />}
+    </Retryable>
+  </View>
+);
 
 export default VideoPlayer;

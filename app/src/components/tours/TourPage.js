@@ -1,0 +1,33 @@
+import { WebView } from "react-native-webview";
+import { SERVER_URL } from "../../constants/api";
+
+const isAllowed = (url, isOurs) =>
+  isOurs ? url.startsWith(`${SERVER_URL}/tours/`) : /^(https:|about:(blank|srcdoc)$)/i.test(url);
+
+const ignoreNewWindow = () => {};
+
+/**
+ * A web page with no way into the app: it has no stored cookies, files or, unless `isOurs`, bridge.
+ * Our own page posts a message when it has failed.
+ */
+const TourPage = ({ url, title, isOurs, onFail }) => (
+  <WebView
+    source={{ uri: url }}
+    aria-label={title}
+    incognito
+    // An address outside this list would be handed to the system, which could open any app.
+    originWhitelist={["*"]}
+    onShouldStartLoadWithRequest={(request) => isAllowed(request.url, isOurs)}
+    // Otherwise Android gives a link with a target to the system, unchecked.
+    onOpenWindow={ignoreNewWindow}
+    allowsInlineMediaPlayback
+    startInLoadingState
+    onMessage={isOurs ? onFail : undefined}
+    onError={onFail}
+    onHttpError={onFail}
+    onRenderProcessGone={onFail}
+    onContentProcessDidTerminate={onFail}
+  />
+);
+
+export default TourPage;
