@@ -1,4 +1,72 @@
-// Shell, owner: site. Props: { route }
-const FloorPlanScreen = () => null;
+import { plotTitle } from "@new-homes/domain/plots";
+import { useState } from "react";
+import BottomBar from "../components/page/BottomBar";
+import Page from "../components/page/Page";
+import TopBar from "../components/page/TopBar";
+import EmptyState from "../components/ui/EmptyState";
+import LoadFailed from "../components/ui/LoadFailed";
+import Skeleton, { Bone } from "../components/ui/Skeleton";
+import FloorSwitch from "../components/zoom/FloorSwitch";
+import ZoomablePicture from "../components/zoom/ZoomablePicture";
+import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
+import usePlotWithPlans from "../hooks/usePlotWithPlans";
+
+// A plan is read, not explored: any larger and one room would overflow the screen.
+const MAX_SIDE = 1300;
+
+const Floors = ({ floorPlans, firstId }) => {
+  const [chosenIndex, setChosenIndex] = useState(() =>
+    floorPlans.findIndex(({ id }) => id === firstId),
+  );
+  const index = floorPlans[chosenIndex] ? chosenIndex : 0;
+  const { imageUrl, floorLabel } = floorPlans[index] ?? {};
+  return (
+    <>
+      {imageUrl ? (
+        <ZoomablePicture
+          key={imageUrl}
+          url={imageUrl}
+          label={`${floorLabel} plan`}
+          maxSide={MAX_SIDE}
+        />
+      ) : (
+        <EmptyState
+          icon="image-outline"
+          title="No drawing yet"
+          message="The sales suite can tell you more about this layout."
+        />
+      )}
+      <BottomBar>
+        <FloorSwitch floorPlans={floorPlans} index={index} onChange={setChosenIndex} />
+      </BottomBar>
+    </>
+  );
+};
+
+const FloorPlanScreen = ({ route }) => {
+  const { plotId, floorPlanId } = route.params;
+  const { plot, floorPlans, isWithdrawn, error } = usePlotWithPlans(plotId);
+  const { refresh, isRefreshing } = useLiveRefresh();
+
+  const renderBody = () => {
+    if (isWithdrawn) return <EmptyState icon="home-outline" title="No longer listed" />;
+    if (floorPlans) return <Floors floorPlans={floorPlans} firstId={floorPlanId} />;
+    if (error) {
+      return <LoadFailed what="this floor plan" onRetry={refresh} isRetrying={isRefreshing} />;
+    }
+    return (
+      <Skeleton className="p-4">
+        <Bone className="h-80 rounded-picture" />
+      </Skeleton>
+    );
+  };
+
+  return (
+    <Page isWide hasBanner={false}>
+      <TopBar title={plot ? plotTitle(plot) : "Floor plan"} />
+      {renderBody()}
+    </Page>
+  );
+};
 
 export default FloorPlanScreen;

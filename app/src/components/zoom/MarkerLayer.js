@@ -1,0 +1,44 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { useAnimatedStyle } from "react-native-reanimated";
+import { MarkerStyleContext } from "./Marker";
+import { OWN_LAYER } from "./ownLayer";
+
+const MOST_COUNTER_ZOOMED = 120;
+
+/**
+ * Keeps markers at their drawn size, and so sharp, while the picture zooms. Each marker undoes the
+ * zoom on every frame. With too many for that, the layer is laid out afresh where a zoom ends, and
+ * they grow with the picture only while the fingers are down.
+ */
+const MarkerLayer = ({ frame, scale, restingScale, markerCount, children }) => {
+  const isCrowded = markerCount > MOST_COUNTER_ZOOMED;
+  const undoZoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 / scale.get() }] }));
+  const markerStyle = useMemo(
+    () => (isCrowded ? null : [OWN_LAYER, undoZoom]),
+    [isCrowded, undoZoom],
+  );
+
+  const layoutScale = isCrowded ? restingScale : 1;
+  const [width, height] = [frame.width * layoutScale, frame.height * layoutScale];
+  return (
+    <View
+      aria-hidden
+      style={[
+        isCrowded && OWN_LAYER,
+        {
+          position: "absolute",
+          left: (frame.width - width) / 2,
+          top: (frame.height - height) / 2,
+          width,
+          height,
+          transform: [{ scale: 1 / layoutScale }],
+        },
+      ]}
+    >
+      <MarkerStyleContext value={markerStyle}>{children}</MarkerStyleContext>
+    </View>
+  );
+};
+
+export default MarkerLayer;

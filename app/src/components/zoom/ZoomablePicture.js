@@ -1,0 +1,71 @@
+import { Image } from "expo-image";
+import { useMemo, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { colours } from "../../constants/theme";
+import { mediaUrl } from "../../utils/mediaUrl";
+import { frameOf } from "../../utils/zoomGeometry";
+import Retryable from "../ui/Retryable";
+import ZoomStage from "./ZoomStage";
+
+const NO_INSETS = { top: 0, bottom: 0 };
+
+/** Loads the picture unseen, because the frame needs its shape. */
+const Loader = ({ url, onLoad, onError }) => (
+  <View className="flex-1 items-center justify-center">
+    <ActivityIndicator aria-label="Loading" color={colours.pine} />
+    <Image
+      testID="picture-loader"
+      source={{ uri: mediaUrl(url) }}
+      accessibilityLabel=""
+      cachePolicy="memory-disk"
+      allowDownscaling={false}
+      style={[StyleSheet.absoluteFill, { opacity: 0 }]}
+      onLoad={({ source }) => onLoad(source)}
+      onError={onError}
+    />
+  </View>
+);
+
+/**
+ * A record's picture that fills its parent, to pinch, pan and double-tap. Give it `key={url}`.
+ *
+ * - `onTap(point, size)` gets the point in 0–1 picture coordinates (outside that range beside the
+ *   picture) and the size at which the picture is shown.
+ * - `renderMarkers(size)` returns `markerCount` `Marker`s. It runs again when a zoom ends.
+ * - It opens whole, or with `isCovering` as large as covers its parent, or close up on `focus`.
+ * - `insets` (`{top, bottom}`) are the edges that other things float over.
+ * - `maxSide` is the longest side, in points, at full zoom.
+ * - A picture that fails gets a message and Retry, unless `onError` takes that on.
+ * - `ref` offers `closeUpOn(point)` and `reveal(point)`.
+ */
+const ZoomablePicture = ({ url, insets = NO_INSETS, maxSide = 2400, onError, ...stageProps }) => {
+  const [viewport, setViewport] = useState(null);
+  const [picture, setPicture] = useState(null);
+
+  const { top, bottom } = insets;
+  const frame = useMemo(
+    () => viewport && picture && frameOf({ viewport, picture, insets: { top, bottom }, maxSide }),
+    [viewport, picture, top, bottom, maxSide],
+  );
+
+  const measure = ({ nativeEvent }) => {
+    const { width, height } = nativeEvent.layout;
+    // A hidden tab measures nothing, and should come back as it was left.
+    if (width === 0 || height === 0) return;
+    if (width !== viewport?.width || height !== viewport?.height) setViewport({ width, height });
+  };
+
+  return (
+    <View testID="zoomable-picture" className="flex-1 overflow-hidden" onLayout={measure}>
+      {frame ? (
+        <ZoomStage url={url} frame={frame} {...stageProps} />
+      ) : (
+        <Retryable what="this picture">
+          {(onFail) => <Loader url={url} onLoad={setPicture} onError={onError ?? onFail} />}
+        </Retryable>
+      )}
+    </View>
+  );
+};
+
+export default ZoomablePicture;
