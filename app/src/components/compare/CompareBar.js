@@ -1,4 +1,27 @@
-// Shell, owner: site. Props: none. Laid out in the flow, just above the tab bar or a BottomBar; null when empty.
-const CompareBar = () => null;
+import { countOf } from "@new-homes/domain/words";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import useCompare from "../../hooks/useCompare";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+/** The way to Compare, shown at the foot of a screen whenever it holds a plot. */
+const CompareBar = () => {
+  const navigation = useNavigation();
+  const { plotIds } = useCompare();
+  if (plotIds.length === 0) return null;
+  return (
+    <Touchable className="bg-available-wash" onPress={() => navigation.navigate("Compare")}>
+      <View className="min-h-11 w-full max-w-page flex-row items-center gap-2 self-center px-4">
+        <Icon name="git-compare-outline" size={18} tone="pine" />
+        <Text variant="label" tone="pine" className="flex-1">
+          {`Compare ${countOf(plotIds.length, "plot")}`}
+        </Text>
+        <Icon name="chevron-forward" size={18} tone="pine" />
+      </View>
+    </Touchable>
+  );
+};
 
 export default CompareBar;

@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Text from "../ui/Text";
+import FloorSwitch from "../zoom/FloorSwitch";
+import { COMPARED_FACTS } from "./comparedFacts";
+import FactCell from "./FactCell";
+import HeadingCell from "./HeadingCell";
+import PlanCell from "./PlanCell";
+
+const TABLET_WIDTH = 600;
+const GUTTER = 8;
+
+/** Laid out row by row, so that the rows stay level however tall one plot's cell grows. */
+const CompareTable = ({ columns, onRemove }) => {
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
+  const shownCount = width >= TABLET_WIDTH ? 3 : 2;
+  const columnWidth = Math.floor((width - 2 * GUTTER) / shownCount);
+
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const mostFloors = columns
+    .map((column) => column.floorPlans ?? [])
+    .reduce((most, floors) => (floors.length > most.length ? floors : most));
+  const floorIndex = chosenIndex < mostFloors.length ? chosenIndex : 0;
+
+  const row = (key, renderCell) => (
+    <View key={key} className="flex-row">
+      {columns.map((column) => (
+        <View key={column.plotId} style={{ width: columnWidth, paddingHorizontal: GUTTER }}>
+          {renderCell(column)}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      <FloorSwitch floorPlans={mostFloors} index={floorIndex} onChange={setChosenIndex} />
+      {columns.length > shownCount && (
+        <Text variant="caption" tone="slate" className="text-center">
+          Swipe across for the third plot
+        </Text>
+      )}
+      <ScrollView
+        horizontal
+        snapToInterval={columnWidth}
+        decelerationRate="fast"
+        contentContainerStyle={{ paddingHorizontal: GUTTER }}
+      >
+        <View>
+          {row("heading", (column) => (
+            <HeadingCell column={column} onRemove={() => onRemove(column.plotId)} />
+          ))}
+          {row("plan", (column) => (
+            <PlanCell column={column} floorIndex={floorIndex} />
+          ))}
+          {COMPARED_FACTS.map((fact) =>
+            row(fact.name, (column) => <FactCell fact={fact} column={column} />),
+          )}
+        </View>
+      </ScrollView>
+    </>
+  );
+};
+
+export default CompareTable;
