@@ -1,0 +1,48 @@
+import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
+import { formatSquareFeet } from "@new-homes/domain/units";
+import { dotted } from "@new-homes/domain/words";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+import { softShadow } from "../../constants/theme";
+import StatusPill from "../plot/StatusPill";
+import Icon from "../ui/Icon";
+import Picture from "../ui/Picture";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+/** The chosen hotspot's plot, floating over the plan. */
+const PlotCard = ({ plot }) => {
+  const navigation = useNavigation();
+  return (
+    <View testID="plot-card" className="max-w-md rounded-picture bg-paper" style={softShadow}>
+      <Touchable
+        className="flex-row items-center gap-3 p-3"
+        onPress={() => navigation.push("Plot", { plotId: plot.id })}
+      >
+        <Picture url={plot.imageUrl} className="aspect-[9/8] w-[28%] rounded-[18px]" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong">{plotTitle(plot)}</Text>
+          <Text variant="caption" tone="slate">
+            {dotted(
+              `${plot.bedrooms} bed`,
+              `${plot.bathrooms} bath`,
+              formatSquareFeet(plot.areaM2),
+            )}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 pt-1">
+            {plot.status !== "sold" && (
+              <Text variant="price" className="shrink">
+                {plotPriceLabel(plot)}
+              </Text>
+            )}
+            <StatusPill status={plot.status} />
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
+    </View>
+  );
+};
+
+export default memo(PlotCard);

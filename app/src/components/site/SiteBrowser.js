@@ -1,0 +1,89 @@
+import { countOf } from "@new-homes/domain/words";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import useOnReconnect from "../../hooks/useOnReconnect";
+import useScreenReader from "../../hooks/useScreenReader";
+import { hasHotspot } from "../../utils/hotspots";
+import RoundButton from "../ui/RoundButton";
+import PlanNote from "./PlanNote";
+import SiteFilters from "./SiteFilters";
+import SitePlan from "./SitePlan";
+import SitePlotList from "./SitePlotList";
+import useSiteFilters from "./useSiteFilters";
+
+const FLOATING = { position: "absolute", left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" };
+
+/** A development's plots under one set of filters: on its plan, or as a list. */
+const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) => {
+  const { filters, changeFilters, clearFilters, matches, matchingIds, matchLabel } =
+    useSiteFilters(plots);
+  const [openMenu, setOpenMenu] = useState(null);
+  const closeMenu = useCallback(() => setOpenMenu(null), []);
+
+  const [failedUrl, setFailedUrl] = useState(null);
+  const retryPlan = () => setFailedUrl(null);
+  useOnReconnect(retryPlan);
+
+  const isScreenReaderOn = useScreenReader();
+  const [wantsList, setWantsList] = useState(null);
+  const planUrl = development.sitePlanImageUrl;
+  const hasFailed = Boolean(planUrl) && planUrl === failedUrl;
+  const hasPlan = Boolean(planUrl) && !hasFailed;
+  const isList = !hasPlan || (wantsList ?? isScreenReaderOn);
+  const unplacedCount = matches.filter((plot) => !hasHotspot(plot)).length;
+
+  return (
+    <View className="flex-1">
+      <View className="w-full max-w-page self-center" style={isList ? undefined : FLOATING}>
+        <SiteFilters
+          plots={plots}
+          filters={filters}
+          onChange={changeFilters}
+          openName={openMenu}
+          onOpen={setOpenMenu}
+          isFloating={!isList}
+        >
+          {hasPlan && (
+            <RoundButton
+              label={isList ? "Show the site plan" : "Show as a list"}
+              icon={isList ? "map-outline" : "list"}
+              onPress={() => setWantsList(!isList)}
+            />
+          )}
+        </SiteFilters>
+        {matchLabel && <PlanNote message={matchLabel} action="Clear" onPress={clearFilters} />}
+        {hasFailed && (
+          <PlanNote message="We couldn’t load the site plan" action="Retry" onPress={retryPlan} />
+        )}
+        {!isList && unplacedCount > 0 && (
+          <PlanNote
+            message={`${countOf(unplacedCount, "plot")} not on the plan`}
+            action="See list"
+            onPress={() => setWantsList(true)}
+          />
+        )}
+      </View>
+      {isList ? (
+        <View className="w-full max-w-page flex-1 self-center">
+          <SitePlotList
+            plots={matches}
+            onClearFilters={clearFilters}
+            onRefresh={onRefresh}
+            isRefreshing={isRefreshing}
+          />
+        </View>
+      ) : (
+        <SitePlan
+          development={development}
+          plots={plots}
+          matchingIds={matchingIds}
+          plotId={plotId}
+          onTap={closeMenu}
+          onError={() => setFailedUrl(planUrl)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default SiteBrowser;

@@ -1,0 +1,31 @@
+import { FlashList } from "@shopify/flash-list";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import PlotRow from "../plot/PlotRow";
+import EmptyState from "../ui/EmptyState";
+
+const renderPlot = ({ item }) => <PlotRow plot={item} />;
+
+const SitePlotList = ({ plots, onClearFilters, onRefresh, isRefreshing }) => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashList
+      data={plots}
+      renderItem={renderPlot}
+      keyExtractor={(plot) => plot.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: bottom }}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      ListEmptyComponent={
+        <EmptyState
+          icon="options-outline"
+          title="No plots match"
+          message="Try fewer filters."
+          action={{ label: "Clear filters", onPress: onClearFilters }}
+        />
+      }
+    />
+  );
+};
+
+export default SitePlotList;

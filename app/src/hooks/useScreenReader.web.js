@@ -1,0 +1,4 @@
+/** A browser does not tell, and react-native-web always answers yes. */
+const useScreenReader = () => false;
+
+export default useScreenReader;
