@@ -1,12 +1,13 @@
 import { plotTitle } from "@new-homes/domain/plots";
 import { useState } from "react";
 import BottomBar from "../components/page/BottomBar";
+import NoLongerListed from "../components/page/NoLongerListed";
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
+import FloorSwitch from "../components/plot/FloorSwitch";
 import EmptyState from "../components/ui/EmptyState";
 import LoadFailed from "../components/ui/LoadFailed";
 import Skeleton, { Bone } from "../components/ui/Skeleton";
-import FloorSwitch from "../components/zoom/FloorSwitch";
 import ZoomablePicture from "../components/zoom/ZoomablePicture";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import usePlotWithPlans from "../hooks/usePlotWithPlans";
@@ -36,9 +37,15 @@ const Floors = ({ floorPlans, firstId }) => {
           message="The sales suite can tell you more about this layout."
         />
       )}
-      <BottomBar>
-        <FloorSwitch floorPlans={floorPlans} index={index} onChange={setChosenIndex} />
-      </BottomBar>
+      {floorPlans.length > 0 && (
+        <BottomBar>
+          <FloorSwitch
+            labels={floorPlans.map((floorPlan) => floorPlan.floorLabel)}
+            index={index}
+            onChoose={setChosenIndex}
+          />
+        </BottomBar>
+      )}
     </>
   );
 };
@@ -49,7 +56,7 @@ const FloorPlanScreen = ({ route }) => {
   const { refresh, isRefreshing } = useLiveRefresh();
 
   const renderBody = () => {
-    if (isWithdrawn) return <EmptyState icon="home-outline" title="No longer listed" />;
+    if (isWithdrawn) return <NoLongerListed what="plot" />;
     if (floorPlans) return <Floors floorPlans={floorPlans} firstId={floorPlanId} />;
     if (error) {
       return <LoadFailed what="this floor plan" onRetry={refresh} isRetrying={isRefreshing} />;

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import FloorSwitch from "../plot/FloorSwitch";
 import Text from "../ui/Text";
-import FloorSwitch from "../zoom/FloorSwitch";
 import { COMPARED_FACTS } from "./comparedFacts";
 import FactCell from "./FactCell";
 import HeadingCell from "./HeadingCell";
@@ -36,7 +36,13 @@ const CompareTable = ({ columns, onRemove }) => {
 
   return (
     <>
-      <FloorSwitch floorPlans={mostFloors} index={floorIndex} onChange={setChosenIndex} />
+      {mostFloors.length > 1 && (
+        <FloorSwitch
+          labels={mostFloors.map((floorPlan) => floorPlan.floorLabel)}
+          index={floorIndex}
+          onChoose={setChosenIndex}
+        />
+      )}
       {columns.length > shownCount && (
         <Text variant="caption" tone="slate" className="text-center">
           Swipe across for the third plot
