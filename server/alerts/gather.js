@@ -1,0 +1,21 @@
+/**
+ * Turns `handleAll(items)`, which may resolve to a result for each, into a function of one item.
+ * Calls made before `wait()` resolves share one run: a release brings thousands of devices at
+ * once, and a query or a commit for each would keep the last of them waiting for seconds.
+ */
+export const gather = (wait, handleAll) => {
+  let batch = null;
+  const open = () => {
+    const items = [];
+    const results = wait().then(() => {
+      batch = null;
+      return handleAll(items);
+    });
+    return { items, results };
+  };
+  return async (item) => {
+    const { items, results } = (batch ??= open());
+    const index = items.push(item) - 1;
+    return (await results)?.[index];
+  };
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
+import { inBatches } from "../db/queries.js";
+
+const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...alert }) => {
+  await trx
+    .insertInto("alerts")
+    .values({ ...alert, plotIds: JSON.stringify(plotIds), epoch, version, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+};
+
+const findWatchers = async (trx, plotIds) => {
+  const batches = [];
+  for (const batch of inBatches(plotIds)) {
+    const watchers = trx
+      .selectFrom("favourites")
+      .innerJoin("alertPreferences", "alertPreferences.userId", "favourites.userId")
+      .select(["favourites.userId", "plotId", "savedPriceGbp"])
+      .where("plotId", "in", batch)
+      .where("savedPlotsConsentedAt", "is not", null);
+    batches.push(await watchers.execute());
+  }
+  return batches.flat();
+};
+
+const saveNews = async (trx, rows) => {
+  const replacement = ({ ref }) => ({
+    priceGbp: ref("excluded.priceGbp"),
+    alertId: ref("excluded.alertId"),
+    version: ref("excluded.version"),
+  });
+  for (const batch of inBatches(rows)) {
+    await trx
+      .insertInto("savedPlotNews")
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict.columns(["userId", "plotId", "news"]).doUpdateSet(replacement),
+      )
+      .execute();
+  }
+};
+
+/** The news of one development's plots shares one alert, so a buyer hears once of a whole import. */
+const recordSavedPlots = async (change, developmentId) => {
+  const { trx, version, plotChanges } = change;
+  const changed = new Map();
+  for (const { before, after } of plotChanges) {
+    const news = before && after.developmentId === developmentId && savedPlotNews(before, after);
+    if (news) changed.set(after.id, { news, plot: after });
+  }
+  const alertId = `plots-${randomUUID()}`;
+  const rows = (await findWatchers(trx, [...changed.keys()])).flatMap((favourite) => {
+    const { userId, plotId } = favourite;
+    const { news, plot } = changed.get(plotId);
+    if (!isNewsTo(favourite, news, plot)) return [];
+    return { userId, plotId, news, priceGbp: plot.priceGbp, alertId, version };
+  });
+  if (rows.length === 0) return;
+  await saveNews(trx, rows);
+  const plotIds = [...new Set(rows.map((row) => row.plotId))];
+  await insertAlert(change, { id: alertId, kind: "saved_plot", developmentId, plotIds });
+};
+
+/**
+ * Runs inside each catalogue write, so an alert exists exactly when its cause does. A release or
+ * an offer is one row however many devices there are. Its id comes from its subject, so that if a
+ * restored backup announces it again, devices know it for a repeat.
+ */
+export const recordAlerts = async (change) => {
+  for (const { id } of change.released) {
+    await insertAlert(change, { id: `release-${id}`, kind: "new_development", developmentId: id });
+  }
+  for (const { id, developmentId } of change.startedOffers) {
+    await insertAlert(change, { id: `offer-${id}`, kind: "offer", developmentId, offerId: id });
+  }
+  for (const id of new Set(change.plotChanges.map(({ after }) => after.developmentId))) {
+    await recordSavedPlots(change, id);
+  }
+};

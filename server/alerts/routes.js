@@ -1,0 +1,91 @@
+import { setImmediate, setTimeout } from "node:timers/promises";
+import { z } from "zod";
+import {
+  alertCursorSchema,
+  alertPreferencesSchema,
+  pushTokenSchema,
+} from "../../domain/schemas/alerts.js";
+import { requireUser } from "../accounts/guards.js";
+import { readCursor } from "../catalogue/cursor.js";
+import { ApiError } from "../http/errors.js";
+import { findDevices, moveCursors, registerDevice, removeDevice } from "./devices.js";
+import { gather } from "./gather.js";
+import { createInbox } from "./inbox.js";
+import { readAlertPreferences, saveAlertPreferences } from "./preferences.js";
+
+const ACKNOWLEDGEMENT_WAIT_MS = 25;
+const tags = ["Alerts"];
+
+const unknownDevice = () =>
+  new ApiError(401, "unknown_device", "Send a registered push token in X-Push-Token.");
+
+const tokenOf = (request) => request.headers["x-push-token"] ?? "";
+
+export default async function alertRoutes(app) {
+  const { db } = app;
+  const readInbox = createInbox(db);
+  const findDevice = gather(setImmediate, (tokens) => findDevices(db, tokens));
+  const moveCursor = gather(
+    () => setTimeout(ACKNOWLEDGEMENT_WAIT_MS),
+    (moves) => moveCursors(db, moves),
+  );
+  const deviceOf = async (request) =>
+    (await findDevice(tokenOf(request))) ?? Promise.reject(unknownDevice());
+
+  app.get("/alert-preferences", {
+    onRequest: requireUser,
+    schema: { summary: "Read the buyer's alert choices", tags },
+    handler: ({ user }) => readAlertPreferences(db, user.id),
+  });
+
+  app.put("/alert-preferences", {
+    onRequest: requireUser,
+    schema: { summary: "Save them, and add a device", tags, body: alertPreferencesSchema },
+    handler: ({ user, body }) => saveAlertPreferences(db, user.id, body),
+  });
+
+  app.get("/alerts", {
+    schema: { summary: "List what the device in X-Push-Token has not acknowledged", tags },
+    handler: async (request) => readInbox(await deviceOf(request)),
+  });
+
+  app.post("/alerts/ack", {
+    // Otherwise each release would add a line to the log for every device.
+    logLevel: "warn",
+    schema: {
+      summary: "Acknowledge the alerts up to a cursor, for the device in X-Push-Token",
+      tags,
+      body: z.object({ cursor: alertCursorSchema }),
+    },
+    handler: async (request, reply) => {
+      const device = await deviceOf(request);
+      const version = readCursor(request.body.cursor, device);
+      // A cursor from before a restore may lie ahead of alerts that the device has never seen.
+      if (version !== null) {
+        await moveCursor({ tokenHash: device.tokenHash, version });
+      }
+      return reply.code(204).send();
+    },
+  });
+
+  app.put("/alerts/device", {
+    onRequest: requireUser,
+    schema: {
+      summary: "Add a device without changing the buyer's choices",
+      tags,
+      body: z.object({ pushToken: pushTokenSchema, lastCursor: alertCursorSchema.nullish() }),
+    },
+    handler: async ({ user, body }, reply) => {
+      await registerDevice(db, user.id, body.pushToken, body.lastCursor);
+      return reply.code(204).send();
+    },
+  });
+
+  app.delete("/alerts/device", {
+    schema: { summary: "Forget the device in X-Push-Token", tags },
+    handler: async (request, reply) => {
+      await removeDevice(db, tokenOf(request));
+      return reply.code(204).send();
+    },
+  });
+}
