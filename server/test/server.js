@@ -12,7 +12,7 @@ import { userBuilders } from "./users.js";
  * itself afterwards; otherwise call `close()`. `env` holds settings as an operator would give
  * them, `settings` overrides the result, and `sharing` makes this a second instance of a server.
  */
-export const startServer = async (t, { env, settings, sharing } = {}) => {
+export const startServer = async (t, { env, settings, sharing, plugins = [] } = {}) => {
   const storage = sharing ? null : await createStorage();
   const faults = createFaults();
   const server = { faults, env: { ...(sharing ?? storage).env, PORT: "0", ...env } };
@@ -22,7 +22,7 @@ export const startServer = async (t, { env, settings, sharing } = {}) => {
   /** After `stop()`, comes back on the same port with the same data. */
   server.start = async () => {
     server.db = await openDatabase(server.settings);
-    server.app = await buildApp({ ...server, plugins: [faults.plugin] });
+    server.app = await buildApp({ ...server, plugins: [faults.plugin, ...plugins] });
     server.origin = await server.app.listen({ host: "127.0.0.1", port });
     ({ port } = server.app.server.address());
   };

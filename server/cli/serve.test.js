@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createClient } from "../test/client.js";
+import { spawnServer } from "../test/command.js";
+import { freePort } from "../test/postgres.js";
+import { startServer } from "../test/server.js";
+import { openStream } from "../test/stream.js";
+
+const failsWith = (env, message) =>
+  assert.rejects(spawnServer(env), { code: 1, message: `${message}\n` });
+
+test("serve starts empty, follows another process's writes and stops cleanly", async (t) => {
+  const other = await startServer(t);
+  const server = await spawnServer(other.env);
+  other.closeFirst(server.stop);
+  const guest = createClient(server.apiUrl);
+  assert.equal((await guest.get("/health")).status, 200);
+  assert.equal((await guest.get("/about")).body.isSample, false);
+  assert.deepEqual((await guest.get("/developments")).body, []);
+
+  const stream = await openStream(server);
+  await other.make.development();
+  assert.equal((await stream.next("plots")).plots.length, 1);
+  assert.equal(await server.stop(), 0);
+  await stream.ended;
+});
+
+test("what an operator can put right is explained in one line", async (t) => {
+  const { env, origin, db } = await startServer(t);
+  const { port } = new URL(origin);
+  await failsWith(
+    { ...env, PORT: port },
+    `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+  );
+  await failsWith({ ...env, PORT: "eighty" }, "PORT must be a number from 0 to 65535.");
+
+  const nowhere = `127.0.0.1:${await freePort()}`;
+  await failsWith(
+    { ...env, DATABASE_URL: `postgres://me:secret@${nowhere}/homes` },
+    `Cannot open DATABASE_URL: connect ECONNREFUSED ${nowhere}.`,
+  );
+
+  await db
+    .insertInto("kysely_migration")
+    .values({ name: "999-future", timestamp: "2999-01-01T00:00:00Z" })
+    .execute();
+  await failsWith(env, "This data was written by a newer version. Upgrade to open it.");
+});
