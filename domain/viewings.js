@@ -1,4 +1,7 @@
-import { addDays, formatISO, parseISO } from "date-fns";
+// By their own paths: the app would otherwise bundle the whole library.
+import { addDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 import { ukDay } from "./ukTime.js";
 
 export const VIEWING_STATES = ["new", "contacted", "closed"];

@@ -6,9 +6,10 @@ import { runClock } from "./clock";
 import { runOutbox } from "./outbox/outbox";
 import { startSession } from "./session/session";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
+import { VIEWING, viewingSender } from "./viewings";
 
 /** How each kind of queued entry is sent. */
-const SENDERS = {};
+const SENDERS = { [VIEWING]: viewingSender };
 
 /** Reads what the device holds. It never waits for the network, and never fails. */
 export const restoreDevice = () =>

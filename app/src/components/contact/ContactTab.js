@@ -1,4 +1,64 @@
-// Shell, owner: accounts. Props: { developmentId, plotId, isActive }. Fills the space under the tabs and scrolls itself. Loaded lazily.
-const ContactTab = () => null;
+import { View } from "react-native";
+import useDevelopment from "../../hooks/catalogue/useDevelopment";
+import useViewingForm from "../../hooks/viewings/useViewingForm";
+import FormScroll from "../form/FormScroll";
+import Skeleton, { Bone } from "../ui/Skeleton";
+import Text from "../ui/Text";
+import SalesSuite from "./SalesSuite";
+import UnsentRequests from "./UnsentRequests";
+import ViewingForm from "./ViewingForm";
+import ViewingOutcome from "./ViewingOutcome";
+
+const Suite = ({ development, hasDetail, detailError }) => {
+  if (development.salesSuite) {
+    return <SalesSuite suite={development.salesSuite} developmentName={development.name} />;
+  }
+  if (hasDetail || detailError) {
+    return (
+      <Text tone="slate" className="pt-2">
+        {hasDetail
+          ? "The sales suite has not opened yet. You can still leave your details."
+          : "We couldn’t load the sales suite’s details. You can still leave yours."}
+      </Text>
+    );
+  }
+  return (
+    <Skeleton className="gap-3 pt-2">
+      <Bone className="h-6 w-2/3 rounded-full" />
+      <Bone className="h-28 rounded-2xl" />
+      <Bone className="h-[52px] rounded-full" />
+    </Skeleton>
+  );
+};
+
+const Request = ({ development, plotId }) => {
+  const state = useViewingForm(development, plotId);
+  if (state.outcome)
+    return <ViewingOutcome outcome={state.outcome} onAnother={state.startAnother} />;
+  return (
+    <>
+      {!state.isSubmitting && (
+        <UnsentRequests
+          developmentId={development.id}
+          exceptId={state.reopenedId}
+          onEdit={state.reopen}
+        />
+      )}
+      <ViewingForm development={development} state={state} />
+    </>
+  );
+};
+
+const ContactTab = ({ developmentId, plotId }) => {
+  const held = useDevelopment(developmentId);
+  if (!held.development) return null;
+  return (
+    <FormScroll>
+      <Suite {...held} />
+      <View className="my-1 border-t border-hairline" />
+      <Request key={developmentId} development={held.development} plotId={plotId} />
+    </FormScroll>
+  );
+};
 
 export default ContactTab;

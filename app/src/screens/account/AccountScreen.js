@@ -1,4 +1,81 @@
-// Shell, owner: accounts. Props: { navigation, route }. Loaded lazily.
-const AccountScreen = () => null;
+import { formatMoment } from "@new-homes/domain/ukTime";
+import { ScrollView, View } from "react-native";
+import AccountHeader from "../../components/account/AccountHeader";
+import InfoRow from "../../components/account/InfoRow";
+import AlertSettings from "../../components/alerts/AlertSettings";
+import UnsentRequests from "../../components/contact/UnsentRequests";
+import Page from "../../components/page/Page";
+import PageTitle from "../../components/page/PageTitle";
+import MenuRow from "../../components/ui/MenuRow";
+import SectionHeading from "../../components/ui/SectionHeading";
+import useAccountActions from "../../hooks/account/useAccountActions";
+import useAbout from "../../hooks/useAbout";
+import useConnection from "../../hooks/useConnection";
+import useNow from "../../hooks/useNow";
+import useSession from "../../hooks/useSession";
+
+const LastSynced = () => {
+  const { confirmedAt } = useConnection();
+  const now = useNow();
+  const detail = confirmedAt ? formatMoment(confirmedAt, now) : "Not yet";
+  return <InfoRow icon="sync-outline" label="Last synced" detail={detail} />;
+};
+
+const LeavingRows = () => {
+  const { signOut, deleteAccount, isSigningOut, isDeleting } = useAccountActions();
+  const disabled = isSigningOut || isDeleting;
+  return (
+    <>
+      <SectionHeading>Your account</SectionHeading>
+      <MenuRow
+        icon="trash-outline"
+        label={isDeleting ? "Deleting…" : "Delete account"}
+        disabled={disabled}
+        onPress={deleteAccount}
+      />
+      <MenuRow
+        icon="log-out-outline"
+        label={isSigningOut ? "Signing out…" : "Sign out"}
+        tone="danger"
+        disabled={disabled}
+        onPress={signOut}
+      />
+    </>
+  );
+};
+
+const AccountScreen = ({ navigation }) => {
+  const { user } = useSession();
+  const { isSample } = useAbout();
+  const openForm = ({ request: { developmentId } }) =>
+    navigation.navigate("Development", { developmentId, tab: "contact" });
+  return (
+    <Page>
+      <ScrollView>
+        <PageTitle title="Account" />
+        <View className="px-4 pb-6">
+          <AccountHeader />
+          <UnsentRequests className="pt-6" onEdit={openForm} />
+          <AlertSettings />
+          <SectionHeading>This app</SectionHeading>
+          <LastSynced />
+          {isSample && (
+            <InfoRow
+              icon="flask-outline"
+              label="Sample data"
+              detail="These developments, prices and offers are invented."
+            />
+          )}
+          <MenuRow
+            icon="shield-checkmark-outline"
+            label="Privacy notice"
+            onPress={() => navigation.navigate("Privacy")}
+          />
+          {user && <LeavingRows />}
+        </View>
+      </ScrollView>
+    </Page>
+  );
+};
 
 export default AccountScreen;

@@ -1,4 +1,82 @@
-// Shell, owner: accounts. Props: { navigation, route }. Loaded lazily.
-const ForgotPasswordScreen = () => null;
+import { useState } from "react";
+import { ScrollView } from "react-native";
+import AccountFormPage from "../../components/account/AccountFormPage";
+import {
+  CredentialField,
+  EmailField,
+  PasswordField,
+} from "../../components/account/CredentialFields";
+import Page from "../../components/page/Page";
+import TopBar from "../../components/page/TopBar";
+import Button from "../../components/ui/Button";
+import EmptyState from "../../components/ui/EmptyState";
+import { useResetForm, useResetRequestForm } from "../../hooks/account/useAccountForms";
+import useAbout from "../../hooks/useAbout";
+
+const AskForCode = ({ onNext }) => {
+  const state = useResetRequestForm(onNext);
+  return (
+    <AccountFormPage
+      title="Forgotten your password?"
+      intro="We’ll e-mail you a code, so that you can choose a new one."
+      action="Send me a code"
+      state={state}
+      footer={<Button kind="plain" label="I already have a code" onPress={onNext} />}
+    >
+      <EmailField state={state} />
+    </AccountFormPage>
+  );
+};
+
+const EnterCode = ({ onBack }) => {
+  const state = useResetForm();
+  return (
+    <AccountFormPage
+      title="Check your e-mail"
+      intro="If this address has an account, a code is on its way. Look in your junk folder too."
+      action="Change password"
+      state={state}
+      onBack={onBack}
+      footer={<Button kind="plain" label="Ask for another code" onPress={onBack} />}
+    >
+      <EmailField state={state} next="code" />
+      <CredentialField
+        state={state}
+        name="code"
+        next="password"
+        label="Code"
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+      />
+      <PasswordField isNew state={state} label="New password" />
+    </AccountFormPage>
+  );
+};
+
+const WhomToContact = ({ supportContact, onBack }) => (
+  <Page hasBanner={false}>
+    <TopBar />
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon="key-outline"
+        title="We’ll reset it for you"
+        message={`Contact ${supportContact ?? "any of our sales suites"} and ask for a new password.`}
+        action={{ label: "Back to sign in", onPress: onBack }}
+      />
+    </ScrollView>
+  </Page>
+);
+
+const ForgotPasswordScreen = ({ navigation }) => {
+  const { canResetByEmail, supportContact } = useAbout();
+  const [hasCode, setHasCode] = useState(false);
+  if (canResetByEmail === false) {
+    return (
+      <WhomToContact supportContact={supportContact} onBack={() => navigation.popTo("SignIn")} />
+    );
+  }
+  if (hasCode) return <EnterCode onBack={() => setHasCode(false)} />;
+  return <AskForCode onNext={() => setHasCode(true)} />;
+};
 
 export default ForgotPasswordScreen;

@@ -1,0 +1,49 @@
+/** What the app and its server keep. Change it whenever they start to keep something else. */
+export const privacyNotice = (supportContact) => [
+  {
+    heading: "Browsing as a guest",
+    paragraphs: [
+      "You need no account to look at homes. Your favourites, comparison and search filters stay on this device, with a copy of the prices and plans for when you have no signal.",
+      "“Near me” uses your location on this device to move the map. Our server never receives it.",
+    ],
+  },
+  {
+    heading: "With an account",
+    paragraphs: [
+      "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a reset code.",
+      "We keep your favourites with the price and status that you last saw, your alert choices, the alerts meant for you, and a random code for each device that collects them.",
+    ],
+  },
+  {
+    heading: "Viewing requests",
+    paragraphs: [
+      "The sales team for that development sees your name, phone number, preferred date, message and the plot you asked about. If you are signed in, the request is linked to your account. Until it has been sent, it waits on this device.",
+    ],
+  },
+  {
+    heading: "Deleting your account",
+    paragraphs: [
+      "Delete account, on the Account tab, removes your e-mail address, password, favourites, alert choices and device codes at once. Backups made earlier hold them until those backups are discarded.",
+      "Viewing requests lose their link to your account, but stay with the sales suite, with your name and phone number. Ask the suite and they can delete them.",
+    ],
+  },
+  {
+    heading: "Keeping the service safe",
+    paragraphs: [
+      "To slow down password guessing and floods, we briefly count sign-ins, registrations, resets and viewing requests against a scrambled form of the network address and e-mail address used.",
+    ],
+  },
+  {
+    heading: "Other companies",
+    paragraphs: [
+      "In the phone app, Google draws the map and so sees which area you are looking at. Firebase Crashlytics, also Google’s, may receive reports of faults, with your phone’s model and an installation code.",
+      "A virtual tour hosted by another company is covered by that company’s notice. The app has no advertising or analytics.",
+    ],
+  },
+  {
+    heading: "Questions",
+    paragraphs: [
+      `To see, correct or delete what we hold about you, contact ${supportContact ?? "any of our sales suites"}.`,
+    ],
+  },
+];

@@ -1,0 +1,37 @@
+import { useMutation } from "@tanstack/react-query";
+import { useConfirm } from "../../contexts/ConfirmProvider";
+import { deleteAccount } from "../../services/session/account";
+import { signOut } from "../../services/session/session";
+import { showToast } from "../../utils/toast";
+
+const DELETE_QUESTION = {
+  title: "Delete your account?",
+  message:
+    "Your favourites and alerts are removed from every device, and this cannot be undone. " +
+    "Viewing requests stay with the sales suite, with your name and phone number: ask the suite " +
+    "if you want those deleted too.",
+  confirmLabel: "Delete my account",
+  isDestructive: true,
+};
+
+const useAccountActions = () => {
+  const confirm = useConfirm();
+  const leaving = useMutation({
+    mutationFn: signOut,
+    onSuccess: () => showToast("You’re signed out"),
+  });
+  const deleting = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showToast("Your account has been deleted"),
+    onError: ({ message }) =>
+      showToast(message, { title: "We couldn’t delete your account", icon: "alert-circle" }),
+  });
+  return {
+    signOut: () => leaving.mutate(),
+    deleteAccount: async () => (await confirm(DELETE_QUESTION)) && deleting.mutate(),
+    isSigningOut: leaving.isPending,
+    isDeleting: deleting.isPending,
+  };
+};
+
+export default useAccountActions;

@@ -1,0 +1,74 @@
+import { viewingFormSchema } from "@new-homes/domain/schemas/viewings";
+import { formatUkPhone } from "@new-homes/domain/ukPhone";
+import { useEffect, useRef, useState } from "react";
+import { requestViewing } from "../../services/viewings";
+import useServerForm from "../useServerForm";
+import useUnsentRequests from "./useUnsentRequests";
+
+const BLANK = { name: "", phone: "", preferredDate: "", message: "" };
+// Errors appear at a pause in typing, not at a phone number's first digit.
+const PAUSE_MS = 1000;
+
+/** What was typed for each development, until the app closes: looking at a plot loses nothing. */
+const drafts = new Map();
+
+/** `outcome` is null while the form is open, then `{phone, preferredDate, isWaiting}`. */
+const useViewingForm = (development, plotId) => {
+  const { id: developmentId, name: developmentName } = development;
+  const { waiting, refused, dismiss } = useUnsentRequests(developmentId);
+  const [submitted, setSubmitted] = useState(null);
+  const [reopened, setReopened] = useState(null);
+  const isOpen = useRef(true);
+  const aboutPlotId = (reopened ? reopened.request.plotId : plotId) ?? null;
+
+  const send = async (values) => {
+    const fields = { ...values, developmentId, plotId: aboutPlotId };
+    const id = await requestViewing(fields, { developmentName, isFormOpen: () => isOpen.current });
+    if (reopened) dismiss(reopened.id);
+    setReopened(null);
+    setSubmitted({ id, ...values });
+    form.reset(BLANK);
+    drafts.delete(developmentId);
+  };
+
+  const { form, ...state } = useServerForm({
+    schema: viewingFormSchema,
+    send,
+    defaultValues: drafts.get(developmentId) ?? BLANK,
+    mode: "all",
+    delayError: PAUSE_MS,
+  });
+
+  const { getValues } = form;
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      drafts.set(developmentId, getValues());
+    };
+  }, [developmentId, getValues]);
+
+  /** Puts a refused request's words back. It stays stored until its replacement is. */
+  const reopen = (refusal) => {
+    const { name, phone, preferredDate, message } = refusal.request;
+    form.reset({ name, phone: formatUkPhone(phone), preferredDate, message });
+    form.trigger();
+    setReopened(refusal);
+  };
+
+  const isSubmitted = ({ id }) => id === submitted?.id;
+  if (refused.some(isSubmitted)) setSubmitted(null);
+
+  return {
+    ...state,
+    form,
+    isValid: form.formState.isValid,
+    aboutPlotId,
+    reopenedId: reopened?.id,
+    outcome: submitted && { ...submitted, isWaiting: waiting.some(isSubmitted) },
+    reopen,
+    startAnother: () => setSubmitted(null),
+  };
+};
+
+export default useViewingForm;
