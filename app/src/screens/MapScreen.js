@@ -1,10 +1,13 @@
 import { useCallback } from "react";
+import { View } from "react-native";
 import hasMap from "../components/map/hasMap";
+import MAP_COLOURS from "../components/map/mapColours";
 import ListWithoutMap from "../components/regionalMap/ListWithoutMap";
 import RegionalMap from "../components/regionalMap/RegionalMap";
 import useDevelopments from "../hooks/catalogue/useDevelopments";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import useUnseenReleases from "../hooks/map/useUnseenReleases";
+import useMeasuredSize from "../hooks/useMeasuredSize";
 
 const MapScreen = ({ navigation }) => {
   const catalogue = { ...useDevelopments(), ...useLiveRefresh() };
@@ -14,8 +17,19 @@ const MapScreen = ({ navigation }) => {
     (developmentId) => navigation.navigate("Development", { developmentId }),
     [navigation],
   );
-  const Layout = hasMap() ? RegionalMap : ListWithoutMap;
-  return <Layout catalogue={catalogue} unseen={unseen} onOpen={open} />;
+  const [size, onLayout] = useMeasuredSize();
+  const list = { catalogue, unseen, onOpen: open };
+
+  if (!hasMap()) return <ListWithoutMap {...list} />;
+  return (
+    <View
+      className="flex-1 overflow-hidden"
+      style={{ backgroundColor: MAP_COLOURS.land }}
+      onLayout={onLayout}
+    >
+      {size && <RegionalMap {...list} size={size} />}
+    </View>
+  );
 };
 
 export default MapScreen;

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState 
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import useMeasuredSize from "../../hooks/useMeasuredSize";
-import { cameraToFit } from "./camera";
+import { cameraToFit, cameraToFitAboveButtons } from "./camera";
 import MapContext from "./MapContext";
 import MapSurface from "./MapSurface";
 
@@ -16,8 +16,9 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
  *   the closest.
  * - `insets`: the edges that something covers. A camera's centre is that of the rest.
  * - `rings`: `{lat, lng, radiusM}` circles.
- * - `onSettle(camera)` when the map comes to rest, and `onPress({lat, lng})` for a tap on it.
- * - `ref`: `moveTo({lat, lng, zoom?})` and `fit(positions)`.
+ * - `onSettle({lat, lng, zoom, wasMoved})` when the map comes to rest.
+ * - `onPress({lat, lng})` for a tap on the map itself.
+ * - `ref`: `moveTo({lat, lng, zoom?})`, `fit(positions)`, and `reset()` to return to `fitTo`.
  */
 const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, ...surface }) => {
   const surfaceRef = useRef(null);
@@ -32,7 +33,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   const height = size ? size.height - top - bottom : 0;
   const view = useMemo(() => ({ width, height }), [width, height]);
 
-  const { lat, lng, zoom } = size ? cameraToFit(fitTo, view, maxFitZoom) : {};
+  const { lat, lng, zoom } = size ? cameraToFitAboveButtons(fitTo, view, maxFitZoom) : {};
   const fitted = useMemo(() => (zoom ? { lat, lng, zoom } : null), [lat, lng, zoom]);
   const camera = settled ?? fitted;
 
@@ -56,6 +57,10 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   useImperativeHandle(ref, () => ({
     moveTo: (target) => moveTo({ zoom: camera?.zoom, ...target }),
     fit: (positions) => moveTo(cameraToFit(positions, view, maxFitZoom)),
+    reset: () => {
+      moveTo(fitted);
+      isFollowing.current = true;
+    },
   }));
 
   const context = useMemo(() => ({ camera, view, moveTo }), [camera, view, moveTo]);
@@ -74,7 +79,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
             onGesture={stopFollowing}
             onSettle={(rested) => {
               setSettled(rested);
-              onSettle?.(rested);
+              onSettle?.({ ...rested, wasMoved: !isFollowing.current });
             }}
             onPress={
               onPress &&

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Marker } from "react-native-maps";
+import tapTarget from "./tapTarget";
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const SNAPSHOT_AFTER_MS = 600;
@@ -16,8 +17,8 @@ const SnapshotMarker = (props) => {
 };
 
 /**
- * Any view, centred on a position in a box of `width` by `height`. `label` is what a screen reader
- * says. The pin is drawn afresh only when `label` or `look` changes.
+ * Any view, centred on a position in a box of `width` by `height`. `label` is its name for
+ * screen readers. The pin is drawn afresh only when `label` or `look` changes.
  */
 const MapPin = ({ lat, lng, width, height, label, look, zIndex = 0, onPress, children }) => (
   <SnapshotMarker
@@ -33,7 +34,7 @@ const MapPin = ({ lat, lng, width, height, label, look, zIndex = 0, onPress, chi
   >
     <View
       collapsable={false}
-      style={{ width, height, alignItems: "center", justifyContent: "center" }}
+      style={{ ...tapTarget(width, height), alignItems: "center", justifyContent: "center" }}
     >
       {children}
     </View>

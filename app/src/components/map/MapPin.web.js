@@ -1,6 +1,7 @@
 import { use, useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 import LeafletContext from "./leaflet/LeafletContext";
+import tapTarget from "./tapTarget";
 
 const MapPin = ({ lat, lng, width, height, label, zIndex = 0, onPress, children }) => {
   const map = use(LeafletContext);
@@ -20,7 +21,7 @@ const MapPin = ({ lat, lng, width, height, label, zIndex = 0, onPress, children 
       role={isButton ? "button" : "img"}
       aria-label={label}
       tabIndex={isButton ? 0 : undefined}
-      style={{ width, height }}
+      style={tapTarget(width, height)}
     >
       {children}
     </div>,

@@ -7,10 +7,10 @@ const SHADOW = { boxShadow: "0 1px 4px rgba(0, 0, 0, 0.28)" };
 const LETTER_WIDTH = 8;
 const PADDING = 28;
 
-/** The box for a bubble with this text, or with an icon alone. It is also the tap target. */
-export const bubbleSize = (text = "") => ({
-  width: Math.max(44, text.length * LETTER_WIDTH + PADDING),
-  height: 44,
+/** The box for a bubble with this text, or with an icon alone. */
+export const bubbleSize = (text = " ") => ({
+  width: text.length * LETTER_WIDTH + PADDING,
+  height: 36,
 });
 
 /** The usual look of a `MapPin`: a short `text` or an `icon` on a colour token. */

@@ -38,7 +38,7 @@ export const centreOf = (positions) => {
 };
 
 /** Room at each edge for half a pin and a little air. */
-const MARGIN = { x: 52, y: 40 };
+const MARGIN = { x: 52, y: 28 };
 
 /** The closest camera that shows every position, with its pin, in a view of this size. */
 export const cameraToFit = (positions, view, maxZoom = MAX_ZOOM) => {
@@ -49,3 +49,12 @@ export const cameraToFit = (positions, view, maxZoom = MAX_ZOOM) => {
   );
   return { ...centreOf(positions), zoom: Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(scale))) };
 };
+
+const BUTTON_ROW = 48;
+
+/** The same, keeping the positions above the buttons and credit along the map's lower edge. */
+export const cameraToFitAboveButtons = (positions, { width, height }, maxZoom) =>
+  shiftCamera(cameraToFit(positions, { width, height: height - BUTTON_ROW }, maxZoom), {
+    x: 0,
+    y: BUTTON_ROW / 2,
+  });

@@ -1,4 +1,4 @@
-import { cameraToFit, MAX_ZOOM, project, unproject } from "./camera";
+import { cameraToFitAboveButtons, centreOf, MAX_ZOOM, project, unproject } from "./camera";
 
 /** Boxes are `{x, y, width, height}`, placed by their centres. */
 export const overlaps = (a, b) =>
@@ -38,9 +38,9 @@ const ZOOM_STEP = 0.5;
 
 /** Where a tap on a cluster leads: close enough to part its members, and no closer than that. */
 export const cameraToOpen = (members, { zoom, view, sizeOf }) => {
-  const fitted = cameraToFit(members, view);
+  const fitted = cameraToFitAboveButtons(members, view);
   const isParted = (at) => clusterPlaces(members, at, sizeOf).length === members.length;
   let closer = zoom + 1;
   while (closer + ZOOM_STEP <= fitted.zoom && !isParted(closer - ZOOM_STEP)) closer += ZOOM_STEP;
-  return { ...fitted, zoom: Math.min(MAX_ZOOM, closer) };
+  return { ...centreOf(members), zoom: Math.min(MAX_ZOOM, closer) };
 };

@@ -1,7 +1,6 @@
 /** Quiet colours, so that the pins stand out. Both maps are drawn in them. */
 const MAP_COLOURS = {
   land: "#F0F2E9",
-  builtUp: "#E6E8DD",
   park: "#DFEBD5",
   sea: "#D6E8F2",
   coast: "#B7D0DE",

@@ -1,6 +1,5 @@
 import { isNewRelease } from "@new-homes/domain/developments";
 import { formatMiles } from "@new-homes/domain/distance";
-import { countOf } from "@new-homes/domain/words";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
@@ -9,9 +8,9 @@ import AlertPrompt from "../alerts/AlertPrompt";
 import EmptyState from "../ui/EmptyState";
 import LoadFailed from "../ui/LoadFailed";
 import RowsSkeleton from "../ui/RowsSkeleton";
-import Text from "../ui/Text";
 import DevelopmentRow from "./DevelopmentRow";
-import nearestFirst from "./nearestFirst";
+import ListHeading from "./ListHeading";
+import { nearestFirst } from "./nearest";
 
 const newestFirst = (developments) =>
   developments
@@ -45,7 +44,6 @@ const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ..
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [firstId]);
 
-  const count = countOf(rows.length, "development");
   const order = centre ? "nearest first" : "newest first";
 
   return (
@@ -67,17 +65,7 @@ const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ..
         />
       )}
       ListHeaderComponent={
-        rows.length > 0 ? (
-          <Text
-            variant="label"
-            tone="slate"
-            role="heading"
-            aria-level={2}
-            className="px-4 pb-1 text-center"
-          >
-            {rows.length > 1 ? `${count}, ${order}` : count}
-          </Text>
-        ) : null
+        rows.length > 0 ? <ListHeading count={rows.length} order={order} /> : null
       }
       ListEmptyComponent={<NoRows {...catalogue} />}
       ListFooterComponent={

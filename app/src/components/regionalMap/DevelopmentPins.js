@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
+import { colours } from "../../constants/theme";
 import ClusteredPins from "../map/ClusteredPins";
 import MapPin from "../map/MapPin";
 import PinBubble from "../map/PinBubble";
@@ -9,6 +10,12 @@ const Pin = ({ members, name, isUnseen, ...pin }) => {
   const { text, tone } = pinLook(members);
   return (
     <MapPin {...pin} label={isUnseen ? `${name}, new since you last looked` : name} look={tone}>
+      {members.length > 1 && (
+        <View
+          className="absolute h-[42px] w-[42px] rounded-full opacity-25"
+          style={{ backgroundColor: colours[tone] }}
+        />
+      )}
       <PinBubble text={text} tone={tone}>
         {isUnseen && (
           <View className="absolute -right-[4px] -top-[6px] h-[14px] w-[14px] rounded-full border-2 border-paper bg-heart" />

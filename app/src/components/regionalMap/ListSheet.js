@@ -11,8 +11,10 @@ export const STOPS = { low: 0, half: 1, full: 2 };
 
 const HANDLE_HEIGHT = 25;
 
-/** The sheet's height at each stop, on a screen of this `height` whose `top` must stay clear. */
-export const sheetHeights = (height, top) => [64, Math.round(height * 0.44), height - top];
+const PEEK = 56;
+
+/** The sheet's height at each stop. At either end, a little of the list or of the map stays in view. */
+export const sheetHeights = (height, top) => [PEEK, Math.round(height * 0.44), height - top - PEEK];
 
 /** A drag moves the sheet. So does a press here, for a mouse, a keyboard or a screen reader. */
 const Handle = ({ isFull }) => {
@@ -53,7 +55,7 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
     <BottomSheet
       {...plainSheet}
       ref={sheet}
-      index={STOPS.half}
+      index={stop}
       snapPoints={snapPoints}
       animateOnMount={false}
       animatedPosition={position}

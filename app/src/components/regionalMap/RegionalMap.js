@@ -1,73 +1,53 @@
 import { useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SOUTHERN_REGION } from "../../constants/region";
-import { softShadow } from "../../constants/theme";
 import useNearMe from "../../hooks/map/useNearMe";
-import useMeasuredSize from "../../hooks/useMeasuredSize";
 import { centreOf } from "../map/camera";
 import MapCanvas from "../map/MapCanvas";
-import MAP_COLOURS from "../map/mapColours";
-import MapPin from "../map/MapPin";
-import PageTitle from "../page/PageTitle";
-import DevelopmentList from "./DevelopmentList";
 import DevelopmentPins from "./DevelopmentPins";
+import ListPanel, { PANEL_REACH } from "./ListPanel";
 import ListSheet, { sheetHeights, STOPS } from "./ListSheet";
+import MapButtons from "./MapButtons";
 import MapNotices from "./MapNotices";
-import nearestFirst from "./nearestFirst";
-import NearMeButton from "./NearMeButton";
+import { surroundings } from "./nearest";
+import YouAreHere from "./YouAreHere";
 
-const SIDE_BY_SIDE_FROM = 700;
-const PANEL = { width: 360, margin: 16 };
+const WIDE = 700;
 /** Close enough to know the place, with the towns around it still in view. */
 const CLOSEST_FIT = 9.5;
 
-/** Positions whose fit is centred on the buyer and reaches the nearest development. */
-const surroundings = (me, developments) => {
-  const nearest = nearestFirst(developments, me)[0]?.development ?? me;
-  return [nearest, { lat: 2 * me.lat - nearest.lat, lng: 2 * me.lng - nearest.lng }];
-};
-
-/** The map with its list: in a sheet on a phone, and in a panel beside it where there is room. */
-const RegionalMap = ({ catalogue, unseen, onOpen }) => {
-  const { developments, isLoading, refresh, isRefreshing } = catalogue;
+/** The map with its list: in a sheet when the screen is upright, and else in a panel beside it. */
+const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => {
+  const { developments, isLoading } = catalogue;
   const map = useRef(null);
-  const [size, onLayout] = useMeasuredSize();
   const [camera, setCamera] = useState(null);
   const [stop, setStop] = useState(STOPS.half);
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const sheetTop = useSharedValue(0);
   const safe = useSafeAreaInsets();
   const nearMe = useNearMe((me) =>
     map.current?.fit(me ? surroundings(me, developments) : SOUTHERN_REGION),
   );
 
-  const window = useWindowDimensions();
-  const isWide = window.width >= SIDE_BY_SIDE_FROM;
-  const heights = sheetHeights(size?.height ?? 0, safe.top + 64);
+  const hasPanel = width >= WIDE && width > height;
+  const heights = hasPanel ? [0, 0, 0] : sheetHeights(height, safe.top);
   const insets = {
-    top: safe.top,
+    top: safe.top + noticesHeight,
     right: safe.right,
-    left: safe.left + (isWide ? PANEL.margin + PANEL.width : 0),
-    bottom: isWide ? 0 : heights[Math.min(stop, STOPS.half)],
+    bottom: heights[Math.min(stop, STOPS.half)],
+    left: safe.left + (hasPanel ? PANEL_REACH : 0),
   };
-
-  const sheetTop = useSharedValue(window.height);
-  const highest = (size?.height ?? 0) - heights[STOPS.half];
-  const aboveSheet = useAnimatedStyle(() => ({
-    transform: [{ translateY: isWide ? 0 : Math.max(highest, sheetTop.get()) - highest }],
-  }));
 
   const places = developments.length > 0 ? developments : SOUTHERN_REGION;
   const list = { catalogue, unseen, onOpen, centre: camera ?? centreOf(places) };
 
   return (
-    <View
-      className="flex-1 overflow-hidden"
-      style={{ backgroundColor: MAP_COLOURS.land }}
-      onLayout={onLayout}
-    >
-      {size && !isLoading && (
-        <>
+    <>
+      {/* Not before the list, with which a browser's map would compete for a slow connection. */}
+      {!isLoading && (
+        <View className="flex-1">
           <MapCanvas
             ref={map}
             label="Map of developments"
@@ -77,54 +57,37 @@ const RegionalMap = ({ catalogue, unseen, onOpen }) => {
             onSettle={setCamera}
           >
             <DevelopmentPins developments={developments} unseen={unseen} onOpen={onOpen} />
-            {nearMe.position && (
-              <MapPin {...nearMe.position} width={36} height={36} label="You are here" zIndex={-1}>
-                <View className="rounded-full bg-soon/20 p-[8px]">
-                  <View className="h-[18px] w-[18px] rounded-full border-[3px] border-paper bg-soon" />
-                </View>
-              </MapPin>
-            )}
+            {nearMe.position && <YouAreHere {...nearMe.position} />}
           </MapCanvas>
-          <Animated.View
-            style={[
-              {
-                position: "absolute",
-                right: safe.right + 16,
-                bottom: 16 + (isWide ? 0 : heights[STOPS.half]),
-              },
-              aboveSheet,
-            ]}
-          >
-            <NearMeButton nearMe={nearMe} isFloating />
-          </Animated.View>
-        </>
-      )}
-      <MapNotices
-        style={{ top: insets.top, left: insets.left, right: insets.right }}
-        unseenCount={unseen.length}
-        onShowUnseen={() => map.current?.fit(unseen)}
-      />
-      {isWide && (
-        <View
-          className="absolute overflow-hidden rounded-sheet bg-paper pt-1"
-          style={[
-            softShadow,
-            {
-              width: PANEL.width,
-              left: safe.left + PANEL.margin,
-              top: safe.top + PANEL.margin,
-              bottom: PANEL.margin,
-            },
-          ]}
-        >
-          <PageTitle title="New homes" />
-          <DevelopmentList {...list} onRefresh={refresh} refreshing={isRefreshing} />
+          <MapButtons
+            nearMe={nearMe}
+            onShowAll={camera?.wasMoved && (() => map.current.reset())}
+            right={safe.right}
+            bottom={heights[STOPS.half]}
+            sheetTop={sheetTop}
+            restingTop={height - heights[STOPS.half]}
+          />
         </View>
       )}
-      {!isWide && size && (
-        <ListSheet {...list} heights={heights} stop={stop} onStop={setStop} position={sheetTop} />
+      <MapNotices
+        style={{ top: safe.top, left: insets.left, right: insets.right }}
+        onLayout={({ nativeEvent: { layout } }) => layout.width && setNoticesHeight(layout.height)}
+        unseenCount={unseen.length}
+        onShowUnseen={() => map.current.fit(unseen)}
+      />
+      {hasPanel ? (
+        <ListPanel {...list} />
+      ) : (
+        <ListSheet
+          {...list}
+          numColumns={width >= WIDE ? 2 : 1}
+          heights={heights}
+          stop={stop}
+          onStop={setStop}
+          position={sheetTop}
+        />
       )}
-    </View>
+    </>
   );
 };
 

@@ -5,11 +5,15 @@ import Text from "../../ui/Text";
 /** What Google's map brings with it on a phone: a way to zoom, and the credit for its data. */
 const MapControls = ({ insets, onZoom }) => (
   <View className="pointer-events-none absolute" style={insets}>
-    <View className="pointer-events-auto absolute right-3.5 top-3.5">
+    <View className="pointer-events-auto absolute bottom-[18px] left-3.5 flex-row">
       <RoundButton label="Zoom in" icon="add" onPress={() => onZoom(1)} />
       <RoundButton label="Zoom out" icon="remove" onPress={() => onZoom(-1)} />
     </View>
-    <Text tone="sold" className="absolute bottom-1 left-4" style={{ fontSize: 10, lineHeight: 14 }}>
+    <Text
+      tone="sold"
+      className="absolute bottom-0.5 left-5"
+      style={{ fontSize: 10, lineHeight: 14 }}
+    >
       Natural Earth · GeoNames (CC BY 4.0)
     </Text>
   </View>

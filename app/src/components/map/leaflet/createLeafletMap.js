@@ -2,6 +2,7 @@ import L from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { MAX_ZOOM, MIN_ZOOM, project, shiftCamera } from "../camera";
 import MAP_COLOURS from "../mapColours";
+import tapTarget from "../tapTarget";
 import drawBackdrop from "./drawBackdrop";
 import "./map.css";
 
@@ -58,8 +59,9 @@ const createLeafletMap = (container, getProps) => {
   });
 
   const addPin = ({ element, zIndex, onPress: press, ...pin }) => {
+    const { width, height } = tapTarget(pin.width, pin.height);
     const marker = L.marker([pin.lat, pin.lng], {
-      icon: L.divIcon({ html: element, className: "", iconSize: [pin.width, pin.height] }),
+      icon: L.divIcon({ html: element, className: "", iconSize: [width, height] }),
       zIndexOffset: zIndex * 1000,
       interactive: Boolean(press),
       keyboard: false,

@@ -1,7 +1,3 @@
-div.leaflet-container {
-  font: inherit;
-}
-
 .map-pin {
   display: flex;
   align-items: center;
@@ -22,8 +18,10 @@ div.leaflet-container {
   position: absolute;
   translate: -50% -50%;
   white-space: nowrap;
-  font-size: 11px;
-  line-height: 14px;
+  font:
+    11px/14px Inter,
+    system-ui,
+    sans-serif;
 }
 
 .map-town-large {

@@ -8,7 +8,7 @@ const LABEL_HEIGHT = 14;
 /** Names keep this far from one another, so that the map stays calm. */
 const BREATHING_ROOM = { width: 26, height: 22 };
 /** A name sits on its town if it can, and otherwise just below or above the pin that is there. */
-const NUDGES = [0, 10, -10, 20, -20, 30];
+const NUDGES = [0, 8, -8, 16, -16, 26, -26];
 
 /** Chooses the towns to name in `area`, each with the `nudge` that keeps it clear of the pins. */
 export const placeTownLabels = (towns, { zoom, area, pins }) => {

@@ -1,0 +1,15 @@
+import { distanceBetween } from "@new-homes/domain/distance";
+import { project, unproject } from "../map/camera";
+
+/** Each development with its distance in `metres` from `centre`. */
+export const nearestFirst = (developments, centre) =>
+  developments
+    .map((development) => ({ development, metres: distanceBetween(centre, development) }))
+    .sort((a, b) => a.metres - b.metres);
+
+/** Positions whose fit is centred on the buyer and reaches the nearest development. */
+export const surroundings = (me, developments) => {
+  const nearest = nearestFirst(developments, me)[0]?.development ?? me;
+  const [centre, there] = [project(me, 0), project(nearest, 0)];
+  return [nearest, unproject({ x: 2 * centre.x - there.x, y: 2 * centre.y - there.y }, 0)];
+};
