@@ -27,7 +27,7 @@ const MapScreen = ({ navigation }) => {
       style={{ backgroundColor: MAP_COLOURS.land }}
       onLayout={onLayout}
     >
-      {size && <RegionalMap {...list} size={size} />}
+      <RegionalMap {...list} size={size} />
     </View>
   );
 };

@@ -29,16 +29,16 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
 
   const { top, right, bottom, left } = { ...NO_INSETS, ...insets };
   const edges = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const width = size ? size.width - left - right : 0;
-  const height = size ? size.height - top - bottom : 0;
+  const width = size.width - left - right;
+  const height = size.height - top - bottom;
   const view = useMemo(() => ({ width, height }), [width, height]);
 
-  const { lat, lng, zoom } = size ? cameraToFitAboveButtons(fitTo, view, maxFitZoom) : {};
-  const fitted = useMemo(() => (zoom ? { lat, lng, zoom } : null), [lat, lng, zoom]);
+  const { lat, lng, zoom } = cameraToFitAboveButtons(fitTo, view, maxFitZoom);
+  const fitted = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
   const camera = settled ?? fitted;
 
   useEffect(() => {
-    if (isFollowing.current && fitted) surfaceRef.current?.moveTo(fitted);
+    if (isFollowing.current) surfaceRef.current?.moveTo(fitted);
   }, [fitted]);
 
   const stopFollowing = useCallback(() => {
@@ -55,7 +55,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   );
 
   useImperativeHandle(ref, () => ({
-    moveTo: (target) => moveTo({ zoom: camera?.zoom, ...target }),
+    moveTo: (target) => moveTo({ zoom: camera.zoom, ...target }),
     fit: (positions) => moveTo(cameraToFit(positions, view, maxFitZoom)),
     reset: () => {
       moveTo(fitted);
@@ -67,30 +67,28 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
 
   return (
     <View style={[{ flex: 1, overflow: "hidden" }, style]} onLayout={onLayout}>
-      {camera && (
-        <MapContext value={context}>
-          <MapSurface
-            {...surface}
-            ref={surfaceRef}
-            camera={camera}
-            size={size}
-            insets={edges}
-            reducesMotion={reducesMotion}
-            onGesture={stopFollowing}
-            onSettle={(rested) => {
-              setSettled(rested);
-              onSettle?.({ ...rested, wasMoved: !isFollowing.current });
-            }}
-            onPress={
-              onPress &&
-              ((position) => {
-                stopFollowing();
-                onPress(position);
-              })
-            }
-          />
-        </MapContext>
-      )}
+      <MapContext value={context}>
+        <MapSurface
+          {...surface}
+          ref={surfaceRef}
+          camera={camera}
+          size={size}
+          insets={edges}
+          reducesMotion={reducesMotion}
+          onGesture={stopFollowing}
+          onSettle={(rested) => {
+            setSettled(rested);
+            onSettle?.({ ...rested, wasMoved: !isFollowing.current });
+          }}
+          onPress={
+            onPress &&
+            ((position) => {
+              stopFollowing();
+              onPress(position);
+            })
+          }
+        />
+      </MapContext>
     </View>
   );
 };

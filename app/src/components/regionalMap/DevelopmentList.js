@@ -5,9 +5,9 @@ import { useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import useNow from "../../hooks/useNow";
 import AlertPrompt from "../alerts/AlertPrompt";
+import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import EmptyState from "../ui/EmptyState";
 import LoadFailed from "../ui/LoadFailed";
-import RowsSkeleton from "../ui/RowsSkeleton";
 import DevelopmentRow from "./DevelopmentRow";
 import ListHeading from "./ListHeading";
 import { nearestFirst } from "./nearest";
@@ -18,7 +18,7 @@ const newestFirst = (developments) =>
     .sort((a, b) => Date.parse(b.development.releasedAt) - Date.parse(a.development.releasedAt));
 
 const NoRows = ({ isLoading, error, refresh, isRefreshing }) => {
-  if (isLoading) return <RowsSkeleton />;
+  if (isLoading) return <PlotRowsSkeleton />;
   if (error) return <LoadFailed what="developments" onRetry={refresh} isRetrying={isRefreshing} />;
   return (
     <EmptyState

@@ -4,12 +4,12 @@ import { FlashList } from "@shopify/flash-list";
 import { useLayoutEffect, useRef } from "react";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import PlotRow from "../plot/PlotRow";
+import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import EmptyState from "../ui/EmptyState";
 import LoadFailed from "../ui/LoadFailed";
-import RowsSkeleton from "../ui/RowsSkeleton";
 
 const NoRows = ({ search: { isLoading, error, hasPlots, setFilters }, refresh, isRefreshing }) => {
-  if (isLoading) return <RowsSkeleton />;
+  if (isLoading) return <PlotRowsSkeleton />;
   if (error) return <LoadFailed what="the plots" onRetry={refresh} isRetrying={isRefreshing} />;
   return hasPlots ? (
     <EmptyState

@@ -1,0 +1,143 @@
+import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import * as Location from "expo-location";
+import { Platform } from "react-native";
+import { launchApp, startServer } from "../../test/launchApp";
+
+const WINCHESTER = { name: "Larkfield Rise", town: "Winchester", lat: 51.06, lng: -1.31 };
+const POOLE = { name: "Harbour Reach", town: "Poole", county: "Dorset", lat: 50.72, lng: -1.98 };
+
+const serverWith = async (...developments) => {
+  const server = await startServer();
+  const made = [];
+  for (const fields of developments) made.push(await server.make.development(fields));
+  return [server, ...made];
+};
+
+const pin = (name) => screen.findByLabelText(name);
+const row = (name) => screen.findByRole("button", { name: new RegExp(`${name}.* available`) });
+const camera = () => screen.getByTestId("google-map").props.camera;
+const dragTo = ({ lat, lng }, zoom = 9) =>
+  fireEvent(screen.getByTestId("google-map"), "drag", {
+    center: { latitude: lat, longitude: lng },
+    zoom,
+  });
+const pressNearMe = async () =>
+  userEvent.press(await screen.findByRole("button", { name: "Near me" }));
+const expectFirstRow = (text) =>
+  waitFor(() => expect(screen.getAllByTestId("development-row")[0]).toHaveTextContent(text));
+
+beforeEach(() => {
+  Constants.expoConfig.extra.hasMapsKey = { ios: true, android: true };
+  Location.hasServicesEnabledAsync.mockReset().mockResolvedValue(true);
+  Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: "granted" });
+  Location.getCurrentPositionAsync
+    .mockReset()
+    .mockResolvedValue({ coords: { latitude: 50.7, longitude: -2 } });
+});
+
+test("acceptance check 1: one development has one pin, and a row with its From price", async () => {
+  const [server] = await serverWith(WINCHESTER);
+  await launchApp(server);
+
+  expect(await pin("Larkfield Rise, Winchester, From £450,000")).toHaveTextContent("£450k");
+  expect(screen.getAllByTestId("map-marker")).toHaveLength(1);
+  expect(within(await row("Larkfield Rise")).getByText("From £450,000")).toBeOnTheScreen();
+  expect(camera().center.longitude).toBeCloseTo(WINCHESTER.lng);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("a pin is drawn afresh when its development sells out, then stops redrawing", async () => {
+  const [server, { plots }] = await serverWith(WINCHESTER);
+  await launchApp(server);
+  const before = await pin(/From £450,000/);
+  await waitFor(() => expect(before.props.tracksViewChanges).toBe(false));
+
+  await server.change.plot(plots[0].id, { status: "reserved" });
+
+  const after = await pin(/Larkfield Rise, Winchester, Sold out/);
+  expect(after).not.toBe(before);
+  expect(after).toHaveTextContent("Sold out");
+});
+
+test("the list re-sorts when the map settles, and a pin opens its development", async () => {
+  const [server] = await serverWith(WINCHESTER, POOLE);
+  await launchApp(server);
+  await pin(/^Harbour Reach/);
+
+  dragTo(POOLE);
+  await expectFirstRow(/Poole, Dorset · under a mile/);
+  dragTo(WINCHESTER);
+  await expectFirstRow(/Larkfield Rise/);
+
+  fireEvent.press(await pin(/^Larkfield Rise, Winchester/));
+  expect(await screen.findByRole("tab", { name: "Site view" })).toBeOnTheScreen();
+});
+
+test("pins that would collide cluster, and a tap parts them", async () => {
+  const [server] = await serverWith(WINCHESTER, { ...POOLE, lat: 51.065, lng: -1.31 });
+  await launchApp(server);
+
+  fireEvent.press(await pin("Zoom in to 2 developments"));
+
+  await pin(/^Larkfield Rise/);
+  expect(screen.getAllByTestId("map-marker")).toHaveLength(2);
+});
+
+test("Near me centres on the buyer", async () => {
+  const [server] = await serverWith(WINCHESTER, POOLE);
+  await launchApp(server);
+
+  await pressNearMe();
+
+  await pin("You are here");
+  await expectFirstRow(/Poole, Dorset · 2 miles/);
+  expect(camera().center.latitude).toBeCloseTo(50.7, 4);
+});
+
+test.each([
+  ["denied", /access is turned off/, "requestForegroundPermissionsAsync", { status: "denied" }],
+  ["switched off", /switched off on this device/, "hasServicesEnabledAsync", false],
+  ["never found", /couldn’t find your location/, "getCurrentPositionAsync", new Promise(() => {})],
+])("location %s: the southern region and a toast", async (_case, message, call, answer) => {
+  const [server] = await serverWith(POOLE);
+  await launchApp(server);
+  Location[call].mockResolvedValue(answer);
+
+  await pressNearMe();
+
+  await waitFor(() => expect(screen.getByTestId("toast")).toHaveTextContent(message));
+  expect(screen.getByTestId("toast")).toHaveTextContent(/Showing the southern region/);
+  await waitFor(() => expect(camera().center.longitude).toBeCloseTo(-1.15));
+});
+
+test("a release stays marked until the app is next opened", async () => {
+  const [server] = await serverWith(WINCHESTER);
+  const app = await launchApp(server);
+  await row("Larkfield Rise");
+  expect(screen.queryByText(/since you last looked/)).toBeNull();
+
+  await app.toBackground();
+  await server.make.development(POOLE);
+  await app.toForeground();
+
+  await pin(/^Harbour Reach.*new since you last looked/);
+  expect(screen.getAllByText("Released since you last looked")).toHaveLength(1);
+
+  await app.toBackground();
+  await app.toForeground();
+  expect(screen.queryByText(/since you last looked/)).toBeNull();
+});
+
+test("a build without a Maps key shows the list alone, and Near me sorts it", async () => {
+  Constants.expoConfig.extra.hasMapsKey = { ios: true, android: true, [Platform.OS]: false };
+  const [server] = await serverWith({ ...POOLE, daysAgo: 40 }, WINCHESTER);
+  await launchApp(server);
+
+  await screen.findByText("2 developments, newest first");
+  await expectFirstRow(/Larkfield Rise/);
+  expect(screen.queryByTestId("google-map")).toBeNull();
+
+  await pressNearMe();
+  await expectFirstRow(/Poole, Dorset · 2 miles/);
+});
