@@ -4,28 +4,26 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import pg from "pg";
 
-const { TEST_DATABASE_URL } = process.env;
-
-const administer = async (statement) => {
-  const client = new pg.Client(TEST_DATABASE_URL);
+const administer = async (clusterUrl, statement) => {
+  const client = new pg.Client(clusterUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 };
 
 /**
- * An empty data folder, with an empty PostgreSQL database when TEST_DATABASE_URL is set.
+ * An empty data folder, with an empty PostgreSQL database where there is a cluster to make it in.
  * `env` points a server or a command at them.
  */
-export const createStorage = async () => {
+export const createStorage = async (clusterUrl = process.env.TEST_DATABASE_URL) => {
   const dataDir = await mkdtemp(path.join(tmpdir(), "new-homes-test-"));
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const env = { DATA_DIR: dataDir, DATABASE_URL: "" };
-  if (TEST_DATABASE_URL) {
-    await administer(`create database ${name}`);
-    env.DATABASE_URL = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+  if (clusterUrl) {
+    await administer(clusterUrl, `create database ${name}`);
+    env.DATABASE_URL = Object.assign(new URL(clusterUrl), { pathname: name }).href;
   }
   const remove = async () => {
-    if (TEST_DATABASE_URL) await administer(`drop database ${name} with (force)`);
+    if (clusterUrl) await administer(clusterUrl, `drop database ${name} with (force)`);
     await rm(dataDir, { recursive: true, force: true });
   };
   return { env, remove };

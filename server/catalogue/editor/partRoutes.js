@@ -92,7 +92,7 @@ const addRoutes = (app, { name, path, table, schemas, shape, read, create, updat
 
   app.delete(
     `/${path}/:id`,
-    recordRoute(table, { summary: `Delete ${name}` }),
+    recordRoute(table, { summary: `Delete ${name}`, response: { 204: z.null() } }),
     async ({ user, params }, reply) => {
       await catalogue.write(user.id, (change) => remove(change, params.id));
       return reply.code(204).send();
