@@ -1,0 +1,44 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform, Share } from "react-native";
+import { launchApp, startServer } from "../../test/launchApp";
+
+const openPlot = async () => {
+  const server = await startServer();
+  const [plot] = (await server.make.development()).plots;
+  const app = await launchApp(server, `/plots/${plot.id}`);
+  await screen.findByText("£450,000");
+  return { server, plot, app };
+};
+
+test("acceptance check 3: a room 4.20 m long shows as 13′9″", async () => {
+  await openPlot();
+  expect(await screen.findByText("13′9″ × 12′0″")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Living room.*13 feet 9 inches/)).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole("radio", { name: "First floor" }));
+  expect(screen.getByText("Bedroom 1")).toBeOnTheScreen();
+});
+
+test("acceptance check 2: an editor's change shows, and is announced", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
+  const { server, plot } = await openPlot();
+  await server.change.plot(plot.id, { status: "reserved" });
+  expect(await screen.findByText("Reserved")).toBeOnTheScreen();
+  expect(announce).toHaveBeenCalledWith("Plot 1 is now Reserved, £450,000", { queue: true });
+});
+
+test("Live shows only while the stream is open", async () => {
+  const { app } = await openPlot();
+  await screen.findByText("Live");
+  await app.goOffline();
+  await screen.findByText(/^Offline – prices and availability as of/);
+  expect(screen.queryByText("Live")).toBeNull();
+});
+
+test("Share hands the link to the system's sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const { plot } = await openPlot();
+  await userEvent.press(screen.getByRole("button", { name: "Share" }));
+  const [[{ url, message }]] = share.mock.calls;
+  expect(Platform.OS === "ios" ? url : message).toMatch(new RegExp(`/plots/${plot.id}$`));
+});
