@@ -2,12 +2,13 @@ import { jwtDecode } from "jwt-decode";
 import { roleChanged, selectUser, signedIn, signedOut } from "../../redux/slices/sessionSlice";
 import client from "../api/client";
 import { reportError } from "../crashReports";
-import tokenVault from "./tokenVault";
+import createVault from "../storage/createVault";
 
 const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
 const RENEW_RETRY_MS = 60 * 1000;
 const SIGN_OUT_WAIT_MS = 3000;
 
+const tokenVault = createVault("session-token.v1");
 const signOutTasks = new Set();
 let store;
 /** `{token, user, issuedAt}`, or null for a guest. */
