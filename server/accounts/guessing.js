@@ -1,4 +1,5 @@
 import { ApiError } from "../http/errors.js";
+import { networkOf } from "../http/network.js";
 import { clearThrottle, throttle } from "../http/throttle.js";
 
 const WINDOW_MS = 15 * 60 * 1000;
@@ -25,7 +26,7 @@ export const isPastLimit = (db, key, rule) =>
 export const limitGuesses = async (request, secretName, guess) => {
   const { db } = request.server;
   const account = `${secretName} of ${request.body.email}`;
-  const network = `guesses from ${request.ip}`;
+  const network = `guesses from ${networkOf(request)}`;
   const pair = `${account}, ${network}`;
   const busy = [
     await isPastLimit(db, account, { limit: BUSY_ACCOUNT, windowMs: WINDOW_MS }),

@@ -1,5 +1,6 @@
 import { resetRequestSchema, resetSchema } from "../../domain/schemas/accounts.js";
 import { conflict, invalid } from "../http/errors.js";
+import { networkOf } from "../http/network.js";
 import { throttle } from "../http/throttle.js";
 import { isPastLimit, limitGuesses } from "./guessing.js";
 import { CODE_LIFETIME_MINUTES, issueResetCode, redeemResetCode } from "./resetCodes.js";
@@ -38,9 +39,10 @@ export default async function resetRoutes(app) {
   app.post(
     "/auth/reset-code",
     { schema: { summary: "E-mail a password reset code", tags, body: resetRequestSchema } },
-    async ({ body: { email }, ip }, reply) => {
+    async (request, reply) => {
+      const { email } = request.body;
       if (!settings.smtpUrl) throw conflict("Passwords cannot be reset by e-mail here.");
-      await throttle(db, `reset requests from ${ip}`, REQUESTS_FROM_ONE_NETWORK);
+      await throttle(db, `reset requests from ${networkOf(request)}`, REQUESTS_FROM_ONE_NETWORK);
       const hasEnough = await isPastLimit(db, `reset mail to ${email}`, MAILS_TO_ONE_PERSON);
       if (!hasEnough) mailCodeLater(email);
       return reply.code(202).send({});

@@ -1,6 +1,7 @@
 import { registerSchema, signInSchema } from "../../domain/schemas/accounts.js";
 import { deleteById } from "../db/queries.js";
 import { conflict, unauthorised } from "../http/errors.js";
+import { networkOf } from "../http/network.js";
 import { throttle } from "../http/throttle.js";
 import { requireUser } from "./guards.js";
 import { limitGuesses } from "./guessing.js";
@@ -20,7 +21,11 @@ export default async function sessionRoutes(app) {
     "/auth/register",
     { schema: { summary: "Create a buyer's account", tags, body: registerSchema } },
     async (request, reply) => {
-      await throttle(db, `registrations from ${request.ip}`, REGISTRATIONS_FROM_ONE_NETWORK);
+      await throttle(
+        db,
+        `registrations from ${networkOf(request)}`,
+        REGISTRATIONS_FROM_ONE_NETWORK,
+      );
       const user = await createBuyer(db, request.body);
       if (!user) throw conflict(ALREADY_REGISTERED, { fields: { email: ALREADY_REGISTERED } });
       return reply.code(201).send({ token: signToken(app, user) });

@@ -5,6 +5,7 @@ import { RESEND_GAP_MS } from "../../domain/viewings.js";
 import { optionalUser } from "../accounts/guards.js";
 import { findById } from "../db/queries.js";
 import { conflict, invalid, notFound } from "../http/errors.js";
+import { networkOf } from "../http/network.js";
 import { throttle } from "../http/throttle.js";
 
 const REQUESTS_FROM_ONE_NETWORK = {
@@ -67,10 +68,15 @@ export default async function requestRoutes(app) {
       onRequest: optionalUser,
       schema: { summary: "Ask for a viewing", tags: ["Viewings"], body: viewingRequestSchema },
     },
-    async ({ body, user, ip }, reply) => {
+    async (request, reply) => {
+      const { body, user } = request;
       const earlier = await findEarlierCopy(app.db, body);
       if (earlier) return receipt(earlier);
-      await throttle(app.db, `viewing requests from ${ip}`, REQUESTS_FROM_ONE_NETWORK);
+      await throttle(
+        app.db,
+        `viewing requests from ${networkOf(request)}`,
+        REQUESTS_FROM_ONE_NETWORK,
+      );
       return reply.code(201).send(receipt(await storeRequest(app.db, body, user)));
     },
   );
