@@ -15,6 +15,7 @@ import LoadFailed from "../components/ui/LoadFailed";
 import useDevelopment from "../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import usePlot from "../hooks/catalogue/usePlot";
+import useMarkPlotSeen from "../hooks/favourites/useMarkPlotSeen";
 import useScreenTitle from "../hooks/useScreenTitle";
 
 const PlotScreen = ({ navigation, route }) => {
@@ -23,6 +24,7 @@ const PlotScreen = ({ navigation, route }) => {
   const developmentId = plot?.developmentId;
   const { development, detailError } = useDevelopment(developmentId);
   const { refresh, isRefreshing } = useLiveRefresh();
+  useMarkPlotSeen(plot);
   useScreenTitle(plot && plotTitle(plot));
 
   if (!plot || isWithdrawn) {

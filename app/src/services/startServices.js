@@ -3,13 +3,18 @@ import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
 import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
 import { runClock } from "./clock";
+import { favouritesSender } from "./favourites/accountFavourites";
+import { OUTBOX_KIND as FAVOURITES } from "./favourites/changes";
+import followAccount from "./favourites/followAccount";
+import keepSavedPlots from "./favourites/keepSavedPlots";
 import { runOutbox } from "./outbox/outbox";
 import { startSession } from "./session/session";
+import { restorePictures } from "./storage/keptPictures";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
 import { VIEWING, viewingSender } from "./viewings";
 
 /** How each kind of queued entry is sent. */
-const SENDERS = { [VIEWING]: viewingSender };
+const SENDERS = { [FAVOURITES]: favouritesSender, [VIEWING]: viewingSender };
 
 /** Reads what the device holds. It never waits for the network, and never fails. */
 export const restoreDevice = () =>
@@ -17,6 +22,7 @@ export const restoreDevice = () =>
     storeRestored.then(() => startSession(store)),
     restoreCatalogue(),
     restoreQueries(),
+    restorePictures(),
   ]);
 
 /** Starts the work that belongs to no screen, and returns the function that stops it. */
@@ -27,6 +33,8 @@ export const startServices = () => {
     keepCatalogueStored(),
     keepQueriesStored(),
     whileInFront(keepCatalogueLive),
+    followAccount(),
+    whileInFront(keepSavedPlots),
     whileInFront(() => runOutbox(SENDERS)),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,7 +1,6 @@
 import { latestLaunch } from "../createDevice";
 
-const { device } = latestLaunch();
-const { files } = device;
+const { files } = latestLaunch().device;
 
 class Entry {
   constructor(...parts) {
@@ -14,12 +13,8 @@ class Entry {
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url, file) {
-    if (!device.isOnline) throw new Error("UnableToDownload");
-    const response = await globalThis.nodeFetch(url);
-    if (!response.ok) throw new Error(`UnableToDownload: ${response.status}`);
-    files.set(file.uri, Buffer.from(await response.arrayBuffer()));
-    return file;
+  write(bytes) {
+    files.set(this.uri, bytes);
   }
 
   rename(name) {

@@ -28,7 +28,7 @@ const Picture = ({ url, size = "list", label = "", className = "", style, ...ima
       {uri && uri !== failedUri ? (
         <Image
           source={{ uri }}
-          recyclingKey={uri}
+          recyclingKey={url}
           accessibilityLabel={label}
           accessible={label !== ""}
           cachePolicy="memory-disk"

@@ -1,0 +1,42 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
+import { useWindowDimensions } from "react-native";
+import FavouriteCard from "./FavouriteCard";
+import WithdrawnCard from "./WithdrawnCard";
+
+const TWO_COLUMNS_FROM = 680;
+
+const keyOf = ({ favourite }) => favourite.plotId;
+const typeOf = ({ plot }) => (plot ? "listed" : "withdrawn");
+
+const renderCard = ({ item: { favourite, plot, place, change } }) =>
+  plot ? (
+    <FavouriteCard plot={plot} place={place} change={change} />
+  ) : (
+    <WithdrawnCard plotId={favourite.plotId} />
+  );
+
+const FavouritesList = ({ savedPlots, isRefreshing, onRefresh, ...listProps }) => {
+  const list = useRef(null);
+  useScrollToTop(list);
+  return (
+    <FlashList
+      ref={list}
+      testID="favourites"
+      data={savedPlots}
+      renderItem={renderCard}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      numColumns={useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1}
+      // The list re-sorts, and holding a moved card in place would hide the ones that rose above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 8 }}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      {...listProps}
+    />
+  );
+};
+
+export default FavouritesList;

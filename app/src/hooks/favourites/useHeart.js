@@ -1,0 +1,43 @@
+import { MOST_FAVOURITES } from "@new-homes/domain/favourites";
+import { formatNumber } from "@new-homes/domain/money";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { useSyncExternalStore } from "react";
+import { reportError } from "../../services/crashReports";
+import { getFavourites, subscribeToFavourites } from "../../services/favourites/currentFavourites";
+import {
+  removeFavourite,
+  restoreFavourite,
+  savePlot,
+} from "../../services/favourites/editFavourites";
+import { showToast } from "../../utils/toast";
+
+const tick = () =>
+  impactAsync(ImpactFeedbackStyle.Light).catch((error) => reportError(error, "haptics"));
+
+const sayNotStored = (error) => {
+  reportError(error, "storing a favourite");
+  showToast("That couldn’t be saved on this device. Free some space and try again.");
+};
+
+export const removeWithUndo = (plotId) => {
+  const favourite = getFavourites().get(plotId);
+  const undo = () => restoreFavourite(favourite).then(tick, sayNotStored);
+  return removeFavourite(plotId).then(() => {
+    tick();
+    showToast("Removed from favourites", { action: { label: "Undo", onPress: undo } });
+  }, sayNotStored);
+};
+
+const toggle = (plot) => {
+  const favourites = getFavourites();
+  if (favourites.has(plot.id)) return removeWithUndo(plot.id);
+  if (favourites.size < MOST_FAVOURITES) return savePlot(plot).then(tick, sayNotStored);
+  showToast(`You can keep ${formatNumber(MOST_FAVOURITES)} favourites. Remove one to save this.`);
+};
+
+export const useIsSaved = (plotId) =>
+  useSyncExternalStore(subscribeToFavourites, () => getFavourites().has(plotId));
+
+const useHeart = (plot) => ({ isSaved: useIsSaved(plot.id), toggle: () => toggle(plot) });
+
+export default useHeart;

@@ -1,0 +1,71 @@
+import { plotTitle } from "@new-homes/domain/plots";
+import { namesRemembered } from "../../redux/slices/favouritesSlice";
+import store from "../../redux/store";
+import oneAtATime from "../../utils/oneAtATime";
+import { getConnection, subscribeToConnection } from "../api/connection";
+import queryClient from "../api/queryClient";
+import { getCatalogue } from "../catalogue/cache";
+import { keepDevelopments } from "../catalogue/keepCatalogueStored";
+import { detailQuery } from "../catalogue/queries";
+import { needsDetail } from "../catalogue/selectors";
+import { reportError } from "../crashReports";
+import { keepPictures, retryPictures } from "../storage/keptPictures";
+import { getSavedPlots, subscribeToSavedPlots } from "./currentFavourites";
+
+const rememberNames = (savedPlots) => {
+  const { names } = store.getState().favourites;
+  const nameOf = ({ favourite: { plotId }, plot, place }) => [
+    plotId,
+    plot ? { title: plotTitle(plot), place } : names[plotId],
+  ];
+  const latest = Object.fromEntries(savedPlots.map(nameOf).sort(([a], [b]) => (a < b ? -1 : 1)));
+  if (JSON.stringify(latest) !== JSON.stringify(names)) store.dispatch(namesRemembered(latest));
+};
+
+const picturesOf = (plot) => {
+  const houseTypes = getCatalogue().entries[plot.developmentId]?.detail?.houseTypes ?? [];
+  const floorPlans = houseTypes.find(({ id }) => id === plot.houseTypeId)?.floorPlans ?? [];
+  return [
+    ...floorPlans.flatMap(({ imageUrl: url }) => ["screen", "zoom"].map((size) => ({ url, size }))),
+    ...["list", "screen"].map((size) => ({ url: plot.imageUrl, size })),
+  ];
+};
+
+const keepOnDevice = oneAtATime(async () => {
+  const savedPlots = getSavedPlots();
+  rememberNames(savedPlots);
+  const plots = savedPlots.map(({ plot }) => plot).filter(Boolean);
+  const developmentIds = new Set(plots.map((plot) => plot.developmentId));
+  keepDevelopments(developmentIds);
+  for (const id of developmentIds) {
+    const entry = getCatalogue().entries[id];
+    if (getConnection().failure || !entry || !needsDetail(entry)) continue;
+    await queryClient.prefetchQuery(detailQuery(id, entry));
+  }
+  await keepPictures(plots.flatMap(picturesOf));
+});
+
+/** Keeps each saved plot's details and floor plans on the device, for a site with no signal. */
+const keepSavedPlots = () => {
+  const keep = () => keepOnDevice().catch((error) => reportError(error, "keeping saved plots"));
+  let savedPlots = getSavedPlots();
+  let { failure } = getConnection();
+  keep();
+  const stops = [
+    subscribeToSavedPlots(() => {
+      if (savedPlots === getSavedPlots()) return;
+      savedPlots = getSavedPlots();
+      keep();
+    }),
+    subscribeToConnection(() => {
+      const hadFailed = failure !== null;
+      ({ failure } = getConnection());
+      if (!hadFailed || failure) return;
+      retryPictures();
+      keep();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+};
+
+export default keepSavedPlots;

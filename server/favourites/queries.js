@@ -1,0 +1,94 @@
+import { VISIBLE_STATUSES } from "../../domain/developments.js";
+import { inBatches } from "../db/queries.js";
+import { notFound } from "../http/errors.js";
+
+const CHANGES_KEPT_MS = 365 * 24 * 60 * 60 * 1000;
+
+const isOne = (userId, plotId) => (eb) => eb.and({ userId, plotId });
+
+export const listFavourites = (db, userId) =>
+  db
+    .selectFrom("favourites")
+    .selectAll()
+    .where("userId", "=", userId)
+    .orderBy("createdAt", "desc")
+    .orderBy("plotId")
+    .execute();
+
+export const findFavourite = (db, userId, plotId) =>
+  db.selectFrom("favourites").selectAll().where(isOne(userId, plotId)).executeTakeFirst();
+
+/**
+ * Runs `work(trx)` unless a change with this id has been made before. A phone that lost the reply
+ * sends the change again, perhaps days later, and must not undo what another phone did meanwhile.
+ */
+export const changeOnce = (db, userId, id, work) =>
+  db.transaction().execute(async (trx) => {
+    if (!id) return work(trx);
+    const isNew = await trx
+      .insertInto("favouriteChanges")
+      .values({ userId, id, createdAt: new Date().toISOString() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (!isNew) return;
+    await trx
+      .deleteFrom("favouriteChanges")
+      .where("userId", "=", userId)
+      .where("createdAt", "<", new Date(Date.now() - CHANGES_KEPT_MS).toISOString())
+      .execute();
+    await work(trx);
+  });
+
+const selectPlots = (trx, plotIds) =>
+  trx
+    .selectFrom("plots")
+    .innerJoin("developments", "developments.id", "plots.developmentId")
+    .select("plots.id")
+    .where("plots.id", "in", plotIds);
+
+/** A phone's clock may run ahead, which would pin its favourites to the top of the list. */
+const toRow = (userId, { createdAt, ...favourite }) => ({
+  ...favourite,
+  userId,
+  createdAt: new Date(Math.min(Date.now(), Date.parse(createdAt) || Infinity)).toISOString(),
+});
+
+export const saveFavourite = async (trx, userId, favourite) => {
+  const { plotId, savedPriceGbp, savedStatus } = favourite;
+  const plot = await selectPlots(trx, [plotId])
+    .where("developments.status", "in", VISIBLE_STATUSES)
+    .executeTakeFirst();
+  if (!plot) throw notFound("That plot");
+  await trx
+    .insertInto("favourites")
+    .values(toRow(userId, favourite))
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "plotId"]).doUpdateSet({ savedPriceGbp, savedStatus }),
+    )
+    .execute();
+};
+
+export const markSeen = (trx, userId, plotId, savedValues) =>
+  trx.updateTable("favourites").set(savedValues).where(isOne(userId, plotId)).execute();
+
+export const removeFavourite = (trx, userId, plotId) =>
+  trx.deleteFrom("favourites").where(isOne(userId, plotId)).execute();
+
+/** The account's saved values win. Plots withdrawn since they were saved are kept, as they may return. */
+export const mergeFavourites = async (trx, userId, favourites) => {
+  const byPlot = new Map(favourites.map((favourite) => [favourite.plotId, favourite]));
+  // In one order, so that two merges at once cannot deadlock on PostgreSQL.
+  for (const plotIds of inBatches([...byPlot.keys()].sort())) {
+    const known = await selectPlots(trx, plotIds)
+      .where("developments.releasedAt", "is not", null)
+      .orderBy("plots.id")
+      .execute();
+    if (known.length === 0) continue;
+    await trx
+      .insertInto("favourites")
+      .values(known.map(({ id }) => toRow(userId, byPlot.get(id))))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+};
