@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, render, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { AppState, Linking } from "react-native";
 import createSignal from "../src/utils/createSignal";
@@ -86,7 +86,8 @@ export const launchApp = async (server, path = "/", options = {}) => {
     await app.kill();
     return launchApp(server, nextPath, { device });
   };
-  await screen.findByRole("tab", { name: /^Map/, includeHiddenElements: true });
+  const { navigationRef } = app.require("navigation/navigationRef");
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return app;
 };
 
