@@ -4,7 +4,7 @@ import { formatMegabytes } from "../../domain/uploads.js";
 import { UnreadableFileError } from "./UnreadableFileError.js";
 
 const MAX_CELLS = 5_000_000;
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]{0,99}?\br=["']([A-Z]+)(\d+)["'][^<>]{0,99}(?<!\/)>/g;
 
 const isSheet = (name) => /\bworksheets\/[^/]+\.xml$/.test(name);
 
