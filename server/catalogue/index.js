@@ -9,7 +9,8 @@ export const attachCatalogue = (app) => {
   const catalogue = new Catalogue(app.db, app.log);
   app.decorate("catalogue", catalogue);
   app.addHook("onReady", () => catalogue.start(app.settings));
-  app.addHook("preClose", async () => catalogue.streams.closeAll());
+  // A turn later the port has closed, so a phone that is quick to reconnect is not taken in again.
+  app.addHook("preClose", async () => void setImmediate(() => catalogue.streams.close()));
   app.addHook("onClose", () => catalogue.stop());
 };
 

@@ -1,5 +1,4 @@
-import { loadChanges } from "../read/loadChanges.js";
-import { Mirror } from "../read/Mirror.js";
+import { loadChanges, loadMirror } from "../read/load.js";
 import { runSchedule } from "../write/schedule.js";
 import { writeCatalogue } from "../write/transaction.js";
 import { coalesce } from "./coalesce.js";
@@ -18,7 +17,7 @@ export class Catalogue {
   #db;
   #log;
   #stateQuery;
-  #mirror = new Mirror();
+  #mirror = null;
   #writeListeners = [];
   #advanceListeners = [];
   #inHand = new Set();
@@ -106,9 +105,8 @@ export class Catalogue {
     const isDue =
       nextDueAt !== null && Math.max(Date.parse(nextDueAt), this.#retryScheduleAt) <= Date.now();
     if (isDue) await this.#runSchedule();
-    if (isDue || version !== this.#mirror.version || epoch !== this.#mirror.epoch) {
-      await this.#advance();
-    }
+    const isBehind = version !== this.#mirror?.version || epoch !== this.#mirror.epoch;
+    if (isDue || isBehind) await this.#advance();
     this.#isFailing = false;
     return this.#mirror;
   }
@@ -124,16 +122,15 @@ export class Catalogue {
   }
 
   async #advance() {
-    const changes = await loadChanges(this.#db, this.#mirror);
-    if (changes.isWhole) {
-      this.#mirror = new Mirror().apply(changes);
-      // After a restore, phones reconnect and learn of the new epoch from the greeting.
-      this.streams.closeAll();
-    } else {
-      const { cursor } = this.#mirror.position;
-      const { version } = this.#mirror;
+    const changes = this.#mirror && (await loadChanges(this.#db, this.#mirror));
+    if (changes) {
+      const { cursor, version } = this.#mirror.position;
       this.#mirror.apply(changes);
       this.#announce(cursor, version);
+    } else {
+      this.#mirror = await loadMirror(this.#db);
+      // After a restore, phones reconnect and learn of the new epoch from the greeting.
+      this.streams.endAll();
     }
     for (const listener of this.#advanceListeners) {
       this.#inBackground(listener(), ({ stack }) => this.#log.error({ stack }, "listener failed"));

@@ -17,6 +17,7 @@ const encode = (event, data) => Buffer.from(`event: ${event}\ndata: ${JSON.strin
 /** This instance's open server-sent event streams. */
 export class Streams {
   #responses = new Set();
+  #isClosed = false;
 
   get size() {
     return this.#responses.size;
@@ -29,6 +30,7 @@ export class Streams {
     this.#responses.add(response);
     response.on("close", () => this.#responses.delete(response));
     response.writeHead(200, HEADERS).write(encode(event, data));
+    if (this.#isClosed) this.endAll();
   }
 
   /** One buffer serves every stream. A reader that falls behind is cut off, and can catch up. */
@@ -40,11 +42,17 @@ export class Streams {
     }
   }
 
-  closeAll() {
+  endAll() {
     for (const response of this.#responses) {
       if (response.writableLength > 0) response.destroy();
       else response.end();
     }
     this.#responses.clear();
+  }
+
+  /** Also ends any stream that is still on its way to opening. */
+  close() {
+    this.#isClosed = true;
+    this.endAll();
   }
 }

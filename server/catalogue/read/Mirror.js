@@ -13,8 +13,6 @@ const byName = new Intl.Collator("en-GB").compare;
  * change costs in proportion to that change, and drops only the answers that it makes untrue.
  */
 export class Mirror {
-  epoch = null;
-  version = 0;
   // Work on a draft raises `version` but not this, so it costs phones nothing and tells them nothing.
   #publicVersion = 0;
   // Every development ever released. A withdrawn one has no summary, and its plots are `removed`.
@@ -27,14 +25,18 @@ export class Mirror {
     sizeCalculation: (answer) => answer.size,
   });
 
+  constructor({ epoch, version }) {
+    Object.assign(this, { epoch, version });
+  }
+
   get position() {
     const { epoch } = this;
     const version = this.#publicVersion;
     return { cursor: toCursor(epoch, version), epoch, version };
   }
 
-  apply({ epoch, version, developments, parts, plots, removedPlots }) {
-    Object.assign(this, { epoch, version });
+  apply({ version, developments, parts, plots, removedPlots }) {
+    this.version = version;
     for (const row of developments) this.#applyDevelopment(row, parts.get(row.id));
     for (const row of plots) this.#applyPlot(row, { isDeleted: false });
     for (const row of removedPlots) this.#applyPlot(row, { isDeleted: true });
@@ -43,7 +45,6 @@ export class Mirror {
       this.#wholeAnswers = {};
       this.#syncAnswers.clear();
     }
-    return this;
   }
 
   #applyDevelopment(row, newParts) {
@@ -86,7 +87,7 @@ export class Mirror {
   }
 
   #versionAt(cursor) {
-    return readCursor(cursor, { epoch: this.epoch, version: this.version });
+    return readCursor(cursor, this);
   }
 
   #everything() {
