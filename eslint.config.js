@@ -48,6 +48,7 @@ export default [
     },
   },
   { files: ["app/src/constants/theme.js"], languageOptions: { sourceType: "commonjs" } },
+  { files: ["app/public/service-worker.js"], languageOptions: { globals: globals.serviceworker } },
   // Only a browser twin may touch the DOM: elsewhere it would fail on a phone.
   { files: ["**/*.web.js"], languageOptions: { globals: globals.browser } },
   {

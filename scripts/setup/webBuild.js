@@ -32,6 +32,16 @@ const precompress = async (file) => {
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 };
 
+/** Tells the service worker what to keep. Buyers never download the Editor tab. */
+const listOfflineFiles = async () => {
+  const worker = fromRoot("app/dist/service-worker.js");
+  const urls = filesIn("app/dist")
+    .map((file) => file.replaceAll(path.sep, "/").replace("app/dist", ""))
+    .filter((url) => /\.(js|css|html|ttf|woff2)$/.test(url) && !/Editor|service-worker/.test(url));
+  const source = await readFile(worker, "utf8");
+  await writeFile(worker, source.replace("FILES = []", `FILES = ${JSON.stringify(urls)}`));
+};
+
 export const ensureWebBuild = async () => {
   const build = fingerprint("app/dist/.built", sources());
   if (build.isCurrent) return;
@@ -40,6 +50,7 @@ export const ensureWebBuild = async () => {
   const isBuilt =
     (await runNode(["scripts/mapBackdrop.js"])) && (await runExpo(["export", "--platform", "web"]));
   if (!isBuilt) fail("Building the browser version failed; the reason is above.");
+  await listOfflineFiles();
   const files = filesIn("app/dist").filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(fromRoot(file))));
   build.save();

@@ -11,9 +11,8 @@ import TourScreen from "../screens/TourScreen";
 import { ForgotPasswordScreen, PrivacyScreen, RegisterScreen, SignInScreen } from "./lazyScreens";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
-import { screenLayout } from "./screenLayout";
 import TabNavigator from "./TabNavigator";
-import useStackOptions from "./useStackOptions";
+import useStackProps from "./useStackProps";
 
 const Stack = createStackNavigator();
 
@@ -28,7 +27,7 @@ const documentTitle = {
 
 const RootNavigator = () => {
   const { user } = useSession();
-  const screenOptions = useStackOptions();
+  const stackProps = useStackProps();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -36,7 +35,7 @@ const RootNavigator = () => {
       theme={theme}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+      <Stack.Navigator {...stackProps}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Development" component={DevelopmentScreen} />
         <Stack.Screen name="Plot" component={PlotScreen} />

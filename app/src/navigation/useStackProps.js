@@ -1,0 +1,23 @@
+import { Platform } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { screenLayout } from "./screenLayout";
+
+const IS_PHONE = Platform.OS !== "web";
+
+/**
+ * What every stack shares. No screen behind another may get `display: none`, under which a
+ * FlashList measures nothing and loses its place. A browser's stack does that to detached screens,
+ * and a phone's when there is no animation.
+ */
+const useStackProps = () => ({
+  screenLayout,
+  detachInactiveScreens: IS_PHONE,
+  screenOptions: {
+    headerShown: false,
+    // Without it a browser scrolls the whole page, and fixed bars with it.
+    cardStyle: { flex: 1 },
+    ...(useReducedMotion() && IS_PHONE && { animation: "fade" }),
+  },
+});
+
+export default useStackProps;
