@@ -43,6 +43,13 @@ export default [
       ...react.configs.recommended.rules,
       ...react.configs["jsx-runtime"].rules,
       "react/prop-types": "off",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name='pointerEvents'][value.value=/^box-/]",
+          message: "A browser ignores this in an inline style. Use the pointerEvents prop.",
+        },
+      ],
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
     },

@@ -21,7 +21,7 @@ const PillToast = ({ isVisible, hide, props: { title, message, icon, action, onP
       testID="toast"
       aria-live="polite"
       className="w-full max-w-md px-4"
-      style={{ pointerEvents: "box-none" }}
+      pointerEvents="box-none"
     >
       {isVisible && (
         <View className="flex-row items-center rounded-sheet bg-ink pl-5 pr-2" style={softShadow}>

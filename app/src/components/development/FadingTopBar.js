@@ -17,7 +17,8 @@ const FadingTopBar = ({ title, scrollY, solidAt, children }) => {
   return (
     <View
       className="absolute inset-x-0 top-0 z-10"
-      style={{ paddingTop: top, pointerEvents: "box-none" }}
+      style={{ paddingTop: top }}
+      pointerEvents="box-none"
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, fade]}>
         <Frosted />
@@ -28,7 +29,7 @@ const FadingTopBar = ({ title, scrollY, solidAt, children }) => {
         </View>
       </Animated.View>
       <OfflineBanner />
-      <View className="w-full max-w-page self-center" style={{ pointerEvents: "box-none" }}>
+      <View className="w-full max-w-page self-center" pointerEvents="box-none">
         <TopBar>{children}</TopBar>
       </View>
     </View>

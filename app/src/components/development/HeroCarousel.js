@@ -71,7 +71,7 @@ const HeroCarousel = ({ development, width, height, isActive }) => {
       />
       <View
         className="absolute inset-x-4 bottom-[32px] flex-row items-center justify-between"
-        style={{ pointerEvents: "box-none" }}
+        pointerEvents="box-none"
       >
         <View className="shrink overflow-hidden rounded-full">
           {slides[index].isCgi && (

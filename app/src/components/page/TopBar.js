@@ -7,7 +7,7 @@ import Text from "../ui/Text";
 const TopBar = ({ title, onBack, children }) => {
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-2 px-3.5 py-2" style={{ pointerEvents: "box-none" }}>
+    <View className="flex-row items-center gap-2 px-3.5 py-2" pointerEvents="box-none">
       <RoundButton label="Back" icon="chevron-back" onPress={onBack ?? navigation.goBack} />
       <View className="flex-1" style={{ pointerEvents: "none" }}>
         {title && (
