@@ -75,7 +75,8 @@ const caption = (words, x, y, size, fill) =>
 function label({ name, x, y, lengthM, widthM }) {
   const size = Math.min(lengthM > 2.4 ? 0.31 : 0.24, (lengthM - 0.25) / textWidth(name, 1));
   const isRoomy = lengthM > 2.3 && widthM > 2;
-  const [across, down] = [x + lengthM / 2, y + widthM / 2];
+  const clearOfDoor = name === "En suite" ? -0.38 : 0;
+const [across, down] = [x + lengthM / 2, y + widthM / 2 + clearOfDoor];
   if (!isRoomy) return caption(name, across, down + 0.08, size, INK);
   const dimensions = `${lengthM.toFixed(2)} × ${widthM.toFixed(2)} m`;
   return (

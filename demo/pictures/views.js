@@ -69,5 +69,4 @@ export function drawPondView(scene, lot, light) {
 export const aerialCamera = (scene, heading, size = SIZE) =>
   cameraAbove(scene.pond, 88, { ...size, heading, tilt: 0.33, focal: size.width, axis: 0.64 });
 
-export const drawAerialView = (scene, light) =>
-  toPng(photograph(scene, aerialCamera(scene, 0.9), { light, hazeRange: 900 }));
+export const drawAerialView = (scene, light, heading = 0.9) => toPng(photograph(scene, aerialCamera(scene, heading), { light, hazeRange: 900 }));

@@ -15,12 +15,16 @@ const advance = (glyph, size) => (glyph.advanceWidth * size) / font.unitsPerEm;
 export const textWidth = (words, size) =>
   glyphsOf(words).reduce((width, glyph) => width + advance(glyph, size), 0);
 
+// The library's own toPathData writes NaN for some coordinates.
+const toSvgCommand = ({ type, x1, y1, x2, y2, x, y }) =>
+  type + [x1, y1, x2, y2, x, y].filter(Number.isFinite).map((value) => value.toFixed(2)).join(" ");
+
 /** Centred text as a path, since the machine may have no fonts. */
 export function text(words, x, y, size, fill) {
   let left = x - textWidth(words, size) / 2;
   let outline = "";
   for (const glyph of glyphsOf(words)) {
-    outline += glyph.getPath(left, y, size).toPathData({ decimalPlaces: 2, flipY: false });
+    outline += glyph.getPath(left, y, size).commands.map(toSvgCommand).join("");
     left += advance(glyph, size);
   }
   return `<path d="${outline}" fill="${fill}"/>`;

@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { AUTUMN, BLOSSOM } from "../scene/plants.js";
 import { FINISHES as F } from "./finishes.js";
 import { HOUSE_TYPES as H } from "./houseTypes.js";
@@ -18,16 +19,14 @@ export const DEVELOPMENTS = [
     poundsPerM2: 4640,
     sales: [0.2, 0.15, 0.2],
     serviceChargeGbp: 240,
-    reductionsGbp: [15_000, 7500],
+    reductionsGbp: [15_000, 7500], video: "larkfield-rise.mp4", aerialHeading: 1.5,
     houseTypes: [H.alder, H.rowan, H.hazel, H.alder],
     finishes: [F.redBrick, F.redBrick, F.tileHung, F.cream],
     light: "noon",
     accents: [BLOSSOM],
     green: [0, 0, 24, 17],
     streets: [
-      [20, 16, 48, 44, 62, 92],
-      [-20, -16, -46, -42, -58, -84],
-      [-58, -84, -66, -130, -40, -400],
+      [20, 16, 44, 40, 52, 72], [-16, 18, -44, 46, -40, 84], [18, -17, 42, -46], [42, -46, 70, -90, 60, -400],
     ],
     offer: {
       title: "Stamp duty paid on 4-bed homes",
@@ -87,7 +86,7 @@ export const DEVELOPMENTS = [
     poundsPerM2: 4330,
     sales: [0.3, 0.12, 0.25],
     serviceChargeGbp: 310,
-    hasVideoHero: true,
+    video: "saltern-view.mp4", hasVideoHero: true, aerialHeading: -1.2,
     houseTypes: [H.birch, H.hazel, H.linden],
     finishes: [F.blueBoard, F.blueBoard, F.whiteBoard],
     light: "morning",
@@ -248,3 +247,5 @@ export const DEVELOPMENTS = [
     },
   },
 ];
+
+export const videoPath = ({ video }) => fileURLToPath(new URL(`../videos/${video}`, import.meta.url));
