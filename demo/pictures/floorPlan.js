@@ -1,5 +1,5 @@
 import { times } from "../random.js";
-import { rasterise, text, textWidth, toPng } from "../render/svg.js";
+import { rasterise, text, textWidth, toBitmap } from "../render/svg.js";
 import { PARTITION } from "../sample/floors.js";
 import { furniture } from "./furniture.js";
 
@@ -76,7 +76,7 @@ function label({ name, x, y, lengthM, widthM }) {
   const size = Math.min(lengthM > 2.4 ? 0.31 : 0.24, (lengthM - 0.25) / textWidth(name, 1));
   const isRoomy = lengthM > 2.3 && widthM > 2;
   const clearOfDoor = name === "En suite" ? -0.38 : 0;
-const [across, down] = [x + lengthM / 2, y + widthM / 2 + clearOfDoor];
+  const [across, down] = [x + lengthM / 2, y + widthM / 2 + clearOfDoor];
   if (!isRoomy) return caption(name, across, down + 0.08, size, INK);
   const dimensions = `${lengthM.toFixed(2)} × ${widthM.toFixed(2)} m`;
   return (
@@ -103,5 +103,5 @@ export function drawFloorPlan(floor) {
     Math.round((side + 2 * MARGIN) * PIXELS_PER_METRE),
   );
   const scaled = `<g transform="scale(${PIXELS_PER_METRE}) translate(${MARGIN} ${MARGIN})">${drawing.join("")}</g>`;
-  return toPng(rasterise({ width: pixelsWide, height: pixelsHigh }, scaled));
+  return toBitmap(rasterise({ width: pixelsWide, height: pixelsHigh }, scaled));
 }

@@ -2,10 +2,10 @@ import { times } from "../random.js";
 import { LIGHTS } from "../render/lights.js";
 import { drawScene } from "../render/scene.js";
 import { drawSky } from "../render/sky.js";
-import { rasterise, toPng } from "../render/svg.js";
+import { rasterise, toBitmap } from "../render/svg.js";
 import { distance } from "../site/geometry.js";
 
-const SIZE = { width: 4096, height: 2048 };
+const SIZE = { width: 4000, height: 2000 };
 const FOCAL = SIZE.width / (2 * Math.PI);
 const EYE_HEIGHT = 2.2;
 
@@ -15,7 +15,9 @@ const subdivide = (points) =>
     const to = points[(index + 1) % points.length];
     const steps = Math.min(40, Math.ceil((25 * distance(from, to)) / Math.hypot(...from)));
     if (steps < 2) return [from];
-    return times(steps, (step) => from.map((value, axis) => value + ((to[axis] - value) * step) / steps));
+    return times(steps, (step) =>
+      from.map((value, axis) => value + ((to[axis] - value) * step) / steps),
+    );
   });
 
 /** An equirectangular camera, with `heading` in the middle of the picture. */
@@ -34,7 +36,11 @@ export function panoramicCamera(eye, heading) {
     // A shape that runs off one side comes back on the other.
     const laps = new Set(pixels.map(([x]) => Math.floor(x / width)));
     const round = (value) => Math.round(value * 10) / 10;
-    return [...laps].map((lap) => `M${pixels.map(([x, y]) => `${round(x - lap * width)} ${round(y)}`).join(" ")}Z`).join("");
+    return [...laps]
+      .map(
+        (lap) => `M${pixels.map(([x, y]) => `${round(x - lap * width)} ${round(y)}`).join(" ")}Z`,
+      )
+      .join("");
   }
   return { ...SIZE, eye, focal: FOCAL, horizon: height / 2, outline, sees: () => true };
 }
@@ -46,6 +52,12 @@ export function drawPanorama(scene, time) {
   const light = LIGHTS[time];
   const sky = drawSky(camera, light, time, { cloudSize: 170, clouds: 14, margin: 300 });
   const hides = (centre, { isSmall }) => distance(centre, camera.eye) < (isSmall ? 4 : 8);
-  const drawing = drawScene(scene, camera, { light, sunHeading: -1, hazeRange: 700, hides, reflects: true });
-  return toPng(rasterise(SIZE, sky + drawing));
+  const drawing = drawScene(scene, camera, {
+    light,
+    sunHeading: -1,
+    hazeRange: 700,
+    hides,
+    reflects: true,
+  });
+  return toBitmap(rasterise(SIZE, sky + drawing));
 }

@@ -1,11 +1,12 @@
 import { cameraAbove } from "../render/camera.js";
 import { LIGHTS } from "../render/lights.js";
 import { drawScene } from "../render/scene.js";
-import { cgiMark, rasterise, toPng } from "../render/svg.js";
+import { cgiMark, rasterise, toBitmap } from "../render/svg.js";
 import { EAVES } from "../scene/house.js";
 import { fromPlace } from "../site/geometry.js";
 
-const SIZE = { width: 2400, height: 2200 };
+// sharp draws an SVG afresh for each 2,000-pixel tile, so a taller plan would take twice as long.
+const SIZE = { width: 2400, height: 2000 };
 const ANGLES = { heading: Math.PI * 0.64, tilt: 0.72 };
 // From this far away, lines no longer converge: the view is isometric.
 const RANGE = 100_000;
@@ -47,5 +48,5 @@ export function drawSitePlan(site, scene) {
     light: LIGHTS.noon,
     sunHeading: ANGLES.heading + 2.1,
   });
-  return toPng(rasterise(SIZE, drawing + cgiMark(SIZE)));
+  return toBitmap(rasterise(SIZE, drawing + cgiMark(SIZE, 18)));
 }

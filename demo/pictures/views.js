@@ -2,11 +2,12 @@ import { cameraAbove, createCamera } from "../render/camera.js";
 import { LIGHTS } from "../render/lights.js";
 import { drawScene } from "../render/scene.js";
 import { drawSky } from "../render/sky.js";
-import { cgiMark, rasterise, toPng } from "../render/svg.js";
+import { cgiMark, rasterise, toBitmap } from "../render/svg.js";
 import { distance, fromPlace } from "../site/geometry.js";
 
 // The subject stays near the middle, so that a picture crops well from square to wide.
 const SIZE = { width: 1440, height: 1080 };
+const PORTRAIT_SIZE = { width: 1200, height: 900 };
 
 const headingTo = (from, to) => Math.atan2(to[1] - from[1], to[0] - from[0]);
 
@@ -32,17 +33,22 @@ export function photograph(
 }
 
 /** From the street, at `stand` in the lot's own coordinates, towards its house. */
-function viewOfLot(scene, lot, stand, { focal, ...options }) {
+function viewOfLot(scene, lot, stand, { size = SIZE, focal, ...options }) {
   const eye = fromPlace(lot)(stand);
   const heading = headingTo(eye, fromPlace(lot)([0, 2]));
-  const camera = createCamera({ ...SIZE, eye, heading, focal, axis: 0.65 });
-  return toPng(
+  const camera = createCamera({ ...size, eye, heading, focal, axis: 0.65 });
+  return toBitmap(
     photograph(scene, camera, { sunTurn: -2.3 * lot.mirror * Math.sign(stand[0]), ...options }),
   );
 }
 
 export const drawHousePortrait = (scene, lot, light) =>
-  viewOfLot(scene, lot, [6.5, -16, 1.9], { light, focal: 1230, clearing: 10.5 });
+  viewOfLot(scene, lot, [6.5, -16, 1.9], {
+    light,
+    size: PORTRAIT_SIZE,
+    focal: 1000,
+    clearing: 10.5,
+  });
 
 export const drawStreetScene = (scene, lot, light) =>
   viewOfLot(scene, lot, [-13, -24, 3.2], { light, focal: 1330, clearing: 17 });
@@ -56,7 +62,7 @@ export function drawPondView(scene, lot, light) {
     2.6,
   ]);
   const camera = createCamera({ ...SIZE, eye, heading, focal: 1560, axis: 0.52 });
-  return toPng(
+  return toBitmap(
     photograph(scene, camera, {
       light,
       clearing: distance(eye, [lot.x, lot.y]) - 12,
@@ -69,4 +75,5 @@ export function drawPondView(scene, lot, light) {
 export const aerialCamera = (scene, heading, size = SIZE) =>
   cameraAbove(scene.pond, 88, { ...size, heading, tilt: 0.33, focal: size.width, axis: 0.64 });
 
-export const drawAerialView = (scene, light, heading = 0.9) => toPng(photograph(scene, aerialCamera(scene, heading), { light, hazeRange: 900 }));
+export const drawAerialView = (scene, light, heading = 0.9) =>
+  toBitmap(photograph(scene, aerialCamera(scene, heading), { light, hazeRange: 900 }));

@@ -9,7 +9,8 @@ export function createPen({ camera, light, sun, hazeRange, paths }, place) {
   const toWorld = fromPlace(place);
   const eye = intoPlace(place)(camera.eye);
   const localSun = intoPlace({ ...place, x: 0, y: 0 })(sun);
-  const range = Math.hypot(...eye);
+  // A moving camera judges detail from one spot, or leaves would flicker between frames.
+  const range = Math.hypot(...intoPlace(place)(camera.detailFrom ?? camera.eye));
   const haze = place.isGround ? 0 : 0.75 * (1 - Math.exp(-range / hazeRange));
 
   const pen = {
@@ -28,7 +29,8 @@ export function createPen({ camera, light, sun, hazeRange, paths }, place) {
 
     fillAll(polygons, fill, opacity = 1) {
       const outline = polygons.map((points) => camera.outline(points.map(toWorld))).join("");
-      if (outline) paths.push(`<path d="${outline}" fill="${fill}" fill-opacity="${opacity}"/>`);
+      const translucency = opacity < 1 ? ` fill-opacity="${opacity}"` : "";
+      if (outline) paths.push(`<path d="${outline}" fill="${fill}"${translucency}/>`);
     },
 
     fill: (points, fill, opacity) => pen.fillAll([points], fill, opacity),

@@ -8,13 +8,16 @@ function shadowOf(thing, sun) {
 }
 
 // Near the ground, whatever is further than this stands behind something else.
-const STREET_LEVEL = { eyeHeight: 6, small: 60, large: 135 };
+const STREET_LEVEL = { eyeHeight: 6, small: 55, large: 120 };
 
 function isWorthDrawing({ isSmall }, centre, camera) {
   const limit = isSmall ? STREET_LEVEL.small : STREET_LEVEL.large;
   if (camera.eye[2] < STREET_LEVEL.eyeHeight && distance(centre, camera.eye) > limit) return false;
   return camera.sees(centre, isSmall ? 3 : 14);
 }
+
+const spanOf = (shape) =>
+  shape.reduce((span, point) => Math.max(span, distance(point, shape[0])), 0);
 
 /** Water is palest at its far bank, where it mirrors the horizon. */
 const waterSpan = ({ horizon, height }) =>
@@ -30,11 +33,12 @@ function drawReflection(scene, things, view) {
     focal: camera.focal / 3,
     outline: (points) => camera.outline(points.map(flip)),
   };
-  paths.push(
-    `<clipPath id="pond"><path d="${camera.outline(scene.water)}"/></clipPath><g clip-path="url(#pond)" opacity=".5">`,
-  );
-  for (const thing of things) thing.draw(createPen({ ...view, camera: mirrored }, thing));
-  paths.push("</g>");
+  const water = camera.outline(scene.water);
+  paths.push(`<clipPath id="pond"><path d="${water}"/></clipPath><g clip-path="url(#pond)">`);
+  for (const thing of things.filter(({ x, y }) => distance([x, y], scene.pond) < 50)) {
+    thing.draw(createPen({ ...view, camera: mirrored }, thing));
+  }
+  paths.push(`</g><path d="${water}" fill="url(#water)" fill-opacity=".5"/>`);
 }
 
 /** Fades the ground into the sky towards the horizon. */
@@ -73,16 +77,20 @@ export function drawScene(
     .map(({ thing }) => thing);
 
   const groundPen = createPen(view, { x: 0, y: 0, isGround: true });
+  const castsShadow = ({ isSmall, x, y }) =>
+    !isSmall || distance([x, y], camera.eye) < STREET_LEVEL.small;
   const top = Math.max(0, camera.horizon);
   paths.push(
     `<rect y="${top}" width="${camera.width}" height="${camera.height}" fill="${groundPen.tone(scene.grass)}"/>`,
   );
   for (const { shapes, colour, paint, opacity } of scene.ground) {
-    groundPen.fillAll(shapes, paint ?? groundPen.tone(colour), opacity);
+    const inView = shapes.filter((shape) => camera.sees(shape[0], spanOf(shape)));
+    groundPen.fillAll(inView, paint ?? groundPen.tone(colour), opacity);
   }
   if (reflects) drawReflection(scene, things, view);
+  groundPen.fillAll(scene.lilies, groundPen.tone("#6fae62"));
   groundPen.fillAll(
-    things.flatMap((thing) => shadowOf(thing, sun)),
+    things.filter(castsShadow).flatMap((thing) => shadowOf(thing, sun)),
     "#12283f",
     light.shadow,
   );

@@ -17,7 +17,11 @@ export const textWidth = (words, size) =>
 
 // The library's own toPathData writes NaN for some coordinates.
 const toSvgCommand = ({ type, x1, y1, x2, y2, x, y }) =>
-  type + [x1, y1, x2, y2, x, y].filter(Number.isFinite).map((value) => value.toFixed(2)).join(" ");
+  type +
+  [x1, y1, x2, y2, x, y]
+    .filter(Number.isFinite)
+    .map((value) => value.toFixed(2))
+    .join(" ");
 
 /** Centred text as a path, since the machine may have no fonts. */
 export function text(words, x, y, size, fill) {
@@ -49,12 +53,13 @@ export const rasterise = ({ width, height }, content) =>
     { unlimited: true },
   );
 
-/** Barely compressed, because the media store encodes it again at once. */
-export const toPng = (pipeline) => pipeline.removeAlpha().png({ compressionLevel: 1 }).toBuffer();
+/** Uncompressed, because whatever takes it encodes it again at once. */
+export const toBitmap = (pipeline) =>
+  pipeline.removeAlpha().tiff({ compression: "none" }).toBuffer();
 
-export function cgiMark({ width, height }) {
+export function cgiMark({ width, height }, size = width / 80) {
   const words = "Computer-generated image";
-  const size = width / 80;
+
   const length = textWidth(words, size) + size * 1.6;
   const [x, y] = [width - length - size * 1.5, height - size * 3.5];
   return (

@@ -19,14 +19,21 @@ export const DEVELOPMENTS = [
     poundsPerM2: 4640,
     sales: [0.2, 0.15, 0.2],
     serviceChargeGbp: 240,
-    reductionsGbp: [15_000, 7500], video: "larkfield-rise.mp4", aerialHeading: 1.5,
+    reductionsGbp: [15_000, 7500],
+    video: "larkfield-rise.mp4",
+    aerialHeading: 1.5,
     houseTypes: [H.alder, H.rowan, H.hazel, H.alder],
     finishes: [F.redBrick, F.redBrick, F.tileHung, F.cream],
     light: "noon",
+    pondLight: "dusk",
+    panoramaLight: "noon",
     accents: [BLOSSOM],
     green: [0, 0, 24, 17],
     streets: [
-      [20, 16, 44, 40, 52, 72], [-16, 18, -44, 46, -40, 84], [18, -17, 42, -46], [42, -46, 70, -90, 60, -400],
+      [20, 16, 44, 40, 52, 72],
+      [-16, 18, -44, 46, -40, 84],
+      [18, -17, 42, -46],
+      [42, -46, 70, -90, 60, -400],
     ],
     offer: {
       title: "Stamp duty paid on 4-bed homes",
@@ -51,6 +58,9 @@ export const DEVELOPMENTS = [
     houseTypes: [H.willow, H.rowan, H.birch],
     finishes: [F.cream, F.cream, F.blackBoard, F.redBrick],
     light: "golden",
+    pondLight: "noon",
+    panoramaLight: "golden",
+    aerialHeading: -0.6,
     green: [0, 0, 20, 20],
     streets: [
       [24, 4, 70, 6, 104, 40, 108, 84],
@@ -86,10 +96,14 @@ export const DEVELOPMENTS = [
     poundsPerM2: 4330,
     sales: [0.3, 0.12, 0.25],
     serviceChargeGbp: 310,
-    video: "saltern-view.mp4", hasVideoHero: true, aerialHeading: -1.2,
+    video: "saltern-view.mp4",
+    hasVideoHero: true,
+    aerialHeading: -1.2,
     houseTypes: [H.birch, H.hazel, H.linden],
     finishes: [F.blueBoard, F.blueBoard, F.whiteBoard],
     light: "morning",
+    pondLight: "golden",
+    showHome: 5,
     green: [0, 0, 26, 16],
     streets: [
       [30, 0, 80, -4, 126, 14],
@@ -106,6 +120,7 @@ export const DEVELOPMENTS = [
         [500, 20],
       ],
       halfWidth: 48,
+      hasBoats: true,
     },
     offer: {
       title: "£10,000 towards your deposit",
@@ -129,6 +144,9 @@ export const DEVELOPMENTS = [
     houseTypes: [H.willow, H.alder, H.oak],
     finishes: [F.stone, F.stone, F.buffBrick],
     light: "dusk",
+    pondLight: "noon",
+    panoramaLight: "dusk",
+    showHome: 2,
     green: [0, 0, 21, 15],
     streets: [
       [16, 15, 40, 40, 42, 82],
@@ -152,6 +170,8 @@ export const DEVELOPMENTS = [
     houseTypes: [H.hazel, H.alder, H.linden],
     finishes: [F.cedar, F.cedar, F.whiteRender],
     light: "morning",
+    pondLight: "dusk",
+    showHome: 2,
     accents: AUTUMN,
     green: [0, 0, 25, 19],
     streets: [
@@ -182,6 +202,7 @@ export const DEVELOPMENTS = [
     houseTypes: [H.rowan, H.willow],
     finishes: [F.tileHung, F.redBrick],
     light: "golden",
+    showHome: 3,
     accents: AUTUMN,
     green: [0, 0, 32, 20],
     streets: [
@@ -248,4 +269,5 @@ export const DEVELOPMENTS = [
   },
 ];
 
-export const videoPath = ({ video }) => fileURLToPath(new URL(`../videos/${video}`, import.meta.url));
+export const videoPath = ({ video }) =>
+  fileURLToPath(new URL(`../videos/${video}`, import.meta.url));

@@ -6,8 +6,11 @@ import { openWall } from "./wall.js";
 const block = (x, y, width, depth, height) =>
   rectangle(x, y, width, depth).flatMap((corner) => [corner, [...corner, height]]);
 
-/** A fence or hedge, in short lengths so that each sorts properly against its neighbours. */
-export function boundary(from, to, { height, thickness, colour }) {
+const FENCE_HEIGHT = 1.5;
+const TIMBER = "#c9a578";
+
+/** A fence, in short lengths so that each sorts properly against its neighbours. */
+export function fence(from, to) {
   const count = Math.ceil(distance(from, to) / 3);
   const length = distance(from, to) / count;
   const angle = Math.atan2(to[1] - from[1], to[0] - from[0]);
@@ -16,22 +19,19 @@ export function boundary(from, to, { height, thickness, colour }) {
     y: from[1] + Math.sin(angle) * length * (index + 0.5),
     angle,
     isSmall: true,
-    solids: [block(-length / 2, -thickness / 2, length, thickness, height)],
+    solids: [block(-length / 2, 0, length, 0.05, FENCE_HEIGHT)],
     draw(pen) {
-      pen.box([-length / 2, -thickness / 2, 0], [length, thickness, height], colour);
-      if (pen.pixelsPerMetre < 22) return;
-      const gaps = times(Math.floor(length / 0.2), (board) =>
-        rectangle(board * 0.2, 0, 0.025, height),
-      );
       const ends = [
         [-length / 2, 0],
         [length / 2, 0],
       ];
-      (openWall(pen, ...ends) ?? openWall(pen, ...ends.reverse()))?.paint(
-        gaps,
-        darken(colour, 0.3),
-        0.6,
+      const panel = openWall(pen, ...ends) ?? openWall(pen, ...ends.reverse());
+      panel?.rect(-0.02, 0, length + 0.04, FENCE_HEIGHT, TIMBER);
+      if (!panel?.isClose) return;
+      const gaps = times(Math.floor(length / 0.2), (board) =>
+        rectangle(board * 0.2, 0, 0.025, FENCE_HEIGHT),
       );
+      panel.paint(gaps, darken(TIMBER, 0.3), 0.6);
     },
   }));
 }
@@ -103,4 +103,45 @@ export const car = ([x, y], angle, colour) => ({
   angle,
   solids: [block(-0.9, -2, 1.8, 4, 1)],
   draw: (pen) => drawCar(pen, colour),
+});
+
+const DECK = [
+  [-3, -0.9],
+  [1, -1.1],
+  [3.6, 0],
+  [1, 1.1],
+  [-3, 0.9],
+];
+
+export const sailingBoat = ([x, y], angle, sailColour) => ({
+  x,
+  y,
+  angle,
+  solids: [DECK.map((corner) => [...corner, 0.7])],
+  draw(pen) {
+    DECK.forEach((from, index) => {
+      const side = openWall(pen, from, DECK[(index + 1) % DECK.length]);
+      side?.rect(0, 0, side.length, 0.7, "#27415e");
+    });
+    pen.fill(
+      DECK.map((corner) => [...corner, 0.7]),
+      pen.tone("#f1e6cf"),
+    );
+    pen.fill(
+      [
+        [0.4, 0, 1.2],
+        [0.4, 0, 8.5],
+        [-2.9, 0.5, 1.4],
+      ],
+      pen.tone("#ffffff"),
+    );
+    pen.fill(
+      [
+        [0.7, 0, 1.1],
+        [0.6, 0, 7.4],
+        [3.4, 0, 1],
+      ],
+      pen.tone(sailColour),
+    );
+  },
 });

@@ -1,11 +1,10 @@
 import { createRandom, times } from "../random.js";
 import { fromPlace, rectangle } from "../site/geometry.js";
 import { DRIVE, FRONT_GARDEN } from "../site/layout.js";
-import { boundary, car } from "./fixtures.js";
+import { car, fence } from "./fixtures.js";
 import { doorOffset, house } from "./house.js";
 import { GREENS, shrub, tree } from "./plants.js";
 
-const FENCE = { height: 1.5, thickness: 0.08, colour: "#c9a578" };
 const CAR_COLOURS = ["#eef0f2", "#2f4f7a", "#a83a34", "#59626c", "#b8c0c8", "#35594c"];
 const FLOWERS = ["#b79ae0", "#fff6ea", "#f291b0", "#f7d560", null];
 
@@ -32,7 +31,7 @@ export function furnishLot(lot, leafColours) {
 
   const things = [
     house(lot),
-    ...fenceLine.slice(1).flatMap((to, index) => boundary(fenceLine[index], to, FENCE)),
+    ...fenceLine.slice(1).flatMap((to, index) => fence(fenceLine[index], to)),
     ...row(left, door - 0.6, 0.7, (x) => shrub(at([x, 0.7 - FRONT_GARDEN]), 0.52, hedgeColour)),
     ...row(-width / 2, door - 0.8, 1, (x) =>
       shrub(at([x, -1.5]), random.between(0.4, 0.6), random.pick(GREENS), random.pick(FLOWERS)),

@@ -15,15 +15,14 @@ import {
   ROAD_HALF_WIDTH,
   STREET_HALF_WIDTH,
 } from "../site/layout.js";
+import { sailingBoat } from "./fixtures.js";
 import { furnishLot } from "./gardens.js";
-import { GREENS, shrub, tree } from "./plants.js";
+import { buildGreen, grown } from "./green.js";
+import { GREENS, tree } from "./plants.js";
 
 const MEADOW = "#a9c97c";
 const CROPS = ["#b9d185", "#9cc070", "#dcd493", "#c6d68a", "#8fb86c", "#e2cf86"];
 const FIELD = 110;
-const POND_FLOWERS = ["#b79ae0", "#f7d560", "#fff6ea", null];
-
-const grown = ([x, y, radiusX, radiusY], margin) => [x, y, radiusX + margin, radiusY + margin];
 
 /** A crooked patchwork of fields on the land that the site leaves free. */
 function fieldsAround(site, random) {
@@ -38,9 +37,13 @@ function fieldsAround(site, random) {
     .map((corners) => ({ shapes: [corners], colour: random.pick(CROPS) }));
 }
 
+const leadsOn = (street, next) =>
+  Math.hypot(street.at(-1).x - next[0].x, street.at(-1).y - next[0].y) < 2;
+
 function paving(streets, halfWidth) {
   const turningHeads = streets
     .slice(1, -1)
+    .filter((street) => !leadsOn(street, streets.at(-1)))
     .map((street) => grown([street.at(-1).x, street.at(-1).y, 1.5, 1.5], halfWidth));
   return [
     ...streets.map((street) => ribbon(street, halfWidth)),
@@ -68,7 +71,7 @@ function plantTrees(site, random, { leaves, isClear }, fields) {
     const isWooded = Math.sin(point[0] / 27 + site.lots.length) + Math.cos(point[1] / 21) > 0.75;
     if (
       isInOval(point, site.green) ||
-      !random.chance(range < 34 ? 0.75 : isWooded && range < 85 ? 0.7 : 0.015)
+      !random.chance(range < 32 ? 0.6 : isWooded && range < 70 ? 0.45 : 0.01)
     )
       continue;
     plant(point, range < 16 ? random.between(1.8, 2.6) : random.between(3, 5.4));
@@ -76,7 +79,7 @@ function plantTrees(site, random, { leaves, isClear }, fields) {
   const hedgerows = fields.flatMap(({ shapes: [corners] }) =>
     walkCurve(corners.slice(0, 2))
       .concat(walkCurve(corners.slice(1, 3)))
-      .filter(() => random.chance(0.03)),
+      .filter(() => random.chance(0.02)),
   );
   return [
     ...spots,
@@ -88,26 +91,30 @@ function plantTrees(site, random, { leaves, isClear }, fields) {
   );
 }
 
+const boatsOn = (course, { halfWidth }, random) =>
+  course
+    .filter((_place, metre) => metre % 27 === 0)
+    .map((place) =>
+      sailingBoat(
+        fromPlace(place)([0, random.between(-0.4, 0.8) * halfWidth]),
+        place.angle + random.between(-0.4, 0.4),
+        random.pick(["#d9573f", "#f2c14e", "#f4f1e8"]),
+      ),
+    );
+
 /** Everything there is to see on a site: flat `ground` layers in order, and standing `things`. */
 export function buildScene(site, { accents = [], river }) {
   const random = createRandom(`${site.name} landscape`);
   const leaves = [...GREENS, ...GREENS, ...accents];
   const gardens = site.lots.map((lot) => furnishLot(lot, [...GREENS, ...accents, ...accents]));
   const all = (part) => gardens.flatMap((garden) => garden[part]);
-  const pond = [site.green[0], site.green[1], site.green[2] * 0.56, site.green[3] * 0.48];
-  const pondEdge = (margin, corners) => oval(grown(pond, margin), { wobble: 0.08, corners });
+  const { ground, things, ...pond } = buildGreen(site.green, random);
   const course = river ? walkCurve(river.course) : [];
   const banks = (margin) => (river ? [ribbon(course, river.halfWidth + margin)] : []);
   const isClear = (point) =>
     course.every(({ x, y }) => distance(point, [x, y]) > river.halfWidth + 4);
   const fields = fieldsAround(site, random);
-  const setts = site.streets
-    .slice(0, -1)
-    .flat()
-    .map((place) =>
-      rectangle(0, -ROAD_HALF_WIDTH, 0.04, 2 * ROAD_HALF_WIDTH).map(fromPlace(place)),
-    );
-  const rough = times(260, () =>
+  const rough = times(120, () =>
     oval(
       [
         random.between(-220, 220),
@@ -115,13 +122,12 @@ export function buildScene(site, { accents = [], river }) {
         random.between(5, 16),
         random.between(4, 10),
       ],
-      { wobble: 0.15, corners: 20 },
+      { wobble: 0.15, corners: 14 },
     ),
   );
 
   return {
-    pond,
-    water: pondEdge(0, 64),
+    ...pond,
     grass: MEADOW,
     ground: [
       ...fields,
@@ -136,19 +142,15 @@ export function buildScene(site, { accents = [], river }) {
       { shapes: all("paths"), colour: "#e6dcc8" },
       { shapes: paving(site.streets, STREET_HALF_WIDTH), colour: "#dfd9cc" },
       { shapes: paving(site.streets, ROAD_HALF_WIDTH + 0.18), colour: "#f1ede4" },
-      { shapes: paving(site.streets, ROAD_HALF_WIDTH), colour: "#a5a6a8" },
-      { shapes: setts, colour: "#8b8d92", opacity: 0.22 },
-      { shapes: [pondEdge(0.8, 64)], colour: "#d8d3a6" },
-      { shapes: [pondEdge(0, 64)], paint: "url(#water)" },
+      { shapes: paving(site.streets, ROAD_HALF_WIDTH), colour: "#a3a2a2" },
+
+      ...ground,
     ],
     things: [
       ...all("things"),
       ...plantTrees(site, random, { leaves, isClear }, fields),
-      ...pondEdge(1.2, 56)
-        .filter(() => random.chance(0.5))
-        .map((point) =>
-          shrub(point, random.between(0.4, 0.8), random.pick(GREENS), random.pick(POND_FLOWERS)),
-        ),
+      ...(river?.hasBoats ? boatsOn(course, river, random) : []),
+      ...things,
     ],
   };
 }

@@ -39,7 +39,7 @@ function drawFoliage(pen, random, { radius, stretch, height, colour, flowers }) 
       const x = Math.cos(angle) * reach * lobe + shift * sunSide * radius;
       const y = (Math.sin(angle) * reach * lobe + shift * radius) * stretch;
       return turn(
-        oval([x, y, clump, clump * 0.82], { corners: clump * pen.pixelsPerMetre > 5 ? 10 : 6 }),
+        oval([x, y, clump, clump * 0.82], { corners: clump * pen.pixelsPerMetre > 7 ? 9 : 6 }),
       );
     });
   if (pixels < 9) {
@@ -54,7 +54,7 @@ function drawFoliage(pen, random, { radius, stretch, height, colour, flowers }) 
     return;
   }
   const size = 0.3 / fineness ** 0.8;
-  const count = 11 * fineness ** 1.6;
+  const count = 9.5 * fineness ** 1.6;
   const core = turn(oval([0, 0, radius * 0.8, radius * 0.8 * stretch], { corners: 12 }));
   pen.fillAll([core, ...clumps(count * 1.5, 1.02 - size, 0, size)], pen.tone(darken(colour, 0.3)));
   pen.fillAll(clumps(count * 1.4, 0.88 - size, 0.13, size), pen.tone(darken(colour, 0.08)));

@@ -26,7 +26,10 @@ const ICONS = [
 ];
 
 for (const { name, size, drawing, isOpaque } of ICONS) {
-  const icon = rasterise({ width: size, height: size }, `<g transform="scale(${size / 100})">${drawing}</g>`);
+  const icon = rasterise(
+    { width: size, height: size },
+    `<g transform="scale(${size / 100})">${drawing}</g>`,
+  );
   const file = fileURLToPath(new URL(`../../app/assets/${name}.png`, import.meta.url));
   await (isOpaque ? icon.removeAlpha() : icon).png({ compressionLevel: 9 }).toFile(file);
 }

@@ -1,5 +1,7 @@
 import { savePicture } from "../../server/media/pictureStore.js";
+import { saveVideo } from "../../server/media/videoStore.js";
 import { drawFloorPlan } from "../pictures/floorPlan.js";
+import { drawPanorama } from "../pictures/panorama.js";
 import { drawSitePlan } from "../pictures/sitePlan.js";
 import {
   drawAerialView,
@@ -7,6 +9,7 @@ import {
   drawPondView,
   drawStreetScene,
 } from "../pictures/views.js";
+import { videoPath } from "../sample/developments.js";
 import { floorsOf } from "../sample/floors.js";
 import { buildScene } from "../scene/landscape.js";
 
@@ -41,36 +44,27 @@ export function createIllustrator(mediaDir) {
 
   return async (records, source, site) => {
     const scene = buildScene(site, source);
-    const { light } = source;
+    const { light, pondLight, panoramaLight, aerialHeading, showHome = 1 } = source;
     const daylight = light === "dusk" ? "morning" : light;
-    const views = [
-      ["The street", () => drawStreetScene(scene, site.lots[source.showHome ?? 1], light)],
-      [
-        "Across the pond",
-        () =>
-          drawPondView(
-            scene,
-            site.lots[4],
-            light === "golden" || light === "dusk" ? "noon" : "dusk",
-          ),
-      ],
-      ["From the air", () => drawAerialView(scene, daylight)],
+    const item = async (kind, title, saving) => ({ kind, title, url: await saving, isCgi: true });
+    const gallery = [
+      item("image", "The street", save(drawStreetScene(scene, site.lots[showHome], light))),
+      pondLight &&
+        item("image", "Across the pond", save(drawPondView(scene, site.lots[4], pondLight))),
+      item("image", "From the air", save(drawAerialView(scene, daylight, aerialHeading))),
+      panoramaLight &&
+        item("tour_panorama", "On the green", save(drawPanorama(scene, panoramaLight))),
+      source.video &&
+        item("video", `Fly over ${source.name}`, saveVideo(mediaDir, videoPath(source))),
     ];
-    const [sitePlanImageUrl, houseTypes, pictures] = await Promise.all([
+    const [sitePlanImageUrl, houseTypes, media] = await Promise.all([
       save(drawSitePlan(site, scene)),
       Promise.all(
         records.houseTypes.map((record) => illustrateHouseType(record, site, scene, daylight)),
       ),
-      Promise.all(
-        views.map(async ([title, draw]) => ({
-          kind: "image",
-          title,
-          url: await save(draw()),
-          isCgi: true,
-        })),
-      ),
+      Promise.all(gallery.filter(Boolean)),
     ]);
-    const [hero, ...media] = pictures;
+    const hero = source.hasVideoHero ? media.at(-1) : media.shift();
     return {
       ...records,
       sitePlanImageUrl,

@@ -2,7 +2,7 @@ import { times } from "../random.js";
 
 // Plane geometry in metres. A "place" is {x, y, angle, mirror?}: an origin with its own axes.
 
-export const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
+export const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
 
 export const rectangle = (x, y, width, depth) => [
   [x, y],

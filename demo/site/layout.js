@@ -59,7 +59,10 @@ function lotsBeside(place, side, size, mirror) {
 
 const ringAround = ([x, y, radiusX, radiusY]) => {
   const ring = oval([x, y, radiusX + 5, radiusY + 5], { corners: 12 });
-  return [...ring, ring[0], ring[1]];
+  const join = ring[0].map((value, axis) => (value + ring[1][axis]) / 2);
+  const [first, ...rest] = ring;
+  // It runs a little past its start, to leave no gap.
+  return [join, ...rest, first, join.map((value, axis) => value + (ring[1][axis] - value) * 0.3)];
 };
 
 const pairUp = (numbers) =>
