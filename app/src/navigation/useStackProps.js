@@ -11,9 +11,9 @@ const IS_PHONE = Platform.OS !== "web";
  */
 const useStackProps = () => ({
   screenLayout,
-  detachInactiveScreens: IS_PHONE,
   screenOptions: {
     headerShown: false,
+    detachPreviousScreen: IS_PHONE,
     // Without it a browser scrolls the whole page, and fixed bars with it.
     cardStyle: { flex: 1 },
     ...(useReducedMotion() && IS_PHONE && { animation: "fade" }),
