@@ -58,6 +58,7 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
       Object.entries(index.versions).every(([id, at]) => entries[id]?.summary.version >= at) &&
       Object.keys(entries).every((id) => id in index.versions);
     const confirmedAt = rows.get(CONFIRMED_AT);
+    stored.set(INDEX, JSON.stringify(index)).set(CONFIRMED_AT, JSON.stringify(confirmedAt));
     usedAt = index?.usedAt ?? {};
     return {
       ...EMPTY_CATALOGUE,

@@ -1,0 +1,38 @@
+import { latestLaunch } from "../../../test/createDevice";
+import createSliceStorage from "./sliceStorage";
+
+jest.mock("../crashReports");
+
+const { storage } = latestLaunch().device;
+const KEY = "state:example";
+
+const row = (version, plotIds) =>
+  JSON.stringify({ plotIds: JSON.stringify(plotIds), _persist: JSON.stringify({ version }) });
+
+test("an older row passes through each later migration", async () => {
+  storage.set(KEY, row(2, []));
+  const adding = (id) => (state) => ({ plotIds: [...state.plotIds, id] });
+  const slice = createSliceStorage(KEY, [adding("to 2"), adding("to 3"), adding("to 4")]);
+  expect(await slice.getStoredState()).toEqual({ plotIds: ["to 3", "to 4"] });
+});
+
+test.each([
+  ["is from a newer version", row(2, ["a"])],
+  ["cannot be read just now", " ".repeat(3_000_000)],
+])("a row that %s is never overwritten, and no write is confirmed", async (_why, text) => {
+  storage.set(KEY, text);
+  const slice = createSliceStorage(KEY, []);
+  expect(await slice.getStoredState()).toBeUndefined();
+  await slice.setItem(KEY, row(1, []));
+  await expect(slice.settle()).rejects.toThrow();
+  expect(storage.get(KEY) === text).toBe(true);
+});
+
+test("a damaged row gives the defaults, and can be written again", async () => {
+  storage.set(KEY, '{"plotIds":"[');
+  const slice = createSliceStorage(KEY, []);
+  expect(await slice.getStoredState()).toBeUndefined();
+  await slice.setItem(KEY, row(1, ["a"]));
+  await slice.settle();
+  expect(storage.get(KEY)).toBe(row(1, ["a"]));
+});
