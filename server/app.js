@@ -8,6 +8,7 @@ import { registerTokens } from "./accounts/tokens.js";
 import alerts from "./alerts/index.js";
 import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js";
 import favourites from "./favourites/index.js";
+import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
 import { OPEN_API } from "./http/openApi.js";
 import { SECURITY_HEADERS } from "./http/securityHeaders.js";
@@ -69,6 +70,7 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(errorHandler);
+  allowEmptyJsonBodies(app);
   for (const plugin of plugins) await app.register(plugin);
   await app.register(swagger, OPEN_API);
   await registerTokens(app);

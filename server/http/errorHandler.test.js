@@ -11,6 +11,7 @@ test("a request that cannot be read gets the usual error shape", async (t) => {
   ];
   const cases = [
     [400, "invalid", post("{")],
+    [400, "invalid", post("")],
     [400, "invalid", post("[".repeat(100_000) + "]".repeat(100_000))],
     [413, "too_large", post(JSON.stringify("x".repeat(1_050_000)))],
     [415, "unsupported_type", post("<a/>", "application/xml")],
@@ -21,6 +22,13 @@ test("a request that cannot be read gets the usual error shape", async (t) => {
     const response = await fetch(apiUrl + path, options);
     assert.deepEqual([response.status, (await response.json()).error.code], [status, code], path);
   }
+});
+
+test("a JSON header on a request that needs no body is no error", async (t) => {
+  const { make } = await startServer(t);
+  const [editor, { plots }] = [await make.editor(), await make.development()];
+  const headers = { "content-type": "application/json" };
+  assert.equal((await editor.delete(`/editor/plots/${plots[0].id}`, { headers })).status, 204);
 });
 
 test("a fault of the server's own gives nothing away", async (t) => {

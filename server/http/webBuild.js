@@ -17,7 +17,6 @@ export default async function webBuild(app) {
     preCompressed: true,
     index: false,
     dotfiles: "ignore",
-    suppressWarning: true,
     cacheControl: false,
     setHeaders: (response, file) => {
       const isImmutable = HASHED_NAME.test(path.basename(file));

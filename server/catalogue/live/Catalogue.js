@@ -20,6 +20,7 @@ export class Catalogue {
   #mirror = null;
   #writeListeners = [];
   #advanceListeners = [];
+  #failedListeners = new Set();
   #inHand = new Set();
   #timers = [];
   #stopListening;
@@ -50,7 +51,7 @@ export class Catalogue {
     this.#writeListeners.push(listener);
   }
 
-  /** `listener()` runs after a write by any instance has committed, never overlapping itself. */
+  /** `listener()` runs after any instance's write, never overlapping itself, and again if it fails. */
   onAdvance(listener) {
     this.#advanceListeners.push(coalesce(listener));
   }
@@ -67,8 +68,8 @@ export class Catalogue {
       setInterval(() => this.#look(), LOOK_EVERY_MS),
       setInterval(() => this.#ping(), PING_EVERY_MS),
     ];
-    if (databaseUrl)
-      this.#stopListening = listenForWakeUps(databaseUrl, () => this.#look(), this.#log);
+    if (!databaseUrl) return;
+    this.#stopListening = await listenForWakeUps(databaseUrl, () => this.#look(), this.#log);
   }
 
   async stop() {
@@ -85,6 +86,7 @@ export class Catalogue {
 
   #look() {
     if (this.#isStopped) return;
+    if (!this.#isFailing) for (const listener of this.#failedListeners) this.#tell(listener);
     this.#inBackground(this.current(), ({ message }) => {
       if (!this.#isFailing) this.#log.error({ reason: message }, "cannot read the catalogue");
       this.#isFailing = true;
@@ -132,9 +134,15 @@ export class Catalogue {
       // After a restore, phones reconnect and learn of the new epoch from the greeting.
       this.streams.endAll();
     }
-    for (const listener of this.#advanceListeners) {
-      this.#inBackground(listener(), ({ stack }) => this.#log.error({ stack }, "listener failed"));
-    }
+    for (const listener of this.#advanceListeners) this.#tell(listener);
+  }
+
+  #tell(listener) {
+    this.#failedListeners.delete(listener);
+    this.#inBackground(listener(), ({ stack }) => {
+      this.#log.error({ stack }, "a catalogue listener failed");
+      this.#failedListeners.add(listener);
+    });
   }
 
   #announce(since, version) {

@@ -47,6 +47,27 @@ test("a very large change is left for phones to fetch", async (t) => {
   assert.ok(!stream.events.some(({ name }) => name === "plots"));
 });
 
+test("a quiet stream is pinged with where the catalogue stands", async (t) => {
+  t.mock.timers.enable({ apis: ["setInterval"] });
+  const server = await startServer(t);
+  const stream = await openStream(server);
+  t.mock.timers.tick(20_000);
+  assert.deepEqual(await stream.next("ping"), stream.hello);
+});
+
+test("a listener that fails after a write is tried again without another", async (t) => {
+  const server = await startServer(t, { settings: { logLevel: "silent" } });
+  const { catalogue } = server.app;
+  const stream = await openStream(server);
+  let attempts = 0;
+  catalogue.onAdvance(async () => {
+    if (++attempts === 1) throw new Error("the database blinked");
+    catalogue.broadcast("told", attempts);
+  });
+  await server.make.development();
+  assert.equal(await stream.next("told"), 2);
+});
+
 test("a client that never reads is cut off, and the others carry on", async (t) => {
   const server = await startServer(t);
   const { catalogue } = server.app;

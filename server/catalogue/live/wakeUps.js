@@ -11,7 +11,7 @@ export const wakeOtherInstances = async (trx) => {
 };
 
 /** Calls `wake` after any instance commits, until the returned function is called. */
-export const listenForWakeUps = (connectionString, wake, log) => {
+export const listenForWakeUps = async (connectionString, wake, log) => {
   let client, retry;
   let isStopped = false;
   const warn = ({ message }) => log.warn({ reason: message }, "not listening for other instances");
@@ -28,11 +28,10 @@ export const listenForWakeUps = (connectionString, wake, log) => {
       .catch(warn);
   };
 
-  const connected = connect();
+  await connect();
   return async () => {
     isStopped = true;
     clearTimeout(retry);
-    await connected;
     await client.end();
   };
 };

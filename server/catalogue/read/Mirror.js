@@ -4,7 +4,9 @@ import { ReadyAnswer } from "../../http/ReadyAnswer.js";
 import { readCursor, toCursor } from "../cursor.js";
 import { inPlotOrder, toBuyerPlot, toSummary } from "./buyerRecords.js";
 
-const SYNC_ANSWER_BYTES = 64 * 1024 * 1024;
+const SYNC_ANSWER_BYTES = 32 * 1024 * 1024;
+// Phones further behind share one answer, instead of each costing a huge one of its own.
+const MAX_PLOTS_TO_CATCH_UP = 10_000;
 
 const byName = new Intl.Collator("en-GB").compare;
 
@@ -152,10 +154,11 @@ export class Mirror {
     if (!cursor) return (this.#wholeAnswers.first ??= this.#ready(this.#everything()));
     const held = this.#syncAnswers.get(cursor);
     if (held) return held;
-    if (this.#versionAt(cursor) === null) {
+    const changes = this.#versionAt(cursor) === null ? null : this.changesSince(cursor);
+    if (!changes || changes.plots.length > MAX_PLOTS_TO_CATCH_UP) {
       return (this.#wholeAnswers.reset ??= this.#ready({ ...this.#everything(), reset: true }));
     }
-    const answer = this.#ready(this.changesSince(cursor));
+    const answer = this.#ready(changes);
     this.#syncAnswers.set(cursor, answer);
     return answer;
   }

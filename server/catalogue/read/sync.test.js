@@ -67,6 +67,14 @@ test("a cursor that cannot be honoured gets everything, with reset", async (t) =
   await stream.ended;
 });
 
+test("a phone that is very far behind starts again", async (t) => {
+  const server = await startServer(t);
+  const { cursor } = await since(server, "");
+  await server.make.development({ plots: Array(10_001).fill({}) });
+  const { reset, plots } = await since(server, cursor);
+  assert.deepEqual([reset, plots.length], [true, 10_001]);
+});
+
 const index = fc.nat(2);
 const EDITS = {
   reprice: ({ change }, { plot }, n) => change.plot(plot.id, { priceGbp: 1000 + n }),
