@@ -12,7 +12,9 @@ const PATIENCE_MS = 30_000;
 export const launchBrowser = async () =>
   chromium.launch({
     executablePath: await findBrowser(),
-    args: ["--disable-gpu", "--disable-quic"],
+    args: ["--disable-gpu", "--disable-quic", "--lang=en-GB"],
+    // On Linux the date field takes its order from here.
+    env: { ...process.env, LANGUAGE: "en_GB" },
   });
 
 /** A phone with its own storage. `options` are Playwright's for a browser context. */

@@ -68,7 +68,6 @@ const OverviewTab = ({
         <View className="gap-3 px-4 pt-4">
           <Text>{development.summary}</Text>
           {!hasAvailable && <AlertPrompt development={development} />}
-          <ListingFacts facts={development} />
         </View>
         {ordered.length > 0 && <SectionHeading>{countOf(ordered.length, "plot")}</SectionHeading>}
       </View>
@@ -89,6 +88,11 @@ const OverviewTab = ({
           maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={header}
           ListEmptyComponent={<NoPlots isLoading={isLoading} error={error} onRetry={refresh} />}
+          ListFooterComponent={
+            <View className="px-4 py-4">
+              <ListingFacts facts={development} />
+            </View>
+          }
           refreshing={isRefreshing}
           onRefresh={refresh}
           scrollEventThrottle={16}

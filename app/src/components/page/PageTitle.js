@@ -3,7 +3,7 @@ import Text from "../ui/Text";
 
 /** The large title of a tab's screen, with any controls at its right. */
 const PageTitle = ({ title, children }) => (
-  <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2 px-4 py-2">
+  <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-2 px-4 py-2">
     <Text variant="title" role="heading" aria-level={1} className="shrink">
       {title}
     </Text>

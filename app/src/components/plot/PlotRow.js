@@ -22,8 +22,17 @@ const PlotRow = ({ plot, place }) => {
         <Picture url={plot.imageUrl} className="h-[76px] w-[76px] rounded-[20px]" />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
+          {place && (
+            <Text variant="caption" tone="slate">
+              {place}
+            </Text>
+          )}
           <Text variant="caption" tone="slate">
-            {dotted(place, `${plot.bedrooms} bed`, formatSquareFeet(plot.areaM2))}
+            {dotted(
+              `${plot.bedrooms} bed`,
+              `${plot.bathrooms} bath`,
+              formatSquareFeet(plot.areaM2),
+            )}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             {plot.status !== "sold" && (

@@ -5,7 +5,7 @@ import Text from "./Text";
 const ValueRow = ({ label, value, detail, ...props }) => (
   <View
     accessible
-    className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-4 border-b border-hairline py-2"
+    className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-4 border-b border-hairline py-2"
     {...props}
   >
     <Text className="shrink font-medium">{label}</Text>
