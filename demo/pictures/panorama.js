@@ -21,7 +21,7 @@ const subdivide = (points) =>
   });
 
 /** An equirectangular camera, with `heading` in the middle of the picture. */
-export function panoramicCamera(eye, heading) {
+function panoramicCamera(eye, heading) {
   const { width, height } = SIZE;
   function outline(points) {
     const around = subdivide(points.map(([x, y, z = 0]) => [x - eye[0], y - eye[1], z - eye[2]]));

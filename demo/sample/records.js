@@ -2,7 +2,7 @@ import { createRandom, stableId } from "../random.js";
 import { floorsOf } from "./floors.js";
 import { floorAreaOf } from "./houseTypes.js";
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 const SEASONS = ["winter", "spring", "summer", "autumn"];
 const MONTHS_TO_BUILD = { available: 0, reserved: 0, coming_soon: 8 };
 

@@ -69,13 +69,16 @@ export function walkCurve(corners) {
   return places;
 }
 
-/** The outline of a strip that follows a walked curve. */
-export const ribbon = (places, halfWidth) => [
-  ...places.map((place) => fromPlace(place)([0, -halfWidth])),
-  ...places.map((place) => fromPlace(place)([0, halfWidth])).reverse(),
-];
+/** The outline of a strip that follows a walked curve, overshooting so that strips join up. */
+export function ribbon(places, halfWidth) {
+  const edge = (side) => [
+    ...places.map((place) => fromPlace(place)([0, side])),
+    fromPlace(places.at(-1))([1.5, side]),
+  ];
+  return [...edge(-halfWidth), ...edge(halfWidth).reverse()];
+}
 
-export const turnOf = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+const turnOf = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 
 /** The convex hull, anticlockwise. */
 export function hull(points) {
