@@ -5,13 +5,12 @@ import useOnReconnect from "../../hooks/useOnReconnect";
 import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
 import RoundButton from "../ui/RoundButton";
+import { SEE_THROUGH } from "../zoom/layers";
 import PlanNote from "./PlanNote";
 import SiteFilters from "./SiteFilters";
 import SitePlan from "./SitePlan";
 import SitePlotList from "./SitePlotList";
 import useSiteFilters from "./useSiteFilters";
-
-const FLOATING = { position: "absolute", left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" };
 
 /** A development's plots under one set of filters: on its plan, or as a list. */
 const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) => {
@@ -34,7 +33,10 @@ const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) =>
 
   return (
     <View className="flex-1">
-      <View className="w-full max-w-page self-center" style={isList ? undefined : FLOATING}>
+      <View
+        className={isList ? "w-full max-w-page self-center" : "absolute z-10 w-full"}
+        style={SEE_THROUGH}
+      >
         <SiteFilters
           plots={plots}
           filters={filters}

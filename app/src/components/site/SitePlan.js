@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasHotspot, hotspotPoint, plotAtTap } from "../../utils/hotspots";
+import { SEE_THROUGH } from "../zoom/layers";
 import ZoomablePicture from "../zoom/ZoomablePicture";
 import Hotspots from "./Hotspots";
 import Legend from "./Legend";
@@ -54,7 +55,7 @@ const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) =
       />
       <View
         className="absolute left-4 right-4 gap-2"
-        style={{ bottom: bottom + 12, pointerEvents: "box-none" }}
+        style={[SEE_THROUGH, { bottom: bottom + 12 }]}
       >
         <Legend />
         {selected && <PlotCard plot={selected} />}

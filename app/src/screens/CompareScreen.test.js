@@ -1,0 +1,60 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { launchApp, startServer } from "../../test/launchApp";
+
+const BUNGALOW = {
+  name: "The Hazel",
+  bedrooms: 2,
+  areaM2: 70,
+  floorPlans: [{ floorLabel: "Ground floor", rooms: [{ name: "Lounge", lengthM: 5, widthM: 4 }] }],
+};
+
+const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+/** Adds the first `count` plots from their own screens, restarting the app after each. */
+const compare = async (count) => {
+  const server = await startServer();
+  const { plots } = await server.make.development({
+    houseTypes: [{}, BUNGALOW],
+    plots: [{}, { houseType: 1, priceGbp: 340_000 }, {}, {}],
+  });
+  plots.sort((a, b) => a.plotNumber - b.plotNumber);
+  let app = await launchApp(server, `/plots/${plots[0].id}`);
+  for (const next of plots.slice(1, count + 1)) {
+    await press("Add to compare");
+    await app.require("redux/store").confirmStored("compare");
+    app = await app.restart(`/plots/${next.id}`);
+  }
+  return { server, plots };
+};
+
+test("a fourth plot gets a toast and is not added", async () => {
+  await compare(3);
+  await press("Add to compare");
+  expect(await screen.findByTestId("toast")).toHaveTextContent(/You can compare up to 3 plots/);
+  expect(screen.getByRole("button", { name: "Compare 3 plots" })).toBeVisible();
+});
+
+test("rows are live, a missing floor is explained, and a withdrawn plot can go", async () => {
+  const { server, plots } = await compare(2);
+  await press("Compare 2 plots");
+  expect(await screen.findByLabelText(/^Plot 1, Largest room: Living room/)).toBeVisible();
+  expect(screen.getByLabelText("Plot 2, Floor area: 70 m², 753 ft²")).toBeVisible();
+  expect(screen.getByLabelText("Plot 2, Bedrooms: 2")).toBeVisible();
+
+  await press("First floor", "radio");
+  expect(screen.getByRole("button", { name: "Plot 1, First floor plan" })).toBeVisible();
+  expect(screen.getByText("This home has 1 floor")).toBeVisible();
+
+  await server.change.plot(plots[1].id, { priceGbp: 335_000, status: "reserved" });
+  expect(await screen.findByLabelText("Plot 2, Price: £335,000")).toBeVisible();
+  expect(screen.getByLabelText("Plot 2, Status: Reserved")).toBeVisible();
+
+  await server.change.deletePlot(plots[1].id);
+  expect(await screen.findByText("No longer listed")).toBeVisible();
+  expect(screen.queryByText("£335,000")).toBeNull();
+
+  await press("Remove this plot");
+  await press("Remove plot 1");
+  expect(screen.getByText("Nothing to compare yet")).toBeVisible();
+});

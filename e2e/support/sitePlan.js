@@ -1,0 +1,129 @@
+import sharp from "sharp";
+import { savePicture } from "../../server/media/pictureStore.js";
+
+/** Stores an SVG drawing as an upload would be, and gives its address. */
+export const drawPicture = async (server, { width, height }, shapes = "") => {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <rect width="100%" height="100%" fill="#CFE5B8"/>${shapes}</svg>`;
+  return savePicture(server.settings.mediaDir, await sharp(Buffer.from(svg)).png().toBuffer());
+};
+
+/** A development whose plan has its plots in even rows, each hotspot on a house. */
+export const makeSite = async (
+  server,
+  plots,
+  { shape = { width: 2000, height: 1500 }, ...fields } = {},
+) => {
+  const side = Math.ceil(Math.sqrt(plots.length));
+  const placed = plots.map((plot, index) => ({
+    hotspotX: ((index % side) + 0.5) / side,
+    hotspotY: (Math.floor(index / side) + 0.5) / side,
+    ...plot,
+  }));
+  const houses = placed
+    .filter((plot) => plot.hotspotX !== null)
+    .map(
+      (plot) =>
+        `<circle cx="${plot.hotspotX * 100}%" cy="${plot.hotspotY * 100}%" r="${25 / side}%" fill="#B5654A"/>`,
+    );
+  const sitePlanImageUrl = await drawPicture(server, shape, houses.join(""));
+  return server.make.development({ plots: placed, sitePlanImageUrl, ...fields });
+};
+
+export const centreOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+/** Resolves with the zoomed picture's box on screen, once it has stopped moving. */
+export const restingBox = async (page) => {
+  const picture = page.getByTestId("zoomed-picture").last();
+  await picture.waitFor();
+  return picture.evaluate(async (element) => {
+    const read = () => JSON.stringify(element.getBoundingClientRect());
+    for (let last, stillFrames = 0; stillFrames < 12;) {
+      await new Promise(requestAnimationFrame);
+      stillFrames = read() === last ? stillFrames + 1 : 0;
+      last = read();
+    }
+    return JSON.parse(read());
+  });
+};
+
+/** The picture's box once `action` has moved it and it has come to rest. */
+export const zoomedBy = async (page, action) => {
+  const picture = await page.getByTestId("zoomed-picture").last().elementHandle();
+  const before = await picture.evaluate((element) => element.style.transform);
+  await action();
+  await page.waitForFunction(
+    ([element, was]) => element.style.transform !== was,
+    [picture, before],
+  );
+  return restingBox(page);
+};
+
+/** Real touches on a page opened with `hasTouch`. Each argument is a list of `{x, y}`, one a finger. */
+export const fingersOn = async (page) => {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, fingers) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
+    });
+  let held = [];
+  return {
+    down: (fingers) => send("touchStart", (held = fingers)),
+    moveTo: async (fingers, steps = 12) => {
+      const from = held;
+      for (let step = 1; step <= steps; step++) {
+        held = fingers.map((to, finger) => ({
+          x: from[finger].x + ((to.x - from[finger].x) * step) / steps,
+          y: from[finger].y + ((to.y - from[finger].y) * step) / steps,
+        }));
+        await send("touchMove", held);
+      }
+    },
+    up: () => send("touchEnd", []),
+  };
+};
+
+/** Two fingers either side of a position. */
+export const spread = ({ x, y }, gap) => [
+  { x: x - gap / 2, y },
+  { x: x + gap / 2, y },
+];
+
+/** For `prepare`: React reports each commit to its developer tools, also in a release build. */
+export const countCommits = (page) =>
+  page.addInitScript(() => {
+    window.commitCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commitCount++,
+    };
+  });
+
+export const commitsDuring = async (page, action) => {
+  const read = () => page.evaluate(() => window.commitCount);
+  const before = await read();
+  await action();
+  return (await read()) - before;
+};
+
+/** The hotspots that React rendered again: it hands each of those a new props object. */
+export const hotspotsRenderedDuring = async (page, action) => {
+  const hotspots = page.getByTestId(/^hotspot-/);
+  const changed = () =>
+    hotspots.evaluateAll((elements) =>
+      elements.flatMap((element) => {
+        const props = element[Object.keys(element).find((key) => key.startsWith("__reactProps"))];
+        const isSame = element.propsLastSeen === props;
+        element.propsLastSeen = props;
+        return isSame ? [] : [element.dataset.testid];
+      }),
+    );
+  await changed();
+  await action();
+  return changed();
+};

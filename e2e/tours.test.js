@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { startServer } from "../server/test/server.js";
+import { assertAccessible } from "./support/accessibility.js";
+import { openApp } from "./support/app.js";
+import { press, see } from "./support/see.js";
+import { drawPicture } from "./support/sitePlan.js";
+
+const openTour = async (server, media, prepare) => {
+  const development = await server.make.development();
+  await server.make.media(development, { title: "A look around", ...media });
+  const page = await openApp(server, `/developments/${development.id}/tours`, { prepare });
+  await see(page, "A look around");
+  await assertAccessible(page);
+  await press(page, /A look around/);
+  return page;
+};
+
+const cutOff = (pattern) => (page) => page.route(pattern, (route) => route.abort());
+
+test("a panorama that fails offers Retry, then shows in our own viewer", async (t) => {
+  const server = await startServer(t);
+  const url = await drawPicture(server, { width: 1024, height: 512 });
+  const page = await openTour(server, { kind: "tour_panorama", url }, cutOff("**/zoom.webp"));
+  await see(page, "We couldn’t load this tour");
+
+  await page.unrouteAll();
+  await press(page, "Retry");
+  const viewer = page.frameLocator("iframe");
+  await viewer.locator("canvas").waitFor();
+  await viewer.locator(".pnlm-load-box").waitFor({ state: "hidden" });
+  assert.equal(await viewer.locator("canvas").isVisible(), true);
+});
+
+test("a tour page that fails offers Retry, then runs with no way into the app", async (t) => {
+  const url = "https://tours.example.com/alder";
+  const page = await openTour(await startServer(t), { kind: "tour_web", url }, cutOff(url));
+  await see(page, "We couldn’t load this tour");
+
+  await page.route(url, (route) => route.fulfill({ contentType: "text/html", body: "Welcome in" }));
+  await press(page, "Retry");
+  await page.frameLocator("iframe").getByText("Welcome in").waitFor();
+  const tour = page.frame({ url });
+  await assert.rejects(
+    tour.evaluate(() => window.parent.localStorage.length),
+    /SecurityError/,
+  );
+});
