@@ -5,7 +5,6 @@ import useOnReconnect from "../../hooks/useOnReconnect";
 import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
 import RoundButton from "../ui/RoundButton";
-import { SEE_THROUGH } from "../zoom/layers";
 import PlanNote from "./PlanNote";
 import SiteFilters from "./SiteFilters";
 import SitePlan from "./SitePlan";
@@ -35,7 +34,7 @@ const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) =>
     <View className="flex-1">
       <View
         className={isList ? "w-full max-w-page self-center" : "absolute z-10 w-full"}
-        style={SEE_THROUGH}
+        pointerEvents="box-none"
       >
         <SiteFilters
           plots={plots}

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasHotspot, hotspotPoint, plotAtTap } from "../../utils/hotspots";
-import { SEE_THROUGH } from "../zoom/layers";
 import ZoomablePicture from "../zoom/ZoomablePicture";
 import Hotspots from "./Hotspots";
 import Legend from "./Legend";
@@ -55,7 +54,8 @@ const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) =
       />
       <View
         className="absolute left-4 right-4 gap-2"
-        style={[SEE_THROUGH, { bottom: bottom + 12 }]}
+        style={{ bottom: bottom + 12 }}
+        pointerEvents="box-none"
       >
         <Legend />
         {selected && <PlotCard plot={selected} />}

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { useAnimatedStyle } from "react-native-reanimated";
 import { MarkerStyleContext } from "./Marker";
-import { OWN_LAYER } from "./layers";
+import { OWN_LAYER } from "./ownLayer";
 
 const MOST_COUNTER_ZOOMED = 120;
 

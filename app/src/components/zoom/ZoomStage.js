@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { mediaUrl } from "../../utils/mediaUrl";
 import { centreOf, closeUp, openingView, viewRevealing, zoomAbout } from "../../utils/zoomGeometry";
 import MarkerLayer from "./MarkerLayer";
-import { OWN_LAYER } from "./layers";
+import { OWN_LAYER } from "./ownLayer";
 import useWheelZoom from "./useWheelZoom";
 import useZoomGestures from "./useZoomGestures";
 import useZoomView from "./useZoomView";
