@@ -10,16 +10,16 @@ import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js
 import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
-import { OPEN_API } from "./http/openApi.js";
 import { SECURITY_HEADERS } from "./http/securityHeaders.js";
-import serviceRoutes from "./http/serviceRoutes.js";
 import { closeConnectionsOnShutdown } from "./http/shutdown.js";
-import webBuild from "./http/webBuild.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
+import serviceRoutes from "./service/index.js";
+import { OPEN_API } from "./service/openApi.js";
 import tours from "./tours/index.js";
 import viewings from "./viewings/index.js";
+import webBuild from "./web/index.js";
 
 const API_FEATURES = [
   serviceRoutes,

@@ -21,10 +21,11 @@ const listen = async (app, settings) => {
   }
 };
 
+// Under npm one Ctrl+C arrives twice, so a repeat must not cut the shutdown short.
 const stopSignal = () =>
   new Promise((resolve) => {
-    process.once("SIGINT", resolve);
-    process.once("SIGTERM", resolve);
+    process.on("SIGINT", resolve);
+    process.on("SIGTERM", resolve);
   });
 
 /** Serves until told to stop, then finishes the requests in hand. */

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import staticFiles from "@fastify/static";
-import { ApiError, notFound } from "./errors.js";
+import { ApiError, notFound } from "../http/errors.js";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 // Anything but the server's own paths and files is a link into the app, which routes it itself.

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ApiError } from "./errors.js";
+import { ApiError } from "../http/errors.js";
 
 const route = (summary, shape) => ({
   schema: { tags: ["Service"], summary, ...(shape && { response: { 200: z.object(shape) } }) },
