@@ -1,32 +1,67 @@
-const inter = (weight, name) => ({
-  weight,
-  path: require.resolve(`@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`),
-});
-const fonts = [
-  inter(400, "Regular"),
-  inter(500, "Medium"),
-  inter(600, "SemiBold"),
-  inter(700, "Bold"),
+const { hasFirebase, isHttps, readBuildSettings } = require("./config/buildSettings");
+const { pluginsFor } = require("./config/plugins");
+const { version } = require("./package.json");
+const { colours } = require("./src/constants/theme");
+
+const LINKS = [
+  ...["/", "/search", "/favourites", "/account", "/compare", "/privacy"].map((path) => ({ path })),
+  ...["/editor", "/plots/", "/developments/"].map((pathPrefix) => ({ pathPrefix })),
 ];
 
-module.exports = {
-  name: "New Homes",
-  slug: "new-homes",
-  scheme: "newhomes",
-  version: require("./package.json").version,
-  userInterfaceStyle: "light",
-  web: { output: "single", lang: "en-GB" },
-  extra: {
-    serverUrl: process.env.API_ORIGIN ?? "http://localhost:3000",
-    hasMapsKey: { ios: false, android: false },
-  },
-  plugins: [
-    [
-      "expo-font",
-      {
-        ios: { fonts: fonts.map((font) => font.path) },
-        android: { fonts: [{ fontFamily: "Inter", fontDefinitions: fonts }] },
+// Libraries and Expo's template ask for these. "Near me" needs no more than a rough position.
+const UNUSED_PERMISSIONS = [
+  "ACCESS_FINE_LOCATION",
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+];
+
+module.exports = () => {
+  const settings = readBuildSettings();
+  const { serverUrl, buildNumber, ios, android } = settings;
+  // The systems hand an app its site's links only over https.
+  const host = isHttps(serverUrl) ? new URL(serverUrl).hostname : undefined;
+  return {
+    name: "New Homes",
+    slug: "new-homes",
+    scheme: "newhomes",
+    version,
+    icon: "./assets/icon.png",
+    userInterfaceStyle: "light",
+    ios: {
+      bundleIdentifier: ios.id,
+      buildNumber,
+      supportsTablet: true,
+      googleServicesFile: ios.firebaseFile,
+      associatedDomains: host && [`applinks:${host}`, `webcredentials:${host}`],
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: android.id,
+      versionCode: Number(buildNumber),
+      googleServicesFile: android.firebaseFile,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        backgroundColor: colours.pine,
       },
-    ],
-  ],
+      // A backup would carry the queue's names and phone numbers to another phone, to be sent again.
+      allowBackup: false,
+      blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+      intentFilters: host && [
+        {
+          action: "VIEW",
+          autoVerify: true,
+          category: ["BROWSABLE", "DEFAULT"],
+          data: LINKS.map((link) => ({ scheme: "https", host, ...link })),
+        },
+      ],
+    },
+    web: { output: "single", favicon: "./assets/favicon.png" },
+    extra: {
+      serverUrl,
+      hasMapsKey: { ios: Boolean(ios.mapsKey), android: Boolean(android.mapsKey) },
+      hasCrashlytics: hasFirebase(settings),
+    },
+    plugins: pluginsFor(settings),
+  };
 };

@@ -6,7 +6,7 @@ import zlib from "node:zlib";
 import { fingerprint } from "./fingerprint.js";
 import { fail, fromRoot, runExpo, runNode } from "./run.js";
 
-const SOURCE_FOLDERS = ["app/src", "app/public", "domain"];
+const SOURCE_FOLDERS = ["app/src", "app/public", "app/assets", "app/config", "domain"];
 const NOT_A_SOURCE = /\.test\.js$|backdrop\.json$/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|ico)$/;
 

@@ -1,5 +1,7 @@
 import Constants from "expo-constants";
 
-/** The server's origin, which app.config.js takes from the environment at build time. */
-export const SERVER_URL = Constants.expoConfig.extra.serverUrl;
+const { extra, hostUri = "localhost" } = Constants.expoConfig;
+
+/** From API_URL at build time. Without it, a development build tries the computer that bundles it. */
+export const SERVER_URL = extra.serverUrl ?? `http://${hostUri.split(":")[0]}:3000`;
 export const API_URL = `${SERVER_URL}/api`;

@@ -1,1 +1,4 @@
-// A phone build has Inter and all of the app's code inside it, so only the browser twin has work.
+import { startCrashlytics } from "./crashlytics";
+import { reportError } from "./crashReports";
+
+startCrashlytics().catch((error) => reportError(error, "starting Crashlytics"));
