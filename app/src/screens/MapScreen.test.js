@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
+import { listRows } from "../../test/listRows";
 
 const WINCHESTER = { name: "Larkfield Rise", town: "Winchester", lat: 51.06, lng: -1.31 };
 const POOLE = { name: "Harbour Reach", town: "Poole", county: "Dorset", lat: 50.72, lng: -1.98 };
@@ -15,7 +16,6 @@ const serverWith = async (...developments) => {
 };
 
 const pin = (name) => screen.findByLabelText(name);
-const row = (name) => screen.findByRole("button", { name: new RegExp(`${name}.* available`) });
 const camera = () => screen.getByTestId("google-map").props.camera;
 const dragTo = ({ lat, lng }, zoom = 9) =>
   fireEvent(screen.getByTestId("google-map"), "drag", {
@@ -25,7 +25,7 @@ const dragTo = ({ lat, lng }, zoom = 9) =>
 const pressNearMe = async () =>
   userEvent.press(await screen.findByRole("button", { name: "Near me" }));
 const expectFirstRow = (text) =>
-  waitFor(() => expect(screen.getAllByTestId("development-row")[0]).toHaveTextContent(text));
+  waitFor(() => expect(listRows("development-row")[0]).toHaveTextContent(text));
 
 beforeEach(() => {
   Constants.expoConfig.extra.hasMapsKey = { ios: true, android: true };
@@ -40,9 +40,9 @@ test("acceptance check 1: one development has one pin, and a row with its From p
   const [server] = await serverWith(WINCHESTER);
   await launchApp(server);
 
-  expect(await pin("Larkfield Rise, Winchester, From £450,000")).toHaveTextContent("£450k");
+  expect(await pin("Larkfield Rise, Winchester, From £450k")).toHaveTextContent("£450k");
   expect(screen.getAllByTestId("map-marker")).toHaveLength(1);
-  expect(within(await row("Larkfield Rise")).getByText("From £450,000")).toBeOnTheScreen();
+  await expectFirstRow(/Larkfield Rise.*From £450,000/);
   expect(camera().center.longitude).toBeCloseTo(WINCHESTER.lng);
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
@@ -50,7 +50,7 @@ test("acceptance check 1: one development has one pin, and a row with its From p
 test("a pin is drawn afresh when its development sells out, then stops redrawing", async () => {
   const [server, { plots }] = await serverWith(WINCHESTER);
   await launchApp(server);
-  const before = await pin(/From £450,000/);
+  const before = await pin(/From £450k/);
   await waitFor(() => expect(before.props.tracksViewChanges).toBe(false));
 
   await server.change.plot(plots[0].id, { status: "reserved" });
@@ -114,7 +114,7 @@ test.each([
 test("a release stays marked until the app is next opened", async () => {
   const [server] = await serverWith(WINCHESTER);
   const app = await launchApp(server);
-  await row("Larkfield Rise");
+  await expectFirstRow(/Larkfield Rise/);
   expect(screen.queryByText(/since you last looked/)).toBeNull();
 
   await app.toBackground();

@@ -63,15 +63,7 @@ const MapSurface = ({ ref, label, rings = [], children, ...props }) => {
 
   return (
     <>
-      <div
-        ref={container}
-        role="region"
-        aria-label={label}
-        style={CONTAINER}
-        onPointerDownCapture={onGesture}
-        onWheelCapture={onGesture}
-        onKeyDownCapture={onGesture}
-      />
+      <div ref={container} role="region" aria-label={label} style={CONTAINER} />
       {map ? (
         <LeafletContext value={map}>
           {rings.map((ring) => (

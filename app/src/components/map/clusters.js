@@ -41,6 +41,9 @@ export const cameraToOpen = (members, { zoom, view, sizeOf }) => {
   const fitted = cameraToFitAboveButtons(members, view);
   const isParted = (at) => clusterPlaces(members, at, sizeOf).length === members.length;
   let closer = zoom + 1;
-  while (closer + ZOOM_STEP <= fitted.zoom && !isParted(closer - ZOOM_STEP)) closer += ZOOM_STEP;
-  return { ...centreOf(members), zoom: Math.min(MAX_ZOOM, closer) };
+  while (closer < fitted.zoom && !isParted(closer - ZOOM_STEP)) closer += ZOOM_STEP;
+  return {
+    ...centreOf(members),
+    zoom: Math.min(MAX_ZOOM, closer, Math.max(fitted.zoom, zoom + 1)),
+  };
 };

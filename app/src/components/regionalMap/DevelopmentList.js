@@ -1,12 +1,12 @@
 import { isNewRelease } from "@new-homes/domain/developments";
 import { formatMiles } from "@new-homes/domain/distance";
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import useNow from "../../hooks/useNow";
 import AlertPrompt from "../alerts/AlertPrompt";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import EmptyState from "../ui/EmptyState";
+import List from "../ui/List";
 import LoadFailed from "../ui/LoadFailed";
 import DevelopmentRow from "./DevelopmentRow";
 import ListHeading from "./ListHeading";
@@ -47,14 +47,12 @@ const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ..
   const order = centre ? "nearest first" : "newest first";
 
   return (
-    <FlashList
+    <List
       {...listProps}
       ref={list}
       testID="development-list"
       data={rows}
       keyExtractor={({ development }) => development.id}
-      // It would follow a row to its new place each time the list re-sorts.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { development, metres } }) => (
         <DevelopmentRow
           development={development}

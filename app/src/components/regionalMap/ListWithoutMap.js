@@ -6,7 +6,7 @@ import NearMeButton from "./NearMeButton";
 
 /** The first screen of a phone build that has no Maps key. */
 const ListWithoutMap = (list) => {
-  const nearMe = useNearMe();
+  const nearMe = useNearMe({ instead: "the newest first" });
   return (
     <Page>
       <PageTitle title="New homes">

@@ -6,7 +6,8 @@ import Chip from "../ui/Chip";
 const MapNotices = ({ unseenCount, onShowUnseen, style, onLayout }) => (
   <View
     className="absolute items-center"
-    style={[style, { pointerEvents: "box-none" }]}
+    style={style}
+    pointerEvents="box-none"
     onLayout={onLayout}
   >
     <OfflineBanner />

@@ -27,9 +27,10 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
   const [noticesHeight, setNoticesHeight] = useState(0);
   const sheetTop = useSharedValue(0);
   const safe = useSafeAreaInsets();
-  const nearMe = useNearMe((me) =>
-    map.current?.fit(me ? surroundings(me, developments) : SOUTHERN_REGION),
-  );
+  const nearMe = useNearMe({
+    instead: "the southern region",
+    onResult: (me) => map.current?.fit(me ? surroundings(me, developments) : SOUTHERN_REGION),
+  });
 
   const hasPanel = width >= WIDE && width > height;
   const heights = hasPanel ? [0, 0, 0] : sheetHeights(height, safe.top);

@@ -1,4 +1,3 @@
-import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/developments";
 import { formatShortPrice } from "@new-homes/domain/money";
 import { bubbleSize } from "../map/PinBubble";
 
@@ -16,9 +15,9 @@ export const pinLook = (members) => ({
 
 export const pinSize = (members) => bubbleSize(pinLook(members).text);
 
-export const pinLabel = (development) =>
-  [
-    development.name,
-    development.town,
-    development.availableCount > 0 ? fromPriceLabel(development) : availabilityLabel(development),
-  ].join(", ");
+/** It includes the pin's own text, which is what someone using voice control will say. */
+export const pinLabel = (development) => {
+  const text = textOfOne(development);
+  const spoken = { Soon: "Coming soon" }[text] ?? text.replace("£", "From £");
+  return `${development.name}, ${development.town}, ${spoken}`;
+};

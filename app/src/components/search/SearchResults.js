@@ -1,11 +1,11 @@
 import { NO_FILTERS } from "@new-homes/domain/plotFilters";
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useLayoutEffect, useRef } from "react";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import PlotRow from "../plot/PlotRow";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import EmptyState from "../ui/EmptyState";
+import List from "../ui/List";
 import LoadFailed from "../ui/LoadFailed";
 
 const NoRows = ({ search: { isLoading, error, hasPlots, setFilters }, refresh, isRefreshing }) => {
@@ -39,13 +39,11 @@ const SearchResults = ({ search }) => {
   }, [filters]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       testID="search-results"
       data={matches}
       keyExtractor={(plot) => plot.id}
-      // It would follow a row to its new place when a change of price or status re-sorts the list.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: plot }) => (
         <PlotRow plot={plot} place={placeOf(developmentsById.get(plot.developmentId))} />
       )}

@@ -8,8 +8,11 @@ const PROBLEMS = {
   unavailable: "We couldn’t find your location.",
 };
 
-/** `locate()` looks for the buyer and calls `onResult` with their position, or with null. */
-const useNearMe = (onResult) => {
+/**
+ * `locate()` looks for the buyer and calls `onResult` with their position, or with null. In that
+ * case a toast gives the reason, and says what is shown `instead`.
+ */
+const useNearMe = ({ onResult, instead }) => {
   const [position, setPosition] = useState(null);
   const [isLocating, setLocating] = useState(false);
 
@@ -20,7 +23,7 @@ const useNearMe = (onResult) => {
     setPosition(found);
     onResult?.(found);
     if (problem) {
-      showToast(`${PROBLEMS[problem]} Showing the southern region.`, { icon: "navigate-outline" });
+      showToast(`${PROBLEMS[problem]} Showing ${instead}.`, { icon: "navigate-outline" });
     }
   };
 

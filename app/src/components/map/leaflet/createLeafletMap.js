@@ -49,6 +49,11 @@ const createLeafletMap = (container, getProps) => {
     [...pins].map((pin) => ({ ...pin, ...project(pin, zoom) })),
   );
 
+  const listening = new AbortController();
+  for (const gesture of ["pointerdown", "wheel", "keydown"]) {
+    const options = { capture: true, passive: true, signal: listening.signal };
+    container.addEventListener(gesture, () => getProps().onGesture(), options);
+  }
   map.on("zoomanim", () => (isZooming = true));
   map.on("click", ({ latlng }) => getProps().onPress?.({ ...latlng.wrap() }));
   map.on("moveend", () => {
@@ -100,6 +105,7 @@ const createLeafletMap = (container, getProps) => {
       if (container.clientWidth > 0) map.invalidateSize();
     },
     remove: () => {
+      listening.abort();
       backdrop.stop();
       map.remove();
     },
