@@ -1,7 +1,9 @@
 import { announceOnStream } from "./announce.js";
+import { recordAlerts } from "./record.js";
 import routes from "./routes.js";
 
 export default async function alerts(app) {
+  app.catalogue.onWrite(recordAlerts);
   app.catalogue.onAdvance(await announceOnStream(app));
   app.register(routes);
 }

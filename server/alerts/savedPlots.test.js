@@ -1,0 +1,87 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { updatePlots } from "../catalogue/write/index.js";
+import { optIn } from "../test/alerts.js";
+import { startServer } from "../test/server.js";
+import { openStream } from "../test/stream.js";
+
+const save = (buyer, plot) =>
+  buyer.put(`/favourites/${plot.id}`, { savedPriceGbp: plot.priceGbp, savedStatus: plot.status });
+
+const watching = async (t, plots = [{}]) => {
+  const server = await startServer(t);
+  const development = await server.make.development({ plots });
+  const phone = await optIn(server, { enabled: false, savedPlots: true });
+  for (const plot of development.plots) await save(phone.buyer, plot);
+  return { server, phone, development, plot: development.plots[0] };
+};
+
+test("a buyer hears when a saved plot is released, reduced, reserved or available again", async (t) => {
+  const { server, phone, plot } = await watching(t, [{ status: "coming_soon" }]);
+  const stream = await openStream(server);
+  for (const [fields, headline] of [
+    [{ status: "available" }, "has been released"],
+    [{ priceGbp: 440_000 }, "has been reduced"],
+    [{ status: "reserved" }, "has been reserved"],
+    [{ status: "available" }, "is available again"],
+    [{ status: "reserved" }, "has been reserved"],
+  ]) {
+    await server.change.plot(plot.id, fields);
+    assert.deepEqual((await stream.next("alerts")).plotIds, [plot.id]);
+    const alerts = (await phone.collect()).map(({ kind, plotId, title }) => [kind, plotId, title]);
+    assert.deepEqual(alerts, [["saved_plot", plot.id, `Plot 1 at Larkfield Rise ${headline}`]]);
+  }
+});
+
+test("one import sends a buyer one alert, about their own plots only", async (t) => {
+  const { server, phone, development } = await watching(t, [{}, {}, {}]);
+  const other = await optIn(server, { savedPlots: true });
+  await save(other.buyer, development.plots[2]);
+  await phone.buyer.delete(`/favourites/${development.plots[2].id}`);
+  const prices = development.plots.map(({ id }) => ({ id, priceGbp: 440_000 }));
+  await server.app.catalogue.write(null, (change) => updatePlots(change, development.id, prices));
+
+  const [alert, ...more] = await phone.collect();
+  assert.deepEqual(more, []);
+  assert.equal(alert.body, "Plot 1 now £440,000 · Plot 2 now £440,000");
+  assert.equal(alert.plotId, null);
+  assert.deepEqual(await other.titles(), ["Plot 3 at Larkfield Rise has been reduced"]);
+});
+
+test("it takes the switch, and a plot saved before the change and still saved", async (t) => {
+  const { server, phone, plot } = await watching(t);
+  const switchedOff = await optIn(server);
+  const late = await optIn(server, { savedPlots: true });
+  await save(switchedOff.buyer, plot);
+  await server.change.plot(plot.id, { priceGbp: 440_000 });
+
+  await save(late.buyer, plot);
+  await switchedOff.choose({ savedPlots: true });
+  await phone.buyer.delete(`/favourites/${plot.id}`);
+  for (const device of [phone, switchedOff, late]) assert.deepEqual(await device.titles(), []);
+});
+
+test("a corrected typo is not announced as a reduction, in either direction", async (t) => {
+  const { server, phone, plot } = await watching(t);
+  for (const priceGbp of [4_500_000, 450_000, 45_000, 450_000]) {
+    await server.change.plot(plot.id, { priceGbp });
+  }
+  assert.deepEqual(await phone.titles(), []);
+});
+
+test("a sold plot's price does not leave in an alert that was waiting", async (t) => {
+  const { server, phone, plot } = await watching(t);
+  for (const fields of [{ priceGbp: 440_000 }, { status: "reserved" }, { status: "sold" }]) {
+    await server.change.plot(plot.id, fields);
+  }
+  assert.deepEqual(await phone.collect(), []);
+});
+
+test("news of a withdrawn development or a deleted plot is dropped", async (t) => {
+  const { server, phone, development } = await watching(t, [{}, {}]);
+  for (const { id } of development.plots) await server.change.plot(id, { priceGbp: 440_000 });
+  await server.change.deletePlot(development.plots[0].id);
+  assert.equal((await phone.look()).body.alerts.length, 1);
+  await server.change.development(development.id, { status: "archived" });
+  assert.deepEqual(await phone.titles(), []);
+});
