@@ -6,7 +6,7 @@ import { readPosition } from "./position.js";
 const MOST_DEVICES_EACH = 100;
 
 /** A token is all it takes to read someone's alerts, so the database holds only its hash. */
-const hashOf = (token) => createHash("sha256").update(token).digest("base64url");
+export const hashOf = (token) => createHash("sha256").update(token).digest("base64url");
 
 /** A new device starts from now. One that a restore has forgotten starts from that restore. */
 const startingCursor = async (db, lastCursor) => {

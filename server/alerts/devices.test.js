@@ -28,10 +28,14 @@ test("an alert is served until acknowledged, and an old acknowledgement brings n
 test("devices that ask together each get their own answer", async (t) => {
   const server = await startServer(t);
   const devices = [];
-  for (let index = 0; index < 20; index++) devices.push(await optIn(server, { enabled: index % 2 === 0 }));
+  for (let index = 0; index < 20; index++)
+    devices.push(await optIn(server, { enabled: index % 2 === 0 }));
   await server.make.development();
   const titles = () => Promise.all(devices.map((device) => device.titles()));
-  assert.deepEqual(await titles(), devices.map((_, index) => (index % 2 === 0 ? [RELEASE] : [])));
+  assert.deepEqual(
+    await titles(),
+    devices.map((_, index) => (index % 2 === 0 ? [RELEASE] : [])),
+  );
   assert.deepEqual((await titles()).flat(), []);
 });
 

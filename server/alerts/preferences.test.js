@@ -72,7 +72,10 @@ test("bad choices are refused and change nothing", async (t) => {
     { developmentIds: Array.from({ length: 1001 }, () => randomUUID()) },
     { pushToken: "short" },
   ]) {
-    const { status, body } = await buyer.put("/alert-preferences", { ...ALL_DEVELOPMENTS, ...fields });
+    const { status, body } = await buyer.put("/alert-preferences", {
+      ...ALL_DEVELOPMENTS,
+      ...fields,
+    });
     assert.equal(status, 400);
     assert.deepEqual(Object.keys(body.error.fields), Object.keys(fields));
   }

@@ -100,7 +100,10 @@ test("nobody hears of an offer that has ended or been deleted", async (t) => {
   const server = await startServer(t);
   const development = await server.make.development();
   const phone = await optIn(server);
-  const [ended, deleted] = [await server.make.offer(development), await server.make.offer(development)];
+  const [ended, deleted] = [
+    await server.make.offer(development),
+    await server.make.offer(development),
+  ];
   await server.change.offer(ended.id, { endsAt: fromNow(-1) });
   await (await server.make.editor()).delete(`/editor/offers/${deleted.id}`);
   assert.deepEqual(await phone.titles(), []);

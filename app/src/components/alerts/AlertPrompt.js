@@ -1,4 +1,83 @@
-// Shell, owner: alerts. Props: { development?, plot? }. Brings no side gutters.
-const AlertPrompt = () => null;
+import { wantsAlert } from "@new-homes/domain/alerts/audience";
+import { withAllDevelopments, withDevelopment } from "@new-homes/domain/alerts/choices";
+import { View } from "react-native";
+import useAlertPreferences from "../../hooks/alerts/useAlertPreferences";
+import useHeart from "../../hooks/favourites/useHeart";
+import Button from "../ui/Button";
+import Text from "../ui/Text";
+import AlertIcon from "./AlertIcon";
+import PermissionNotice from "./PermissionNotice";
+
+const UNDO_HINT = "You can switch this off in Account.";
+
+const withSavedPlots = (preferences) => ({ ...preferences, savedPlots: true });
+
+/** `isOn(preferences)` chooses between the invitation and its confirmation, `whenOn`. */
+const PromptCard = ({ title, message, label, whenOn, isOn, edit, onAccept }) => {
+  const { preferences, isKnown, error, optIn } = useAlertPreferences();
+  if (!isKnown && !error) return null;
+  const isDone = isOn(preferences);
+  const accept = () => {
+    onAccept?.();
+    optIn(edit);
+  };
+  return (
+    <View className="gap-3 rounded-picture bg-available-wash p-4">
+      <View className="flex-row items-center gap-3">
+        <AlertIcon name={isDone ? "checkmark" : "notifications"} />
+        <View className="flex-1" aria-live="polite">
+          <Text variant="strong">{isDone ? "Alerts are on" : title}</Text>
+          <Text variant="caption">{isDone ? whenOn : `${message} ${UNDO_HINT}`}</Text>
+        </View>
+      </View>
+      {isDone ? <PermissionNotice /> : <Button isSmall label={label} onPress={accept} />}
+    </View>
+  );
+};
+
+const ReleasePrompt = () => (
+  <PromptCard
+    title="Hear of new developments first"
+    message="Get a notification for each new development and special offer."
+    label="Turn on alerts"
+    whenOn="You will hear of each new development and special offer."
+    isOn={(preferences) => wantsAlert(preferences, { kind: "new_development" })}
+    edit={withAllDevelopments}
+  />
+);
+
+const DevelopmentPrompt = ({ development: { id, name } }) => (
+  <PromptCard
+    title={`Keep up with ${name}`}
+    message="Get a notification of offers here, and when a plot that you save becomes available."
+    label="Turn on alerts"
+    whenOn="You will hear of offers here. Save a plot to hear when it becomes available."
+    isOn={(preferences) =>
+      preferences.savedPlots && wantsAlert(preferences, { kind: "offer", developmentId: id })
+    }
+    edit={(preferences) => withSavedPlots(withDevelopment(preferences, id))}
+  />
+);
+
+const PlotPrompt = ({ plot }) => {
+  const { isSaved, toggle } = useHeart(plot);
+  return (
+    <PromptCard
+      title="Not released yet"
+      message="Save this plot and get a notification when it, or another favourite, changes."
+      label="Tell me when it’s released"
+      whenOn="You will hear when this plot is released."
+      isOn={({ savedPlots }) => savedPlots && isSaved}
+      edit={withSavedPlots}
+      onAccept={() => isSaved || toggle()}
+    />
+  );
+};
+
+/** Offers the alerts that suit its place: a plot, a development, or with neither, the map. */
+const AlertPrompt = ({ development, plot }) => {
+  if (plot) return <PlotPrompt plot={plot} />;
+  return development ? <DevelopmentPrompt development={development} /> : <ReleasePrompt />;
+};
 
 export default AlertPrompt;

@@ -1,4 +1,73 @@
-// Shell, owner: alerts. Props: none
-const AlertSettings = () => null;
+import { wantsAnyAlerts } from "@new-homes/domain/alerts/audience";
+import { Platform, View } from "react-native";
+import useAlertPermission from "../../hooks/alerts/useAlertPermission";
+import useAlertPreferences from "../../hooks/alerts/useAlertPreferences";
+import useSession from "../../hooks/useSession";
+import SwitchRow from "../form/SwitchRow";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import SectionHeading from "../ui/SectionHeading";
+import Text from "../ui/Text";
+import AlertScope from "./AlertScope";
+import PermissionNotice from "./PermissionNotice";
+
+const TIMING = Platform.select({
+  web: "Alerts arrive while this page is open in a tab. Any others wait for your next visit.",
+  default:
+    "Alerts arrive at once while the app is open. Otherwise your phone decides when to check, which can take hours, and it may not check until you open the app.",
+});
+
+const AlertSettings = () => {
+  const { user } = useSession();
+  const { permission } = useAlertPermission();
+  const { preferences, isKnown, error, retry, change, optIn } = useAlertPreferences();
+  const isListening = wantsAnyAlerts(preferences);
+
+  const switchFor = (field) => ({
+    value: preferences[field],
+    disabled: !isKnown,
+    onValueChange: (isOn) => (isOn ? optIn : change)((before) => ({ ...before, [field]: isOn })),
+  });
+
+  return (
+    <View>
+      <SectionHeading>Alerts</SectionHeading>
+      {error && (
+        <Notice
+          icon="cloud-offline-outline"
+          title="Your alerts did not load"
+          message={error.message}
+        >
+          <Button
+            isSmall
+            kind="secondary"
+            className="mt-1 self-start"
+            label="Retry"
+            onPress={retry}
+          />
+        </Notice>
+      )}
+      <SwitchRow
+        label="Offers and new developments"
+        detail="Send me notifications of special offers and new developments. I can switch this off at any time."
+        {...switchFor("enabled")}
+      />
+      {preferences.enabled && (
+        <AlertScope developmentIds={preferences.developmentIds} onChange={change} />
+      )}
+      <SwitchRow
+        label="Saved plots"
+        detail="Tell me when a favourite is released, reduced, reserved or available again."
+        {...switchFor("savedPlots")}
+      />
+      <View className="gap-3 pt-1">
+        {user && (isListening || permission === "denied") && <PermissionNotice />}
+        <Text variant="caption" tone="slate">
+          {user ? TIMING : "Alerts need an account. Switch one on to sign in or create one."}
+        </Text>
+      </View>
+    </View>
+  );
+};
 
 export default AlertSettings;

@@ -1,0 +1,139 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AndroidImportance, notificationCentre } from "expo-notifications";
+import { Linking, Platform } from "react-native";
+import { currentRoute, launchOptedIn, untilListening } from "../../../test/alerts/alertHelpers";
+import { launchApp, startServer } from "../../../test/launchApp";
+
+const MAIN = "Offers and new developments";
+
+const switchNamed = (name) => screen.getByRole("switch", { name });
+const flip = async (name, isOn) => {
+  await waitFor(() => expect(switchNamed(name).props.disabled).toBeFalsy());
+  fireEvent(switchNamed(name), "valueChange", isOn);
+};
+const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+const untilSaved = (buyer, choices) =>
+  waitFor(async () => expect((await buyer.get("/alert-preferences")).body).toMatchObject(choices));
+
+const openAs = async (server, path) => {
+  const buyer = await server.make.buyer();
+  const app = await launchApp(server, path, { signedInAs: buyer });
+  return { app, buyer, centre: notificationCentre(app.device) };
+};
+
+test("permission is asked when a switch is turned on, and never at launch", async () => {
+  const server = await startServer();
+  const { app, buyer, centre } = await openAs(server, "/account");
+  await waitFor(() => expect(switchNamed(MAIN).props.disabled).toBeFalsy());
+  expect(centre.timesAsked).toBe(0);
+  expect(screen.queryByText("Enable in Settings")).toBeNull();
+
+  await flip(MAIN, true);
+  await untilSaved(buyer, { enabled: true, developmentIds: [], savedPlots: false });
+  await untilListening(app);
+  expect(centre.timesAsked).toBe(1);
+
+  await flip("Saved plots", true);
+  await flip(MAIN, false);
+  await untilSaved(buyer, { enabled: false, savedPlots: true });
+});
+
+test("a denied permission shows Enable in Settings, and the screen notices on return", async () => {
+  const server = await startServer();
+  const { app, centre } = await openAs(server, "/account");
+  centre.answer = "denied";
+  await flip(MAIN, true);
+  await press("Enable in Settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await app.toBackground();
+  centre.permission = "granted";
+  await app.toForeground();
+  await waitFor(() => expect(screen.queryByText("Enable in Settings")).toBeNull());
+
+  // Android can also block just the channel.
+  await app.toBackground();
+  if (Platform.OS === "android")
+    centre.channels.set("alerts", { importance: AndroidImportance.NONE });
+  else centre.permission = "denied";
+  await app.toForeground();
+  expect(await screen.findByText("Enable in Settings")).toBeOnTheScreen();
+});
+
+test("a second device asks for permission only when the buyer presses", async () => {
+  const server = await startServer();
+  const { centre } = await launchOptedIn(server, { path: "/account", permission: "undetermined" });
+  expect(centre.timesAsked).toBe(0);
+  await press("Allow notifications");
+  await waitFor(() => expect(screen.queryByText("Allow notifications")).toBeNull());
+  expect(centre.permission).toBe("granted");
+});
+
+test("developments can be chosen, and the last cannot be unticked into meaning all", async () => {
+  const server = await startServer();
+  await server.make.development();
+  const withy = await server.make.development({ name: "Withy Meadows" });
+  const { buyer } = await launchOptedIn(server, { path: "/account" });
+
+  await press("Choose", "radio");
+  await press("Larkfield Rise", "checkbox");
+  await press("Withy Meadows", "checkbox");
+  await press("Larkfield Rise", "checkbox");
+  await untilSaved(buyer, { enabled: true, developmentIds: [withy.id] });
+  expect(screen.getByText(/New-development alerts need “All developments”/)).toBeOnTheScreen();
+
+  await press("Withy Meadows", "checkbox");
+  await screen.findByText("Keep at least one development, or switch these alerts off.");
+  expect(screen.getByRole("checkbox", { name: "Withy Meadows" })).toBeChecked();
+
+  await press("All developments", "radio");
+  await untilSaved(buyer, { enabled: true, developmentIds: [] });
+});
+
+test("a save that fails says so, and the switch goes back", async () => {
+  const server = await startServer();
+  const { app } = await launchOptedIn(server, { path: "/account" });
+  await app.goOffline();
+  await flip(MAIN, false);
+  await screen.findByText("Your alerts were not changed");
+  await waitFor(() => expect(switchNamed(MAIN).props.value).toBe(true));
+});
+
+test("a guest who turns back at sign-in is not opted in by signing in later", async () => {
+  const server = await startServer();
+  const app = await launchApp(server, "/account");
+  await flip(MAIN, true);
+  await waitFor(() => expect(currentRoute(app).name).toBe("SignIn"));
+  app.require("navigation/navigationRef").navigationRef.goBack();
+  await waitFor(() => expect(currentRoute(app).name).toBe("Account"));
+
+  const buyer = await server.make.buyer();
+  await app.require("services/session/session").beginSession(buyer.token);
+  await flip("Saved plots", true);
+  await untilSaved(buyer, { enabled: false, savedPlots: true });
+});
+
+test("a development with nothing available offers its own alerts", async () => {
+  const server = await startServer();
+  const { id } = await server.make.development({ plots: [{ status: "coming_soon" }] });
+  const { buyer } = await openAs(server, `/developments/${id}`);
+  await screen.findByText("Keep up with Larkfield Rise");
+  await press("Turn on alerts");
+  await screen.findByText("Alerts are on");
+  await untilSaved(buyer, { enabled: true, developmentIds: [id], savedPlots: true });
+});
+
+test("a coming-soon plot leads a guest through sign-in and back, saved and with its alert on", async () => {
+  const server = await startServer();
+  const { plots } = await server.make.development({ plots: [{ status: "coming_soon" }] });
+  const app = await launchApp(server, `/plots/${plots[0].id}`);
+  await press("Tell me when it’s released");
+  await waitFor(() => expect(currentRoute(app).name).toBe("SignIn"));
+
+  const buyer = await server.make.buyer();
+  await app.require("services/session/session").beginSession(buyer.token);
+  await screen.findByText("You will hear when this plot is released.");
+  await untilSaved(buyer, { enabled: false, savedPlots: true });
+  await waitFor(async () => expect((await buyer.get("/favourites")).body).toHaveLength(1));
+});

@@ -1,0 +1,81 @@
+import { wantsAlert } from "@new-homes/domain/alerts/audience";
+import { selectUser } from "../../redux/slices/sessionSlice";
+import store, { watchStore } from "../../redux/store";
+import backOff from "../api/backOff";
+import { getConnection } from "../api/connection";
+import { onStreamEvent } from "../api/eventStream";
+import { getCatalogue, subscribeToCatalogue } from "../catalogue/cache";
+import { reportError } from "../crashReports";
+import { getFavourites } from "../favourites/currentFavourites";
+import collectAlerts from "./collectAlerts";
+import { forgetPreferences, onPreferencesSaved } from "./preferences";
+import { thisDevice } from "./registration";
+
+const concernsThisDevice = (alert, preferences) => {
+  if (thisDevice().ownerId === null) return false;
+  if (!preferences) return true;
+  if (!wantsAlert(preferences, alert)) return false;
+  // Without a session the favourites held here may be out of date.
+  if (alert.kind !== "saved_plot" || !selectUser(store.getState())) return true;
+  return alert.plotIds.some((id) => getFavourites().has(id));
+};
+
+/** Every alert comes of a catalogue change, so with the stream blocked the poll shows when to ask. */
+const onPolledChange = (listener) => {
+  let { cursor } = getCatalogue();
+  let isStreaming = getConnection().isStreamCurrent;
+  return [
+    onStreamEvent("hello", () => (isStreaming = true)),
+    onStreamEvent("closed", () => (isStreaming = false)),
+    subscribeToCatalogue(() => {
+      const hasMoved = getCatalogue().cursor !== cursor;
+      ({ cursor } = getCatalogue());
+      if (hasMoved && !isStreaming) listener();
+    }),
+  ];
+};
+
+/** Collects now and whenever an alert may be waiting, until the returned function is called. */
+const keepCollecting = () => {
+  let preferences = null;
+  let failures = 0;
+  let isStopped = false;
+  let retry;
+
+  const collect = async () => {
+    // What was known may have just changed, so until the answer comes every alert is of concern.
+    preferences = null;
+    try {
+      preferences = await collectAlerts();
+      failures = 0;
+    } catch (error) {
+      // The client has dealt with a failed request. Anything else is a fault on the device.
+      if (error.name !== "ApiError") reportError(error, "collecting alerts");
+      clearTimeout(retry);
+      if (!isStopped) retry = setTimeout(collect, backOff(++failures));
+    }
+  };
+
+  const stops = [
+    onStreamEvent("hello", collect),
+    onStreamEvent("alerts", (alert) => concernsThisDevice(alert, preferences) && collect()),
+    ...onPolledChange(collect),
+    onPreferencesSaved(collect),
+    watchStore(
+      (state) => selectUser(state)?.id,
+      (_userId, previousId) => {
+        if (previousId) forgetPreferences(previousId);
+        collect();
+      },
+    ),
+  ];
+  collect();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retry);
+    stops.forEach((stop) => stop());
+  };
+};
+
+export default keepCollecting;
