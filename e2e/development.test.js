@@ -28,7 +28,7 @@ test("a development shows its price, counts, offer and plots, and follows edits"
   await press(page, /Stamp duty paid/);
   await see(page, "Reserve this month and we pay your stamp duty.");
   await seeNo(page, "Next month");
-  await page.getByTestId("picture-placeholder").first().waitFor();
+  await page.getByTestId("overview").getByTestId("picture-placeholder").first().waitFor();
   await assertAccessible(page);
 
   await server.change.plot(development.plots[2].id, { status: "reserved" });
