@@ -1,6 +1,5 @@
 import { countOf } from "@new-homes/domain/words";
 import { sortForSearch } from "@new-homes/domain/plotFilters";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -13,6 +12,7 @@ import PlotRow from "../plot/PlotRow";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import Button from "../ui/Button";
 import Grabber from "../ui/Grabber";
+import List from "../ui/List";
 import LoadFailed from "../ui/LoadFailed";
 import SectionHeading from "../ui/SectionHeading";
 import Text from "../ui/Text";
@@ -20,9 +20,6 @@ import DevelopmentHeading from "./DevelopmentHeading";
 import FadingTopBar from "./FadingTopBar";
 import HeroCarousel from "./HeroCarousel";
 import ListingFacts from "./ListingFacts";
-
-// The list re-sorts as plots sell, and FlashList would follow the row that moved.
-const STAY_PUT = { disabled: true };
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 const plotKey = (plot) => plot.id;
@@ -80,12 +77,11 @@ const OverviewTab = ({
         {share}
       </FadingTopBar>
       <View className="w-full max-w-page flex-1 self-center">
-        <FlashList
+        <List
           testID="overview"
           data={ordered}
           keyExtractor={plotKey}
           renderItem={renderPlot}
-          maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={header}
           ListEmptyComponent={<NoPlots isLoading={isLoading} error={error} onRetry={refresh} />}
           ListFooterComponent={
