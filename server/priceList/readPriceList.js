@@ -89,7 +89,11 @@ function readRow({ cells, overflows }, columns) {
  * an `error` or whichever of `houseTypeName`, `priceGbp`, `status` and `completionNote` it gives.
  */
 export async function readPriceList(bytes) {
-  const table = await readTable(bytes, { readHeading, maxUnpackedBytes: MAX_PRICE_LIST_BYTES });
+  const table = await readTable(bytes, {
+    readHeading,
+    maxUnpackedBytes: MAX_PRICE_LIST_BYTES,
+    lastRow: 3 * MAX_PRICE_LIST_ROWS,
+  });
   if (!table) {
     throw new UnreadableFileError(
       'No heading row was found. The list needs a "Plot" column, and a "Price" or "Status" column.',
@@ -97,7 +101,7 @@ export async function readPriceList(bytes) {
   }
 
   const rows = [];
-  table.forEachRow((line) => {
+  await table.forEachRow((line) => {
     const values = readRow(line, table.heading.columns);
     if (values) rows.push({ row: line.row, ...values });
     if (rows.length > MAX_PRICE_LIST_ROWS) {

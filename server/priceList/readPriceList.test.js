@@ -91,6 +91,12 @@ test("phases, repeated headings, totals and footnotes are passed over", async ()
   );
 });
 
+test("any number of empty rows may follow the list, but not stand within it", async () => {
+  const emptyRows = ",\r\n".repeat(20_000);
+  assert.equal((await rowsOf(`Plot,Price\n1,450000\n${emptyRows}`)).length, 1);
+  await assert.rejects(rowsOf(`Plot,Price\n${emptyRows}1,450000`), /must end by row 15,000/);
+});
+
 test("a cell that could be misread is an error on its row", async () => {
   const causes = {
     "1,available,450,000": /more cells than the heading/,

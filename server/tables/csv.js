@@ -12,18 +12,34 @@ const FORGIVING = {
   ltrim: true,
 };
 
-/** Excel on Windows saves CSV as Windows-1252. */
-const decode = (bytes) =>
-  text(new TextDecoderStream({ defaultEncoding: "windows-1252", minConfidence: 0.96 }).end(bytes));
+const TOP_BYTES = 2 ** 18;
+
+/** The decoder needs thirty times the memory of what it examines, and downloads reach 100 MB. */
+const EXAMINED_BYTES = 2 ** 23;
+
+/** The default is what Excel on Windows saves. */
+function decode(bytes, defaultEncoding = "windows-1252") {
+  const decoder = new TextDecoderStream({ defaultEncoding, minConfidence: 0.96 });
+  decoder.write(bytes.subarray(0, EXAMINED_BYTES));
+  return text(decoder.end(bytes.subarray(EXAMINED_BYTES)));
+}
+
+/** Excel saves every row that was ever formatted, which can be a million empty ones. */
+function withoutEmptyEnd(content) {
+  let end = content.length;
+  while (end > 0 && ",;\t|\r\n ".includes(content[end - 1])) end -= 1;
+  return content.slice(0, end);
+}
 
 /** A CSV file as one candidate sheet for each separator: the one with a heading is the right one. */
 export async function csvSheets(bytes) {
-  const content = await decode(bytes);
+  const top = await decode(bytes.subarray(0, TOP_BYTES));
   return SEPARATORS.map((delimiter) => ({
     // Under the wrong separator a quote can seem to be left open, which is no fault of the file.
     topRows: (count) =>
-      parse(content, { ...FORGIVING, delimiter, to: count, skip_records_with_error: true }),
-    forEachRow(visit) {
+      parse(top, { ...FORGIVING, delimiter, to: count, skip_records_with_error: true }),
+    async forEachRow(visit, usualEncoding) {
+      const content = withoutEmptyEnd(await decode(bytes, usualEncoding));
       let index = 0;
       try {
         parse(content, {

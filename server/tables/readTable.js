@@ -1,4 +1,5 @@
 import { fileTypeFromBuffer } from "file-type";
+import { formatNumber } from "../../domain/money.js";
 import { csvSheets } from "./csv.js";
 import { UnreadableFileError } from "./UnreadableFileError.js";
 import { workbookSheets } from "./workbook.js";
@@ -41,10 +42,11 @@ function findHeading(sheet, readHeading) {
  * Finds the table in a CSV file or a workbook: under the first row for which `readHeading(titles)`
  * returns something. Resolves to null if there is none.
  *
- * `forEachRow` visits each row that holds anything, bar repeats of the heading. `row` is the number
- * that a spreadsheet shows, and `overflows` marks a row with cells beyond the heading's last.
+ * `forEachRow(visit, usualEncoding?)` visits each row that holds anything, bar repeats of the
+ * heading. `row` is the number that a spreadsheet shows, and `overflows` marks a row with cells
+ * beyond the heading's last.
  */
-export async function readTable(bytes, { readHeading, maxUnpackedBytes }) {
+export async function readTable(bytes, { readHeading, maxUnpackedBytes, lastRow }) {
   const sheets = await sheetsOf(bytes, maxUnpackedBytes);
   const found = sheets.flatMap((sheet) => findHeading(sheet, readHeading));
   if (found.length === 0) return null;
@@ -57,12 +59,16 @@ export async function readTable(bytes, { readHeading, maxUnpackedBytes }) {
     );
   }
 
-  const forEachRow = (visit) =>
+  const forEachRow = async (visit, usualEncoding) =>
     sheet.forEachRow((rawCells, index) => {
+      if (index >= lastRow) {
+        const message = `The list must end by row ${formatNumber(lastRow)}, counting empty rows.`;
+        throw new UnreadableFileError(message, { isTooLarge: true });
+      }
       if (index <= headingIndex || !rawCells.some(Boolean)) return;
       const cells = rawCells.map(tidy);
       if (!cells.some(Boolean) || titles.every((title, at) => title === (cells[at] ?? ""))) return;
       visit({ row: index + 1, cells, overflows: cells.slice(titles.length).some(Boolean) });
-    });
+    }, usualEncoding);
   return { heading, forEachRow };
 }

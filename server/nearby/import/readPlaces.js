@@ -1,9 +1,11 @@
+import { formatNumber } from "../../../domain/money.js";
 import { readTable, wordKey } from "../../tables/readTable.js";
 import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
 import { FORMATS } from "./formats.js";
 import { readPosition } from "./position.js";
 
 export const MAX_PLACES_BYTES = 300 * 2 ** 20;
+const LAST_ROW = 2_000_000;
 const PROGRESS_EVERY_ROWS = 25_000;
 
 const POSITION_TITLES = {
@@ -43,7 +45,7 @@ function readPlace(cell, { format, position }) {
 export const describeSkipped = (skipped) =>
   [...skipped].map(([reason, rows]) => {
     const examples = rows.slice(0, 3).join(", ") + (rows.length > 3 ? ", …" : "");
-    return `${rows.length} skipped: ${reason} (${rows.length === 1 ? "row" : "rows"} ${examples})`;
+    return `${formatNumber(rows.length)} skipped: ${reason} (${rows.length === 1 ? "row" : "rows"} ${examples})`;
   });
 
 /**
@@ -51,7 +53,11 @@ export const describeSkipped = (skipped) =>
  * file holds (`{id, credit, places}`), their `placeCount`, and the `skipped` row numbers by reason.
  */
 export async function readPlaces(bytes, { fileName, credit = null, onProgress }) {
-  const table = await readTable(bytes, { readHeading, maxUnpackedBytes: MAX_PLACES_BYTES });
+  const table = await readTable(bytes, {
+    readHeading,
+    maxUnpackedBytes: MAX_PLACES_BYTES,
+    lastRow: LAST_ROW,
+  });
   if (!table) {
     throw new UnreadableFileError(
       "No heading row was found. Expected the columns category, name, lat and lng, or a download " +
@@ -63,7 +69,7 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
   const lists = new Map();
   const skipped = new Map();
   let faultCount = 0;
-  table.forEachRow(({ row, cells, overflows }) => {
+  const takeRow = ({ row, cells, overflows }) => {
     if (row % PROGRESS_EVERY_ROWS === 0) onProgress?.(row);
     const cell = (title) => cells[indexOf(title)] ?? "";
     const place = overflows
@@ -79,7 +85,8 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
     const source = format.source(cell, { fileName, credit });
     if (!lists.has(source.id)) lists.set(source.id, { ...source, places: [] });
     lists.get(source.id).places.push(place);
-  });
+  };
+  await table.forEachRow(takeRow, format.encoding);
 
   // A garbled file must not replace a good list with the few rows that survived.
   const placeCount = [...lists.values()].reduce((sum, list) => sum + list.places.length, 0);
