@@ -83,6 +83,20 @@ test("guessing codes is throttled", async (t) => {
   assert.equal((await reset("ABCDEFGH")).status, 429);
 });
 
+test("a mail server's refusal is logged without the address or the code", async (t) => {
+  const { server, mailbox, ask, finishMailing } = await setUp(t);
+  mailbox.refuseRecipients();
+  const logged = t.mock.method(server.app.log, "error", () => {});
+
+  assert.equal((await ask()).status, 202);
+  await finishMailing();
+
+  assert.deepEqual(logged.mock.calls[0].arguments, [
+    { code: "EENVELOPE", command: "RCPT TO", responseCode: 550 },
+    "a reset code could not be sent",
+  ]);
+});
+
 test("without a mail server the request is refused, not silently lost", async (t) => {
   const { guest } = await startServer(t);
   assert.equal((await guest.post("/auth/reset-code", SAM)).status, 409);

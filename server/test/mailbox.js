@@ -29,6 +29,9 @@ export const startMailbox = async (t) => {
   return {
     mails,
     smtpUrl: `smtp://homes%40example.com:secret@127.0.0.1:${smtp.server.address().port}`,
+    refuseRecipients: () => {
+      smtp.onRcptTo = ({ address }, _session, done) => done(new Error(`No such user ${address}`));
+    },
     /** The next unread mail, as `{from, to, code}`. */
     next: async () => {
       while (mails.length === read) await once(arrivals, "mail");

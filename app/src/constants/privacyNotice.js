@@ -11,7 +11,8 @@ export const privacyNotice = (supportContact) => [
     heading: "With an account",
     paragraphs: [
       "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a reset code.",
-      "We keep your favourites with the price and status that you last saw, your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that collects alerts.",
+      "We keep your favourites with when you saved them and the price and status that you last saw. So that no change to them is applied twice, we keep a random code for each one for a year.",
+      "We keep your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that collects alerts.",
     ],
   },
   {

@@ -20,7 +20,7 @@ export const VIEWING = "viewing";
 const firstTries = new Map();
 
 const tellOfRefusal = (developmentName) =>
-  showToast(`Your viewing request for ${developmentName} was not accepted.`, {
+  showToast(`Request for ${developmentName} not sent`, {
     icon: "alert-circle-outline",
     action: {
       label: "See why",

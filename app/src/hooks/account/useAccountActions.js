@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useConfirm } from "../../contexts/ConfirmProvider";
-import { deleteAccount } from "../../services/session/account";
-import { signOut } from "../../services/session/session";
+import { deleteAccount, signOut } from "../../services/session/session";
 import { showToast } from "../../utils/toast";
+import useUnsentFavourites from "../favourites/useUnsentFavourites";
 
 const DELETE_QUESTION = {
   title: "Delete your account?",
@@ -14,8 +14,17 @@ const DELETE_QUESTION = {
   isDestructive: true,
 };
 
+const UNSENT_QUESTION = {
+  title: "Sign out now?",
+  message: "Some changes to your favourites haven’t reached your account yet, and would be lost.",
+  confirmLabel: "Sign out anyway",
+  cancelLabel: "Stay signed in",
+  isDestructive: true,
+};
+
 const useAccountActions = () => {
   const confirm = useConfirm();
+  const hasUnsent = useUnsentFavourites();
   const leaving = useMutation({
     mutationFn: signOut,
     onSuccess: () => showToast("You’re signed out"),
@@ -27,7 +36,7 @@ const useAccountActions = () => {
       showToast(message, { title: "We couldn’t delete your account", icon: "alert-circle" }),
   });
   return {
-    signOut: () => leaving.mutate(),
+    signOut: async () => (!hasUnsent || (await confirm(UNSENT_QUESTION))) && leaving.mutate(),
     deleteAccount: async () => (await confirm(DELETE_QUESTION)) && deleting.mutate(),
     isSigningOut: leaving.isPending,
     isDeleting: deleting.isPending,

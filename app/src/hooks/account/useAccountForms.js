@@ -5,7 +5,12 @@ import {
   signInSchema,
 } from "@new-homes/domain/schemas/accounts";
 import { useEffect } from "react";
-import { register, requestResetCode, resetPassword, signIn } from "../../services/session/account";
+import {
+  register,
+  requestResetCode,
+  resetPassword,
+  signIn,
+} from "../../services/session/credentials";
 import { showToast } from "../../utils/toast";
 import useServerForm from "../useServerForm";
 

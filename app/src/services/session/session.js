@@ -1,11 +1,12 @@
 import { jwtDecode } from "jwt-decode";
 import { roleChanged, selectUser, signedIn, signedOut } from "../../redux/slices/sessionSlice";
+import { showToast } from "../../utils/toast";
 import client from "../api/client";
 import { reportError } from "../crashReports";
 import createVault from "../storage/createVault";
 
 const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
-const RENEW_RETRY_MS = 60 * 1000;
+const RENEWAL_GAP_MS = 60 * 1000;
 const SIGN_OUT_WAIT_MS = 3000;
 
 const tokenVault = createVault("session-token.v1");
@@ -28,8 +29,7 @@ export const beginSession = async (token) => {
   store.dispatch(signedIn(current.user));
 };
 
-export const endSession = async (reason) => {
-  const user = selectUser(store.getState());
+const endSession = async (reason, user = selectUser(store.getState())) => {
   current = null;
   if (user) store.dispatch(signedOut({ userId: user.id, reason }));
   await tokenVault.erase().catch(reportVaultError);
@@ -59,26 +59,34 @@ export const signOut = async () => {
   const tasks = [...signOutTasks].map((task) =>
     run(task).catch((error) => reportError(error, "sign-out")),
   );
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, SIGN_OUT_WAIT_MS);
-    Promise.all(tasks).then(() => resolve(clearTimeout(timer)));
-  });
-  await endSession("chosen");
+  let timer;
+  const patience = new Promise((resolve) => (timer = setTimeout(resolve, SIGN_OUT_WAIT_MS)));
+  await Promise.race([Promise.all(tasks), patience]);
+  clearTimeout(timer);
+  await endSession("chosen", user);
+};
+
+export const deleteAccount = async () => {
+  // Read first: another request's 401 can end the session before this answer arrives.
+  const user = selectUser(store.getState());
+  await client.delete("/account");
+  await endSession("deleted", user);
 };
 
 const renew = async () => {
   const session = current;
-  if (Date.now() - session.renewalTriedAt < RENEW_RETRY_MS) return;
+  // Without a gap, a phone whose clock runs ahead would renew without end.
+  if (Date.now() - session.renewalTriedAt < RENEWAL_GAP_MS) return;
   session.renewalTriedAt = Date.now();
   try {
     const { data } = await client.post("/auth/renew", {});
     if (current !== session) return;
-    // The time carries over so that a phone whose clock runs ahead does not renew without end.
-    current = { ...readToken(data.token), renewalTriedAt: session.renewalTriedAt };
+    current = { ...session, ...readToken(data.token) };
     store.dispatch(roleChanged(current.user.role));
     await tokenVault.write(data.token);
   } catch (error) {
-    reportError(error, "token renewal");
+    // The old token is good for weeks yet, so a lost connection only means trying again later.
+    if (!error.isUnreachable && error.status !== 401) reportError(error, "token renewal");
   }
 };
 
@@ -92,6 +100,7 @@ client.interceptors.request.use((config) => {
   return config;
 });
 
+// Any answer shows that the app is in use and the server in reach, so renewal needs no timer.
 client.interceptors.response.use(
   (response) => {
     if (current && Date.now() - current.issuedAt > RENEW_AFTER_MS) renew();
@@ -100,9 +109,12 @@ client.interceptors.response.use(
   async (error) => {
     // A late answer to an earlier session's request says nothing about this one.
     if (current && error.config?.headers.Authorization === `Bearer ${current.token}`) {
-      if (error.response?.status === 401) await endSession("expired");
+      if (error.status === 401) {
+        await endSession("expired");
+        showToast("You’ve been signed out. Sign in again from Account.");
+      }
       // The editor role may have been withdrawn, and a new token says so.
-      if (error.response?.status === 403) renew();
+      if (error.status === 403) renew();
     }
     throw error;
   },

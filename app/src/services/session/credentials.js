@@ -1,5 +1,5 @@
 import client from "../api/client";
-import { beginSession, endSession } from "./session";
+import { beginSession } from "./session";
 
 const enterThrough = (path) => async (fields) => {
   const { data } = await client.post(path, fields, { signedInAs: null });
@@ -12,8 +12,3 @@ export const resetPassword = enterThrough("/auth/reset");
 
 export const requestResetCode = ({ email }) =>
   client.post("/auth/reset-code", { email }, { signedInAs: null });
-
-export const deleteAccount = async () => {
-  await client.delete("/account");
-  await endSession("deleted");
-};

@@ -1,0 +1,106 @@
+import { waitFor } from "@testing-library/react-native";
+import { execFileSync } from "node:child_process";
+import { createDevice, launchServices, startServer } from "../../../test/launchApp";
+
+const CLI = require.resolve("../../../../server/cli/main.js");
+const HOUR_MS = 60 * 60 * 1000;
+
+const launch = async (server, options) => {
+  const app = await launchServices(server, options);
+  const { default: store, confirmStored } = app.require("redux/store");
+  await confirmStored("session");
+  return {
+    ...app,
+    ...app.require("services/session/session"),
+    client: app.require("services/api/client").default,
+    user: () => store.getState().session.user,
+  };
+};
+
+const signedIn = async (role = "buyer") => {
+  const server = await startServer();
+  const person = await server.make[role]();
+  return { server, person, app: await launch(server, { signedInAs: person }) };
+};
+
+const renewals = async (server) =>
+  (await server.requests()).filter(({ url }) => url === "/api/auth/renew").length;
+
+afterEach(() => jest.restoreAllMocks());
+
+test("the token is kept in the keychain alone, and the session survives an offline restart", async () => {
+  const { server, person, app } = await signedIn("editor");
+  const { device } = app;
+  expect([...device.keychain.values()]).toContain(person.token);
+  expect(JSON.stringify([...device.storage])).not.toContain(person.token);
+
+  await app.goOffline();
+  await app.kill();
+
+  const next = await launch(server, { device });
+  expect(next.user()).toEqual({ id: person.id, email: person.authSubject, role: "editor" });
+});
+
+test("a token that outlived a reinstall signs nobody in", async () => {
+  const { server, person, app } = await signedIn();
+  await app.kill();
+  const device = Object.assign(createDevice(), { keychain: app.device.keychain });
+
+  const reinstalled = await launch(server, { device });
+
+  expect(reinstalled.user()).toBeNull();
+  expect([...device.keychain.values()]).not.toContain(person.token);
+});
+
+test("a request made for one person never carries another's token", async () => {
+  const { app, person } = await signedIn();
+  const renewAs = (signedInAs) => app.client.post("/auth/renew", {}, { signedInAs });
+  await expect(renewAs("someone else")).rejects.toMatchObject({ status: 401 });
+  await expect(renewAs(null)).rejects.toMatchObject({ status: 401 });
+  await expect(renewAs(person.id)).resolves.toMatchObject({ status: 200 });
+});
+
+test("a late 401 for the last person does not sign out the next", async () => {
+  const { server, app } = await signedIn();
+  const next = await server.make.buyer();
+  await server.faults.add({ path: "/auth/renew", status: 401 });
+  // Runs once the first person's token is on the request, and before the answer.
+  const transformRequest = () => void app.beginSession(next.token);
+
+  await expect(app.client.post("/auth/renew", null, { transformRequest })).rejects.toThrow();
+
+  expect(app.user().id).toBe(next.id);
+});
+
+test("a token over 12 hours old is renewed, once, however busy the app is", async () => {
+  const { server, app } = await signedIn();
+  await app.client.get("/about");
+  expect(await renewals(server)).toBe(0);
+
+  jest.spyOn(Date, "now").mockReturnValue(Date.now() + 13 * HOUR_MS);
+  await app.client.get("/about");
+  await waitFor(async () => expect(await renewals(server)).toBe(1));
+
+  for (let count = 0; count < 3; count++) await app.client.get("/about");
+  expect(await renewals(server)).toBe(1);
+});
+
+test("a withdrawn editor becomes a buyer at the first refusal", async () => {
+  const { server, person, app } = await signedIn("editor");
+  execFileSync(process.execPath, [CLI, "remove-editor", person.authSubject], { env: server.env });
+  await expect(app.client.get("/editor/developments")).rejects.toMatchObject({ status: 403 });
+  await waitFor(() => expect(app.user().role).toBe("buyer"));
+});
+
+test("signing out lets tasks use the token first, and does not wait for one that hangs", async () => {
+  const { person, app } = await signedIn();
+  const task = jest.fn(() => app.client.post("/auth/renew", {}));
+  app.beforeSignOut(task);
+  app.beforeSignOut(() => new Promise(() => {}));
+
+  await app.signOut();
+
+  await expect(task.mock.results[0].value).resolves.toMatchObject({ status: 200 });
+  expect(app.user()).toBeNull();
+  expect([...app.device.keychain.values()]).not.toContain(person.token);
+});
