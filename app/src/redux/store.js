@@ -59,6 +59,15 @@ export const confirmStored = async (sliceName) => {
   await storages[sliceName].settle();
 };
 
+/** Replaces those fields of a slice with what storage holds now. */
+export const rereadStored = async (sliceName, fields) => {
+  await confirmStored(sliceName);
+  const stored = await storages[sliceName].getStoredState();
+  if (!stored) return;
+  const payload = Object.fromEntries(fields.map((field) => [field, stored[field]]));
+  store.dispatch({ type: REHYDRATE, key: sliceName, payload });
+};
+
 /** Calls `listener(value, previous)` whenever the selected value changes. */
 export const watchStore = (select, listener) => {
   let value = select(store.getState());

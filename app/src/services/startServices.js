@@ -9,6 +9,7 @@ import followAccount from "./favourites/followAccount";
 import keepSavedPlots from "./favourites/keepSavedPlots";
 import { runOutbox } from "./outbox/outbox";
 import { startSession } from "./session/session";
+import followOtherTabs from "./storage/followOtherTabs";
 import { restorePictures } from "./storage/keptPictures";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
 import { VIEWING, viewingSender } from "./viewings";
@@ -32,6 +33,7 @@ export const startServices = () => {
     runClock(),
     keepCatalogueStored(),
     keepQueriesStored(),
+    followOtherTabs(),
     whileInFront(keepCatalogueLive),
     followAccount(),
     whileInFront(keepSavedPlots),
