@@ -2,7 +2,10 @@ import { hash } from "node:crypto";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 
-const compress = promisify(gzip);
+// Readers wait for this after each save. Level 3 is nearly as small as the default and much quicker,
+// and with room for all the output it takes one trip to the thread pool instead of many.
+const compress = (bytes) =>
+  promisify(gzip)(bytes, { level: 3, chunkSize: Math.ceil(bytes.length / 3) });
 
 const COMPRESS_FROM_BYTES = 1024;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i;
