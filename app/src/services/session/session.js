@@ -29,7 +29,7 @@ export const beginSession = async (token) => {
   store.dispatch(signedIn(current.user));
 };
 
-const endSession = async (reason, user = selectUser(store.getState())) => {
+export const endSession = async (reason, user = selectUser(store.getState())) => {
   current = null;
   if (user) store.dispatch(signedOut({ userId: user.id, reason }));
   await tokenVault.erase().catch(reportVaultError);
