@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { launchApp, startServer } from "../../test/launchApp";
+import { listRows } from "../../test/listRows";
 
 const SAVED = { savedPriceGbp: 400_000, savedStatus: "available" };
 
 const press = async (name, role = "button") =>
   fireEvent.press(await screen.findByRole(role, { name }));
 const titles = () =>
-  screen
-    .queryAllByTestId("favourite")
+  listRows("favourite")
     .map((card) => within(card).getByText(/^Plot /).props.children);
 
 const setUp = async () => {
@@ -57,10 +57,10 @@ test("with nothing saved, the screen leads to the map", async () => {
 
 test("a changed plot rises to the top with a badge, which opening it clears on the server", async () => {
   const { server, plots, buyer } = await withSavedPlots();
+  await waitFor(() => expect(titles()).toEqual(["Plot 2 · The Alder", "Plot 1 · The Alder"]));
   await server.change.plot(plots[0].id, { priceGbp: 390_000 });
   await screen.findByRole("tab", { name: "Favourites, 1 changed" });
-  const { data } = screen.UNSAFE_getAllByProps({ testID: "favourites" })[0].props;
-  expect(data.map(({ plot }) => plot.plotNumber)).toEqual(["1", "2"]);
+  await waitFor(() => expect(titles()).toEqual(["Plot 1 · The Alder", "Plot 2 · The Alder"]));
 
   fireEvent.press(screen.getByText("Reduced by £10,000"));
   await waitFor(async () => {

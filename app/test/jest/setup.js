@@ -28,7 +28,13 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// React Navigation's stack reads a deprecated module on import. This can go when it stops.
+const HARMLESS_WARNINGS = [
+  // React Navigation's stack reads a deprecated module on import.
+  "InteractionManager has been deprecated",
+  // The bottom sheet looks for a native view, and there are none here.
+  "Couldn't find the scrollable node handle id",
+];
 const { warn } = console;
-console.warn = (message, ...rest) =>
-  String(message).startsWith("InteractionManager has been") || warn(message, ...rest);
+console.warn = (message, ...rest) => {
+  if (!HARMLESS_WARNINGS.some((start) => String(message).startsWith(start))) warn(message, ...rest);
+};

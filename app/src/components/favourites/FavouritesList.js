@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { useWindowDimensions } from "react-native";
+import List from "../ui/List";
 import FavouriteCard from "./FavouriteCard";
 import WithdrawnCard from "./WithdrawnCard";
 
@@ -21,7 +21,7 @@ const FavouritesList = ({ savedPlots, isRefreshing, onRefresh, ...listProps }) =
   const list = useRef(null);
   useScrollToTop(list);
   return (
-    <FlashList
+    <List
       ref={list}
       testID="favourites"
       data={savedPlots}
@@ -29,8 +29,6 @@ const FavouritesList = ({ savedPlots, isRefreshing, onRefresh, ...listProps }) =
       keyExtractor={keyOf}
       getItemType={typeOf}
       numColumns={useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1}
-      // The list re-sorts, and holding a moved card in place would hide the ones that rose above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 8 }}
       refreshing={isRefreshing}
       onRefresh={onRefresh}

@@ -66,14 +66,16 @@ const groupByDevelopment = (plots) => {
 
 /** Adds a `/plots` answer. `isWhole` says that it was asked for without a cursor. */
 export const mergeSync = (catalogue, answer, { isWhole = false } = {}) => {
-  const startsAfresh = answer.reset || answer.epoch !== catalogue.epoch;
+  // A reset may only mean that we are far behind, and then the details that we hold are still good.
+  const hasGoneBack = answer.reset && answer.version <= catalogue.version;
+  const startsAfresh = hasGoneBack || answer.epoch !== catalogue.epoch;
   const base = startsAfresh ? EMPTY_CATALOGUE : catalogue;
   if (base.cursor !== null && answer.version <= base.version) return catalogue;
 
   const entries = { ...base.entries };
   const plotsOf = groupByDevelopment(answer.plots);
   const removedIds = new Set(answer.removedIds);
-  const isEverything = isWhole || startsAfresh;
+  const isEverything = isWhole || answer.reset || startsAfresh;
   for (const summary of answer.developments) {
     const [entry, plots] = [entries[summary.id] ?? EMPTY_ENTRY, plotsOf[summary.id] ?? []];
     entries[summary.id] = isEverything

@@ -92,6 +92,17 @@ test("a change replaces its own plot and summary, and nothing else", async () =>
   expect(isSame).toEqual([true, false, true, true]);
 });
 
+test("a phone that is sent everything for being far behind keeps its floor plans", async () => {
+  const server = await startServer();
+  const { id, plots } = await server.make.development({ plots: [{}, {}] });
+  const listed = whole(await read(server, "/plots"));
+  const before = mergeDetail(listed, await read(server, `/developments/${id}`), listed.epoch);
+  await server.change.deletePlot(plots[0].id);
+  const after = mergeSync(before, { ...(await read(server, "/plots")), reset: true });
+  expect(after.entries[id].detail).toBe(before.entries[id].detail);
+  expect(plotsOf(after).map((plot) => plot.id)).toEqual([plots[1].id]);
+});
+
 test("after a restore, the server's catalogue replaces ours although its versions are lower", async () => {
   const [first, restored] = [await startServer(), await startServer()];
   const { plots } = await first.make.development();
