@@ -2,17 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startServer } from "../server/test/server.js";
 import { openApp } from "./support/app.js";
+import { fingersOn, spread } from "./support/fingers.js";
+import { commitsDuring, countCommits } from "./support/renders.js";
 import { press } from "./support/see.js";
-import {
-  centreOf,
-  commitsDuring,
-  countCommits,
-  fingersOn,
-  makeSite,
-  restingBox,
-  spread,
-  zoomedBy,
-} from "./support/sitePlan.js";
+import { centreOf, hotspotsOn, makeSite, restingBox, zoomedBy } from "./support/sitePlan.js";
 
 const MIDDLE = { x: 170, y: 430 };
 
@@ -116,7 +109,7 @@ for (const [name, plotCount, shape] of [
 
 test("a crowded plan shows dots when whole, and numbers once zoomed in", async (t) => {
   const { page } = await openSite(t, 400);
-  const numbers = page.getByTestId(/^hotspot-/).getByText(/\d/);
+  const numbers = hotspotsOn(page).getByText(/\d/);
   await zoomedBy(page, () => press(page, "Show the whole plan"));
   await numbers.first().waitFor({ state: "detached" });
 

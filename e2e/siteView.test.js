@@ -3,8 +3,9 @@ import { test } from "node:test";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
+import { renderedDuring } from "./support/renders.js";
 import { press, see, seeNo } from "./support/see.js";
-import { centreOf, hotspotsRenderedDuring, makeSite, restingBox } from "./support/sitePlan.js";
+import { centreOf, hotspotsOn, makeSite, restingBox, turnsReserved } from "./support/sitePlan.js";
 
 const houseTypes = [{}, { name: "The Rowan", bedrooms: 4 }];
 const PLOTS = [
@@ -29,16 +30,11 @@ const openSite = async (t, { plots = PLOTS, prepare, before } = {}) => {
 };
 
 const highlighted = (page) =>
-  page
-    .getByTestId(/^hotspot-/)
-    .evaluateAll((all) =>
-      all.filter((one) => getComputedStyle(one).opacity === "1").map((one) => one.textContent),
-    );
+  hotspotsOn(page).evaluateAll((all) =>
+    all.filter((one) => getComputedStyle(one).opacity === "1").map((one) => one.textContent),
+  );
 
 const shapeOf = (page, number) => page.getByTestId(`hotspot-${number}`).locator("path");
-
-const turnsAmber = (page, number) =>
-  page.getByTestId(`hotspot-${number}`).locator("[fill='#B45309']").waitFor({ state: "attached" });
 
 test("a tap beside a hotspot shows its card, which leads to Plot and back to its place", async (t) => {
   const { page } = await openSite(t);
@@ -78,7 +74,7 @@ test("filters highlight the matches, dim the rest, count them and carry over to 
   await see(page, "6 of 9 plots match");
 
   await press(page, "Max price");
-  await press(page, "£450,000", "radio");
+  await press(page, "£450k", "radio");
   await see(page, "5 of 9 plots match");
   assert.deepEqual(await highlighted(page), ["1", "2", "4", "5", "9"]);
   await assertAccessible(page);
@@ -99,9 +95,9 @@ for (const plotCount of [9, 200]) {
     const { server, site, page } = await openSite(t, { plots: Array(plotCount).fill({}) });
     await restingBox(page);
     const plot = site.plots.find(({ plotNumber }) => plotNumber === "5");
-    const rendered = await hotspotsRenderedDuring(page, async () => {
+    const rendered = await renderedDuring(hotspotsOn(page), async () => {
       await server.change.plot(plot.id, { status: "reserved" });
-      await turnsAmber(page, 5);
+      await turnsReserved(page, 5);
     });
     assert.deepEqual(rendered, ["hotspot-5"]);
   });
@@ -117,7 +113,7 @@ test("with the stream blocked, the 60 s poll brings a change", async (t) => {
     status: "reserved",
   });
   await page.clock.fastForward(60_000);
-  await turnsAmber(page, 5);
+  await turnsReserved(page, 5);
 });
 
 test("a plan that fails to load gives way to the list, and Retry brings it back", async (t) => {

@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { saveVideo } from "../server/media/videoStore.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
 import { press, see } from "./support/see.js";
 import { drawPicture } from "./support/sitePlan.js";
+
+const SAMPLE_CLIP = fileURLToPath(new URL("../demo/videos/larkfield-rise.mp4", import.meta.url));
 
 const openTour = async (server, media, prepare) => {
   const development = await server.make.development();
@@ -21,7 +25,9 @@ const cutOff = (pattern) => (page) => page.route(pattern, (route) => route.abort
 test("a panorama that fails offers Retry, then shows in our own viewer", async (t) => {
   const server = await startServer(t);
   const url = await drawPicture(server, { width: 1024, height: 512 });
-  const page = await openTour(server, { kind: "tour_panorama", url }, cutOff("**/zoom.webp"));
+  const refuse = (page) =>
+    page.route("**/zoom.webp", (route) => route.fulfill({ status: 503, body: "Busy" }));
+  const page = await openTour(server, { kind: "tour_panorama", url }, refuse);
   await see(page, "We couldn’t load this tour");
 
   await page.unrouteAll();
@@ -45,4 +51,19 @@ test("a tour page that fails offers Retry, then runs with no way into the app", 
     tour.evaluate(() => window.parent.localStorage.length),
     /SecurityError/,
   );
+});
+
+test("a video that fails offers Retry, then plays until it is left", async (t) => {
+  const server = await startServer(t);
+  const url = await saveVideo(server.settings.mediaDir, SAMPLE_CLIP);
+  const page = await openTour(server, { kind: "video", url }, cutOff("**/video.mp4"));
+  await see(page, "We couldn’t load this video");
+
+  await page.unrouteAll();
+  await press(page, "Retry");
+  const video = await page.locator("video").elementHandle();
+  await page.waitForFunction((element) => element.currentTime > 0, video);
+
+  await press(page, "Back");
+  await page.waitForFunction((element) => element.paused && !element.ended, video);
 });

@@ -62,68 +62,10 @@ export const zoomedBy = async (page, action) => {
   return restingBox(page);
 };
 
-/** Real touches on a page opened with `hasTouch`. Each argument is a list of `{x, y}`, one a finger. */
-export const fingersOn = async (page) => {
-  const session = await page.context().newCDPSession(page);
-  const send = (type, fingers) =>
-    session.send("Input.dispatchTouchEvent", {
-      type,
-      touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
-    });
-  let held = [];
-  return {
-    down: (fingers) => send("touchStart", (held = fingers)),
-    moveTo: async (fingers, steps = 12) => {
-      const from = held;
-      for (let step = 1; step <= steps; step++) {
-        held = fingers.map((to, finger) => ({
-          x: from[finger].x + ((to.x - from[finger].x) * step) / steps,
-          y: from[finger].y + ((to.y - from[finger].y) * step) / steps,
-        }));
-        await send("touchMove", held);
-      }
-    },
-    up: () => send("touchEnd", []),
-  };
-};
+export const hotspotsOn = (page) => page.getByTestId(/^hotspot-/);
 
-/** Two fingers either side of a position. */
-export const spread = ({ x, y }, gap) => [
-  { x: x - gap / 2, y },
-  { x: x + gap / 2, y },
-];
-
-/** For `prepare`: React reports each commit to its developer tools, also in a release build. */
-export const countCommits = (page) =>
-  page.addInitScript(() => {
-    window.commitCount = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => window.commitCount++,
-    };
-  });
-
-export const commitsDuring = async (page, action) => {
-  const read = () => page.evaluate(() => window.commitCount);
-  const before = await read();
-  await action();
-  return (await read()) - before;
-};
-
-/** The hotspots that React rendered again: it hands each of those a new props object. */
-export const hotspotsRenderedDuring = async (page, action) => {
-  const hotspots = page.getByTestId(/^hotspot-/);
-  const changed = () =>
-    hotspots.evaluateAll((elements) =>
-      elements.flatMap((element) => {
-        const props = element[Object.keys(element).find((key) => key.startsWith("__reactProps"))];
-        const isSame = element.propsLastSeen === props;
-        element.propsLastSeen = props;
-        return isSame ? [] : [element.dataset.testid];
-      }),
-    );
-  await changed();
-  await action();
-  return changed();
-};
+export const turnsReserved = (page, plotNumber) =>
+  page
+    .getByTestId(`hotspot-${plotNumber}`)
+    .locator("[fill='#B45309']")
+    .waitFor({ state: "attached" });

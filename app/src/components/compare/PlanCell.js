@@ -1,6 +1,7 @@
 import { countOf } from "@new-homes/domain/words";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { colours } from "../../constants/theme";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -36,7 +37,8 @@ const PlanCell = ({ column, floorIndex }) => {
         url={floorPlan.imageUrl}
         size="screen"
         contentFit="contain"
-        className="aspect-square rounded-2xl"
+        className="aspect-square"
+        style={{ backgroundColor: colours.paper }}
       />
       <Text variant="caption" tone="slate" className="py-2 text-center">
         {floorPlan.floorLabel}

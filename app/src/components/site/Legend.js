@@ -10,7 +10,7 @@ const STATUSES = ["available", "reserved", "sold", "coming_soon"];
 const Legend = () => (
   <View
     testID="legend"
-    className="flex-row flex-wrap gap-x-2.5 self-start rounded-2xl bg-paper px-2.5 py-1.5"
+    className="flex-row flex-wrap gap-x-1.5 self-start rounded-2xl bg-paper px-1.5 min-[360px]:gap-x-3 min-[360px]:px-3 py-1.5"
     style={softShadow}
   >
     {STATUSES.map((status) => (

@@ -6,7 +6,7 @@ import Touchable from "../ui/Touchable";
 const PlanNote = ({ message, action, onPress }) => (
   <Touchable
     aria-label={`${message}. ${action}`}
-    className="mx-4 min-h-11 justify-center self-start"
+    className="min-h-11 max-w-full justify-center self-start"
     onPress={onPress}
   >
     <View className="flex-row items-center gap-3 rounded-2xl bg-ink px-3.5 py-1.5">

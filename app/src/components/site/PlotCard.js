@@ -20,7 +20,10 @@ const PlotCard = ({ plot }) => {
         className="flex-row items-center gap-3 p-3"
         onPress={() => navigation.push("Plot", { plotId: plot.id })}
       >
-        <Picture url={plot.imageUrl} className="aspect-[9/8] w-[28%] rounded-[18px]" />
+        <Picture
+          url={plot.imageUrl}
+          className="aspect-[9/8] w-[20%] rounded-[18px] min-[360px]:w-[28%]"
+        />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
           <Text variant="caption" tone="slate">

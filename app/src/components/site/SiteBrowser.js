@@ -5,6 +5,7 @@ import useOnReconnect from "../../hooks/useOnReconnect";
 import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
 import RoundButton from "../ui/RoundButton";
+import Text from "../ui/Text";
 import PlanNote from "./PlanNote";
 import SiteFilters from "./SiteFilters";
 import SitePlan from "./SitePlan";
@@ -43,26 +44,33 @@ const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) =>
           openName={openMenu}
           onOpen={setOpenMenu}
           isFloating={!isList}
+          button={
+            hasPlan && (
+              <RoundButton
+                label={isList ? "Show the site plan" : "Show as a list"}
+                icon={isList ? "map-outline" : "list"}
+                onPress={() => setWantsList(!isList)}
+              />
+            )
+          }
         >
-          {hasPlan && (
-            <RoundButton
-              label={isList ? "Show the site plan" : "Show as a list"}
-              icon={isList ? "map-outline" : "list"}
-              onPress={() => setWantsList(!isList)}
+          {matchLabel && <PlanNote message={matchLabel} action="Clear" onPress={clearFilters} />}
+          {hasFailed && (
+            <PlanNote message="We couldn’t load the site plan" action="Retry" onPress={retryPlan} />
+          )}
+          {!isList && unplacedCount > 0 && (
+            <PlanNote
+              message={`${countOf(unplacedCount, "plot")} not on the plan`}
+              action="See list"
+              onPress={() => setWantsList(true)}
             />
           )}
+          {isList && !matchLabel && !hasFailed && (
+            <Text variant="label" tone="slate" className="py-3">
+              {countOf(plots.length, "plot")}
+            </Text>
+          )}
         </SiteFilters>
-        {matchLabel && <PlanNote message={matchLabel} action="Clear" onPress={clearFilters} />}
-        {hasFailed && (
-          <PlanNote message="We couldn’t load the site plan" action="Retry" onPress={retryPlan} />
-        )}
-        {!isList && unplacedCount > 0 && (
-          <PlanNote
-            message={`${countOf(unplacedCount, "plot")} not on the plan`}
-            action="See list"
-            onPress={() => setWantsList(true)}
-          />
-        )}
       </View>
       {isList ? (
         <View className="w-full max-w-page flex-1 self-center">

@@ -7,7 +7,7 @@ import Hotspots from "./Hotspots";
 import Legend from "./Legend";
 import PlotCard from "./PlotCard";
 
-const FILTERS_HEIGHT = 60;
+const CONTROLS_HEIGHT = 104;
 const LEGEND_AND_CARD_HEIGHT = 160;
 
 /** The plan with its hotspots, legend and plot card. It opens on `plotId`, and follows it. */
@@ -44,7 +44,7 @@ const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) =
         label={`Site plan of ${development.name}. The list shows the same plots.`}
         isCovering
         focus={linked && hotspotPoint(linked)}
-        insets={{ top: FILTERS_HEIGHT, bottom: LEGEND_AND_CARD_HEIGHT + bottom }}
+        insets={{ top: CONTROLS_HEIGHT, bottom: LEGEND_AND_CARD_HEIGHT + bottom }}
         markerCount={placed.length}
         renderMarkers={(size) => (
           <Hotspots plots={placed} size={size} matchingIds={matchingIds} selectedId={selectedId} />

@@ -1,18 +1,17 @@
-import { FlashList } from "@shopify/flash-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PlotRow from "../plot/PlotRow";
 import EmptyState from "../ui/EmptyState";
+import List from "../ui/List";
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 
 const SitePlotList = ({ plots, onClearFilters, onRefresh, isRefreshing }) => {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <List
       data={plots}
       renderItem={renderPlot}
       keyExtractor={(plot) => plot.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom }}
       refreshing={isRefreshing}
       onRefresh={onRefresh}

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { launchApp, startServer } from "../../../test/launchApp";
@@ -38,7 +39,7 @@ const hotspot = (number) =>
 test("a tap picks the nearest plot, whose card stays live and leads to Plot", async () => {
   const { server, site } = await openSite();
   await showPicture();
-  perform("tap", { x: MIDDLE.x + 15, y: MIDDLE.y });
+  perform("tap", { state: State.ACTIVE, x: MIDDLE.x + 15, y: MIDDLE.y });
   const card = within(await screen.findByTestId("plot-card"));
   expect(card.getByText("Plot 1 · The Alder")).toBeVisible();
 
@@ -51,7 +52,7 @@ test("a tap picks the nearest plot, whose card stays live and leads to Plot", as
 test("a double tap zooms in, a flick glides on to the edge, and the button resets", async () => {
   await openSite();
   const picture = await showPicture();
-  perform("double-tap", MIDDLE);
+  perform("double-tap", { state: State.ACTIVE, ...MIDDLE });
   await waitFor(() => expect(viewOf(picture).scale).toBe(5));
 
   perform(

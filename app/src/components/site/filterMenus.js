@@ -1,4 +1,4 @@
-import { formatPrice, formatShortPrice } from "@new-homes/domain/money";
+import { formatShortPrice } from "@new-homes/domain/money";
 import { CHOICE_LABELS, filterChoices, toggleChoice } from "@new-homes/domain/plotFilters";
 import { priceCeilings } from "../../utils/priceCeilings";
 
@@ -36,7 +36,7 @@ export const filterMenus = (plots, filters) => {
       summary: maxPriceGbp === null ? null : `Up to ${formatShortPrice(maxPriceGbp)}`,
       options: priceCeilings(plots, maxPriceGbp).map((gbp) => ({
         role: "radio",
-        label: formatPrice(gbp),
+        label: formatShortPrice(gbp),
         isChosen: gbp === maxPriceGbp,
         result: { ...filters, maxPriceGbp: gbp === maxPriceGbp ? null : gbp },
       })),

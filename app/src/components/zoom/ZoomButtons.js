@@ -4,8 +4,8 @@ import RoundButton from "../ui/RoundButton";
 const STEP = 1.8;
 
 /** Phones pinch and double-tap, so only a browser spends room on the two steps. */
-const ZoomButtons = ({ bottom, onZoom, onReset }) => (
-  <View className="absolute right-3.5" style={{ bottom: bottom + 8 }}>
+const ZoomButtons = ({ top, onZoom, onReset }) => (
+  <View className="absolute right-3.5" style={{ top }}>
     {Platform.OS === "web" && (
       <>
         <RoundButton label="Zoom in" icon="add" onPress={() => onZoom(STEP)} />

@@ -85,7 +85,7 @@ const ZoomStage = ({
         </View>
       </GestureDetector>
       <ZoomButtons
-        bottom={frame.insets.bottom}
+        top={frame.insets.top}
         onZoom={(factor) => view.glideTo(zoomAbout(frame, view.read(), centreOf(frame), factor))}
         onReset={() => view.glideTo(openingView(frame, {}))}
       />
