@@ -21,7 +21,8 @@ const AlertBanner = ({ notice: { kind, title, body }, onOpen, onClose }) => {
     <View
       testID="alert-banner"
       className="absolute inset-x-0 items-center px-3"
-      style={{ top: top + 8, pointerEvents: "box-none" }}
+      pointerEvents="box-none"
+      style={{ top: top + 8 }}
     >
       <Animated.View entering={FadeInUp} style={{ width: "100%", maxWidth: 480 }}>
         <View className="flex-row items-center rounded-sheet bg-paper pr-1" style={softShadow}>

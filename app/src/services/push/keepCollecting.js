@@ -23,16 +23,11 @@ const concernsThisDevice = (alert, preferences) => {
 /** Every alert comes of a catalogue change, so with the stream blocked the poll shows when to ask. */
 const onPolledChange = (listener) => {
   let { cursor } = getCatalogue();
-  let isStreaming = getConnection().isStreamCurrent;
-  return [
-    onStreamEvent("hello", () => (isStreaming = true)),
-    onStreamEvent("closed", () => (isStreaming = false)),
-    subscribeToCatalogue(() => {
-      const hasMoved = getCatalogue().cursor !== cursor;
-      ({ cursor } = getCatalogue());
-      if (hasMoved && !isStreaming) listener();
-    }),
-  ];
+  return subscribeToCatalogue(() => {
+    const hasMoved = getCatalogue().cursor !== cursor;
+    ({ cursor } = getCatalogue());
+    if (hasMoved && !getConnection().isStreamCurrent) listener();
+  });
 };
 
 /** Collects now and whenever an alert may be waiting, until the returned function is called. */
@@ -59,7 +54,7 @@ const keepCollecting = () => {
   const stops = [
     onStreamEvent("hello", collect),
     onStreamEvent("alerts", (alert) => concernsThisDevice(alert, preferences) && collect()),
-    ...onPolledChange(collect),
+    onPolledChange(collect),
     onPreferencesSaved(collect),
     watchStore(
       (state) => selectUser(state)?.id,

@@ -47,7 +47,7 @@ export const askPermission = async () => {
   return readPermission();
 };
 
-export const openSettings = () => Linking.openSettings();
+export const openSettings = async () => Linking.openSettings();
 
 /** Showing the same notice again replaces it. */
 export const show = async (notice) => {
