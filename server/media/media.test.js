@@ -76,7 +76,7 @@ test("print, greyscale and 16-bit pictures keep their colours", async (t) => {
   ];
   for (const source of pictures) {
     const { body } = await upload(await source.toBuffer());
-    const { channels } = await sharp(await download(body.url)).stats();
+    const { channels } = await sharp(await download(pictureAtSize(body.url, "zoom"))).stats();
     for (const { mean } of channels) assert.ok(Math.abs(mean - 128) < 20, `grey became ${mean}`);
   }
 });

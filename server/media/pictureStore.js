@@ -25,19 +25,24 @@ export async function savePicture(mediaDir, picture) {
     .toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
 
-  const copies = await Promise.all(
-    Object.entries(PICTURE_SIZES).map(async ([size, side]) => ({
-      name: `${size}.webp`,
-      bytes: await sharp(data, { raw })
-        .resize(within(side))
-        .webp({ quality: QUALITY[size], effort: 2 })
-        .toBuffer(),
-    })),
-  );
+  const encode = (size) =>
+    sharp(data, { raw })
+      .resize(within(PICTURE_SIZES[size]))
+      .webp({ quality: QUALITY[size], effort: 2 })
+      .toBuffer();
+  // A small picture has nothing more to show when zoomed, so it is not encoded a second time.
+  const isSmall = Math.max(info.width, info.height) <= PICTURE_SIZES.screen;
+  const [list, screen, zoom] = await Promise.all([
+    encode("list"),
+    encode("screen"),
+    isSmall ? null : encode("zoom"),
+  ]);
+  const copies = { list, screen, zoom: zoom ?? screen };
 
   return inNewMediaFolder(mediaDir, async (folder) => {
-    for (const { name, bytes } of copies)
-      await writeFile(join(folder, name), bytes, { flush: true });
+    for (const [size, bytes] of Object.entries(copies)) {
+      await writeFile(join(folder, `${size}.webp`), bytes, { flush: true });
+    }
     return "screen.webp";
   });
 }
