@@ -26,9 +26,9 @@ const colourOf = (pin) =>
 const firstRowIs = (page, pattern) =>
   eventually(async () => assert.match((await rowsOf(page, "development-row"))[0], pattern));
 
-/** Drags a pin, and so the map under it, and holds still so that the map does not glide on. */
-const dragPinTo = async (page, pin, { x, y }) => {
-  await pin.hover();
+/** Drags by a pin or a row, and holds still at the end so that nothing glides on. */
+const dragTo = async (page, grip, { x, y }) => {
+  await grip.hover();
   await page.mouse.down();
   await page.mouse.move(x, y, { steps: 4 });
   await page.mouse.move(x, y + 1);
@@ -65,9 +65,9 @@ test("the list re-sorts by miles from the centre, and Back returns to the same v
   const [server] = await serverWith(t, WINCHESTER, POOLE);
   const page = await openApp(server, "/", { reducedMotion: "reduce" });
 
-  await dragPinTo(page, pins(page, "Harbour Reach"), { x: 195, y: 220 });
-  await firstRowIs(page, /Poole, Dorset · (under a|1) mile/);
-  await dragPinTo(page, pins(page, "Harbour Reach"), { x: 40, y: 350 });
+  await dragTo(page, pins(page, "Harbour Reach"), { x: 195, y: 220 });
+  await firstRowIs(page, /Poole, Dorset · (under\sa|1)\smile/);
+  await dragTo(page, pins(page, "Harbour Reach"), { x: 40, y: 350 });
   await firstRowIs(page, /Larkfield Rise/);
   const place = await pins(page, "Larkfield Rise").boundingBox();
 
@@ -89,7 +89,10 @@ test("pins that would collide cluster, and a tap parts even two at one position"
   const [server] = await serverWith(t, WINCHESTER, { ...WINCHESTER, name: "Phase Two" }, POOLE);
   const page = await openApp(server);
 
-  await pins(page, "Zoom in to 2 developments").click();
+  const cluster = pins(page, "2 developments, zoom in");
+  await see(cluster, "£450k");
+  await assertAccessible(page);
+  await cluster.click();
 
   await pins(page, "Larkfield Rise").click({ trial: true });
   await pins(page, "Phase Two").click();
@@ -135,6 +138,19 @@ for (const viewport of [SMALL_PHONE, PHONE, TABLET, DESKTOP]) {
   });
 }
 
+test("a mouse drags the sheet without opening a row, and the keyboard raises it", async (t) => {
+  const [server] = await serverWith(t, WINCHESTER, POOLE);
+  const page = await openApp(server, "/", { reducedMotion: "reduce" });
+  const handle = page.getByRole("button", { name: "Show the whole list" });
+
+  await dragTo(page, page.getByTestId("development-row").first(), { x: 195, y: 840 });
+  await eventually(async () => assert.ok((await handle.boundingBox()).y > 700));
+  assert.equal(new URL(page.url()).pathname, "/");
+
+  await handle.press("Tab");
+  await page.getByRole("button", { name: "Show the map" }).waitFor();
+});
+
 test("Near me centres on the buyer, whose position goes nowhere", async (t) => {
   const [server] = await serverWith(t, WINCHESTER, POOLE);
   const geolocation = { latitude: 50.7012, longitude: -2.0034 };
@@ -145,7 +161,7 @@ test("Near me centres on the buyer, whose position goes nowhere", async (t) => {
   await press(page, "Near me");
 
   await page.getByRole("img", { name: "You are here" }).waitFor();
-  await firstRowIs(page, /Poole, Dorset · 2 miles/);
+  await firstRowIs(page, /Poole, Dorset · 2\smiles/);
   const stored = await page.context().storageState({ indexedDB: true });
   assert.doesNotMatch(JSON.stringify([sent, stored]), /50\.7012/);
 });
@@ -158,7 +174,7 @@ test("Near me, when denied, shows the southern region and a toast", async (t) =>
   await press(page, "Near me");
 
   await see(page.getByTestId("toast"), /Showing the southern region/);
-  await firstRowIs(page, /Poole, Dorset · 44 miles/);
+  await firstRowIs(page, /Poole, Dorset · 44\smiles/);
 });
 
 test("the empty map gains a release by itself, and marks one made while away", async (t) => {

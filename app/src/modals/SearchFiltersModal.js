@@ -10,6 +10,7 @@ import PriceRange from "../components/search/PriceRange";
 import Button from "../components/ui/Button";
 import Grabber from "../components/ui/Grabber";
 import plainSheet from "../components/ui/plainSheet";
+import SheetFrame from "../components/ui/SheetFrame";
 import Text from "../components/ui/Text";
 import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
@@ -34,6 +35,7 @@ const SearchFiltersModal = ({ search: { matches, filters, setFilters, getChoices
   const prices = usePriceFields(filters, setFilters);
   const group = { choices: getChoices(), filters, onChange: setFilters };
 
+  const raise = () => sheet.current.expand();
   const reset = () => {
     prices.resetTo(NO_FILTERS);
     setFilters(NO_FILTERS);
@@ -49,41 +51,43 @@ const SearchFiltersModal = ({ search: { matches, filters, setFilters, getChoices
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <BottomSheet
-          {...plainSheet}
-          ref={sheet}
-          snapPoints={SNAP_POINTS}
-          enablePanDownToClose
-          backdropComponent={Backdrop}
-          handleComponent={Grabber}
-          style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
-          onClose={onClose}
-        >
-          <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
-            <Text variant="heading" role="heading" aria-level={2} className="grow">
-              Filters
-            </Text>
-            <Button label="Reset" kind="plain" isSmall onPress={reset} />
-            <Button
-              label={`Show ${countOf(matches.length, "plot")}`}
-              aria-live="polite"
-              isSmall
-              disabled={!prices.isValid}
-              onPress={onClose}
-            />
-          </View>
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            // At the lower stop a quarter of the sheet is off screen, and a wheel must reach its end.
-            contentContainerStyle={{ paddingBottom: bottom + 16 + height * 0.25 }}
+        <SheetFrame onKeyboardFocus={raise}>
+          <BottomSheet
+            {...plainSheet}
+            ref={sheet}
+            snapPoints={SNAP_POINTS}
+            enablePanDownToClose
+            backdropComponent={Backdrop}
+            handleComponent={Grabber}
+            style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
+            onClose={onClose}
           >
-            {/* First, and raised on focus, so that the keyboard never covers it. */}
-            <PriceRange prices={prices} onFocus={() => sheet.current.expand()} />
-            <ChoiceGroup title="Bedrooms" icon="bed-outline" list="bedrooms" {...group} />
-            <ChoiceGroup title="Status" icon="key-outline" list="statuses" {...group} />
-            <ChoiceGroup title="Town" icon="location-outline" list="towns" {...group} />
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
+              <Text variant="heading" role="heading" aria-level={2} className="grow">
+                Filters
+              </Text>
+              <Button label="Reset" kind="plain" isSmall onPress={reset} />
+              <Button
+                label={`Show ${countOf(matches.length, "plot")}`}
+                aria-live="polite"
+                isSmall
+                disabled={!prices.isValid}
+                onPress={onClose}
+              />
+            </View>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              // At the lower stop a quarter of the sheet is off screen, and a wheel must reach its end.
+              contentContainerStyle={{ paddingBottom: bottom + 16 + height * 0.25 }}
+            >
+              {/* First, and raised on focus, so that the keyboard never covers it. */}
+              <PriceRange prices={prices} onFocus={raise} />
+              <ChoiceGroup title="Bedrooms" icon="bed-outline" list="bedrooms" {...group} />
+              <ChoiceGroup title="Status" icon="key-outline" list="statuses" {...group} />
+              <ChoiceGroup title="Town" icon="location-outline" list="towns" {...group} />
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetFrame>
       </GestureHandlerRootView>
     </Modal>
   );

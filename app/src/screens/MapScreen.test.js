@@ -78,7 +78,7 @@ test("pins that would collide cluster, and a tap parts them", async () => {
   const [server] = await serverWith(WINCHESTER, { ...POOLE, lat: 51.065, lng: -1.31 });
   await launchApp(server);
 
-  fireEvent.press(await pin("Zoom in to 2 developments"));
+  fireEvent.press(await pin("From £450k, 2 developments, zoom in"));
 
   await pin(/^Larkfield Rise/);
   expect(screen.getAllByTestId("map-marker")).toHaveLength(2);

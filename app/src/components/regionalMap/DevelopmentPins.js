@@ -1,24 +1,34 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { colours } from "../../constants/theme";
 import ClusteredPins from "../map/ClusteredPins";
 import MapPin from "../map/MapPin";
 import PinBubble from "../map/PinBubble";
+import Text from "../ui/Text";
 import { pinLabel, pinLook, pinSize } from "./pinLooks";
 
-const Pin = ({ members, name, isUnseen, ...pin }) => {
+const CountBadge = ({ count }) => (
+  <View className="absolute -right-[6px] -top-[8px] min-w-[18px] rounded-full bg-ink px-[4px]">
+    <Text
+      variant="tag"
+      tone="paper"
+      allowFontScaling={false}
+      className="text-center"
+      style={{ fontSize: 11, lineHeight: 18 }}
+    >
+      {count}
+    </Text>
+  </View>
+);
+
+const Pin = ({ members, isUnseen, ...pin }) => {
   const { text, tone } = pinLook(members);
+  const label = pinLabel(members) + (isUnseen ? ", new since you last looked" : "");
   return (
-    <MapPin {...pin} label={isUnseen ? `${name}, new since you last looked` : name} look={tone}>
-      {members.length > 1 && (
-        <View
-          className="absolute h-[42px] w-[42px] rounded-full opacity-25"
-          style={{ backgroundColor: colours[tone] }}
-        />
-      )}
+    <MapPin {...pin} label={label}>
       <PinBubble text={text} tone={tone}>
+        {members.length > 1 && <CountBadge count={members.length} />}
         {isUnseen && (
-          <View className="absolute -right-[4px] -top-[6px] h-[14px] w-[14px] rounded-full border-2 border-paper bg-heart" />
+          <View className="absolute -left-[4px] -top-[6px] h-[14px] w-[14px] rounded-full border-2 border-paper bg-heart" />
         )}
       </PinBubble>
     </MapPin>
@@ -26,14 +36,7 @@ const Pin = ({ members, name, isUnseen, ...pin }) => {
 };
 
 const DevelopmentPin = memo(function DevelopmentPin({ development, onOpen, ...pin }) {
-  return (
-    <Pin
-      {...pin}
-      members={[development]}
-      name={pinLabel(development)}
-      onPress={() => onOpen(development.id)}
-    />
-  );
+  return <Pin {...pin} members={[development]} onPress={() => onOpen(development.id)} />;
 });
 
 const DevelopmentPins = ({ developments, unseen, onOpen }) => (
@@ -52,7 +55,6 @@ const DevelopmentPins = ({ developments, unseen, onOpen }) => (
       <Pin
         {...box}
         members={members}
-        name={`Zoom in to ${members.length} developments`}
         isUnseen={members.some((member) => unseen.includes(member))}
         onPress={zoomIn}
       />

@@ -8,19 +8,21 @@ import Pill from "../ui/Pill";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const DevelopmentRow = ({ development, miles, isNew, isUnseen, onOpen }) => {
   const { id, name, town, county, imageUrl, offers } = development;
   return (
     <Touchable
       testID="development-row"
-      className="flex-row gap-3.5 px-4 py-2"
+      className="flex-row items-center gap-3.5 px-4 py-2"
       onPress={() => onOpen(id)}
     >
-      <View className="w-[27%] max-w-[148px]">
-        <Picture url={imageUrl} className="min-h-[96px] grow rounded-picture" />
+      <View className="w-[29%] max-w-[148px]">
+        <Picture url={imageUrl} className="h-[104px] rounded-picture" />
         {isNew && <Pill label="New" className="absolute left-2 top-2" />}
       </View>
-      <View className="flex-1 justify-center gap-px">
+      <View className="flex-1">
         {isUnseen && (
           <View className="flex-row items-center gap-1.5">
             <View className="h-2 w-2 rounded-full bg-heart" />
@@ -31,7 +33,7 @@ const DevelopmentRow = ({ development, miles, isNew, isUnseen, onOpen }) => {
         )}
         <Text variant="heading">{name}</Text>
         <Text variant="caption" tone="slate">
-          {dotted(`${town}, ${county}`, miles)}
+          {dotted(`${town}, ${county}`, miles?.replaceAll(" ", NO_BREAK_SPACE))}
         </Text>
         <Text variant="price" className="mt-0.5">
           {fromPriceLabel(development)}

@@ -4,6 +4,7 @@ import { useCallback, useMemo, useRef } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import Grabber from "../ui/Grabber";
 import plainSheet from "../ui/plainSheet";
+import SheetFrame from "../ui/SheetFrame";
 import Touchable from "../ui/Touchable";
 import DevelopmentList from "./DevelopmentList";
 
@@ -52,26 +53,28 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   );
 
   return (
-    <BottomSheet
-      {...plainSheet}
-      ref={sheet}
-      index={stop}
-      snapPoints={snapPoints}
-      animateOnMount={false}
-      animatedPosition={position}
-      handleComponent={handle}
-      onChange={onStop}
-    >
-      {/* In a browser the list draws every row unless something limits its height. */}
-      <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
-        <DevelopmentList
-          {...listProps}
-          renderScrollComponent={scrollable}
-          // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
-          spaceBelow={isFull ? 0 : full - half}
-        />
-      </View>
-    </BottomSheet>
+    <SheetFrame onKeyboardFocus={() => sheet.current.expand()}>
+      <BottomSheet
+        {...plainSheet}
+        ref={sheet}
+        index={stop}
+        snapPoints={snapPoints}
+        animateOnMount={false}
+        animatedPosition={position}
+        handleComponent={handle}
+        onChange={onStop}
+      >
+        {/* In a browser the list draws every row unless something limits its height. */}
+        <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
+          <DevelopmentList
+            {...listProps}
+            renderScrollComponent={scrollable}
+            // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
+            spaceBelow={isFull ? 0 : full - half}
+          />
+        </View>
+      </BottomSheet>
+    </SheetFrame>
   );
 };
 

@@ -1,23 +1,24 @@
 import { formatShortPrice } from "@new-homes/domain/money";
 import { bubbleSize } from "../map/PinBubble";
 
-const textOfOne = ({ status, availableCount, fromPriceGbp }) => {
-  if (status === "sold_out") return "Sold out";
-  if (availableCount === 0) return "Soon";
-  return fromPriceGbp === null ? "Available" : formatShortPrice(fromPriceGbp);
+/** The `text` and `tone` of the pin for one development, or for the best on offer in a cluster. */
+export const pinLook = (members) => {
+  const prices = members.map(({ fromPriceGbp }) => fromPriceGbp).filter((gbp) => gbp !== null);
+  if (prices.length > 0) return { text: formatShortPrice(Math.min(...prices)), tone: "available" };
+  if (members.some(({ availableCount }) => availableCount > 0)) {
+    return { text: "Available", tone: "available" };
+  }
+  const isSoldOut = members.every(({ status }) => status === "sold_out");
+  return { text: isSoldOut ? "Sold out" : "Soon", tone: "sold" };
 };
-
-/** The look of the pin for one development, or for a cluster of them. */
-export const pinLook = (members) => ({
-  text: members.length === 1 ? textOfOne(members[0]) : String(members.length),
-  tone: members.some(({ availableCount }) => availableCount > 0) ? "available" : "sold",
-});
 
 export const pinSize = (members) => bubbleSize(pinLook(members).text);
 
 /** It includes the pin's own text, which is what someone using voice control will say. */
-export const pinLabel = (development) => {
-  const text = textOfOne(development);
-  const spoken = { Soon: "Coming soon" }[text] ?? text.replace("£", "From £");
-  return `${development.name}, ${development.town}, ${spoken}`;
+export const pinLabel = (members) => {
+  const { text } = pinLook(members);
+  const spoken = text === "Soon" ? "Coming soon" : text.replace("£", "From £");
+  return members.length === 1
+    ? `${members[0].name}, ${members[0].town}, ${spoken}`
+    : `${spoken}, ${members.length} developments, zoom in`;
 };
