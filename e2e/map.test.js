@@ -147,7 +147,7 @@ test("a mouse drags the sheet without opening a row, and the keyboard raises it"
   await eventually(async () => assert.ok((await handle.boundingBox()).y > 700));
   assert.equal(new URL(page.url()).pathname, "/");
 
-  await handle.press("Tab");
+  await handle.press("Shift+Tab");
   await page.getByRole("button", { name: "Show the map" }).waitFor();
 });
 

@@ -58,8 +58,8 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
     moveTo: (target) => moveTo({ zoom: camera.zoom, ...target }),
     fit: (positions) => moveTo(cameraToFit(positions, view, maxFitZoom)),
     reset: () => {
-      moveTo(fitted);
       isFollowing.current = true;
+      surfaceRef.current?.moveTo(fitted);
     },
   }));
 

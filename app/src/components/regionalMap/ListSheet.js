@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useRef } from "react";
+import { createContext, use, useCallback, useMemo, useRef } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import Grabber from "../ui/Grabber";
 import plainSheet from "../ui/plainSheet";
@@ -17,8 +17,12 @@ const PEEK = 56;
 /** The sheet's height at each stop. At either end, a little of the list or of the map stays in view. */
 export const sheetHeights = (height, top) => [PEEK, Math.round(height * 0.44), height - top - PEEK];
 
+// The sheet passes its handle no props of ours, and a new component each time would lose the focus.
+const IsFull = createContext(false);
+
 /** A drag moves the sheet. So does a press here, for a mouse, a keyboard or a screen reader. */
-const Handle = ({ isFull }) => {
+const Handle = () => {
+  const isFull = use(IsFull);
   const { snapToIndex } = useBottomSheet();
   return (
     // The target reaches down over the list's heading, to be large enough for a thumb.
@@ -39,7 +43,6 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   const snapPoints = useMemo(() => [low, half, full], [low, half, full]);
   const scrollable = useBottomSheetScrollableCreator();
   const isFull = stop === STOPS.full;
-  const handle = useCallback(() => <Handle isFull={isFull} />, [isFull]);
 
   useFocusEffect(
     useCallback(() => {
@@ -54,26 +57,29 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
 
   return (
     <SheetFrame onKeyboardFocus={() => sheet.current.expand()}>
-      <BottomSheet
-        {...plainSheet}
-        ref={sheet}
-        index={stop}
-        snapPoints={snapPoints}
-        animateOnMount={false}
-        animatedPosition={position}
-        handleComponent={handle}
-        onChange={onStop}
-      >
-        {/* In a browser the list draws every row unless something limits its height. */}
-        <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
-          <DevelopmentList
-            {...listProps}
-            renderScrollComponent={scrollable}
-            // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
-            spaceBelow={isFull ? 0 : full - half}
-          />
-        </View>
-      </BottomSheet>
+      <IsFull value={isFull}>
+        {" "}
+        <BottomSheet
+          {...plainSheet}
+          ref={sheet}
+          index={stop}
+          snapPoints={snapPoints}
+          animateOnMount={false}
+          animatedPosition={position}
+          handleComponent={Handle}
+          onChange={onStop}
+        >
+          {/* In a browser the list draws every row unless something limits its height. */}
+          <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
+            <DevelopmentList
+              {...listProps}
+              renderScrollComponent={scrollable}
+              // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
+              spaceBelow={isFull ? 0 : full - half}
+            />
+          </View>
+        </BottomSheet>
+      </IsFull>
     </SheetFrame>
   );
 };
