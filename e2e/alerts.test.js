@@ -5,6 +5,7 @@ import { fromNow } from "../server/test/catalogue.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
+import { eventually } from "./support/lists.js";
 import { press, see, seeNo } from "./support/see.js";
 import { fillCredentials } from "./support/signIn.js";
 
@@ -88,9 +89,9 @@ test("acceptance check 10 for a new development: it is released, one push arrive
   await page.waitForURL(`**/developments/${id}`);
   await see(page, "From £450,000");
 
+  const inbox = untilAnswered(page, "GET", "/alerts");
   await page.reload();
-  const inbox = await untilAnswered(page, "GET", "/alerts");
-  assert.deepEqual((await inbox.json()).alerts, []);
+  assert.deepEqual((await (await inbox).json()).alerts, []);
 });
 
 test("with permission denied, Account says Enable in Settings and alerts show in the app", async (t) => {
@@ -122,8 +123,8 @@ test("a coming-soon plot's prompt leads to an alert when it is released", async 
     press(guest, "Tell me when it’s released"),
   );
   await see(page, "You will hear when this plot is released.");
-  const isMerged = async () => (await server.db.selectFrom("favourites").selectAll().execute()).length > 0;
-  while (!(await isMerged())) await page.waitForTimeout(50);
+  const favourites = server.db.selectFrom("favourites").selectAll();
+  await eventually(async () => assert.equal((await favourites.execute()).length, 1));
   await assertAccessible(page);
 
   await server.change.plot(plot.id, { status: "available" });

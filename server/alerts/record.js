@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
+import { isPostgres } from "../db/postgres.js";
 import { inBatches } from "../db/queries.js";
 
 const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...alert }) => {
@@ -18,7 +19,9 @@ const findWatchers = async (trx, plotIds) => {
       .innerJoin("alertPreferences", "alertPreferences.userId", "favourites.userId")
       .select(["favourites.userId", "plotId", "savedPriceGbp"])
       .where("plotId", "in", batch)
-      .where("savedPlotsConsentedAt", "is not", null);
+      .where("savedPlotsConsentedAt", "is not", null)
+      // A favourite removed before its news is written would fail the editor's save.
+      .$if(isPostgres(trx), (query) => query.forKeyShare("favourites"));
     batches.push(await watchers.execute());
   }
   return batches.flat();

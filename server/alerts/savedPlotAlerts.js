@@ -6,11 +6,6 @@ import { comparePlotNumbers } from "../../domain/plots.js";
 const selectNews = (db, { userId, cursor, version }) =>
   db
     .selectFrom("savedPlotNews as news")
-    .innerJoin("favourites", (join) =>
-      join
-        .onRef("favourites.userId", "=", "news.userId")
-        .onRef("favourites.plotId", "=", "news.plotId"),
-    )
     .innerJoin("plots", "plots.id", "news.plotId")
     .innerJoin("houseTypes", "houseTypes.id", "plots.houseTypeId")
     .innerJoin("developments", "developments.id", "plots.developmentId")
@@ -23,7 +18,7 @@ const selectNews = (db, { userId, cursor, version }) =>
     .where("developments.status", "in", VISIBLE_STATUSES)
     .execute();
 
-/** The device's unacknowledged news of plots still saved, where that news still holds. */
+/** The device's unacknowledged news of saved plots, where that news still holds. */
 export const readSavedPlotAlerts = async (db, device) => {
   const rows = (await selectNews(db, device))
     .filter((row) => isStillTrue({ news: row.news, priceGbp: row.priceThenGbp }, row))

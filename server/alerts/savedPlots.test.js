@@ -85,3 +85,25 @@ test("news of a withdrawn development or a deleted plot is dropped", async (t) =
   await server.change.development(development.id, { status: "archived" });
   assert.deepEqual(await phone.titles(), []);
 });
+
+test("buyers who leave during a save do not make it fail", async (t) => {
+  const { server, plot } = await watching(t);
+  const leavers = [];
+  for (let count = 0; count < 10; count++) {
+    leavers.push((await optIn(server, { savedPlots: true })).buyer);
+    await save(leavers.at(-1), plot);
+  }
+  const editor = await server.make.editor();
+  const answers = await Promise.all(
+    leavers.flatMap((buyer, index) => [
+      editor.patch(`/editor/plots/${plot.id}`, { priceGbp: 440_000 - index }),
+      buyer.delete(index % 2 === 0 ? "/account" : `/favourites/${plot.id}`),
+    ]),
+  );
+  assert.deepEqual(
+    answers.filter(({ status }) => status >= 300),
+    [],
+  );
+  const kept = await server.db.selectFrom("savedPlotNews").select("userId").execute();
+  assert.equal(kept.length, 1);
+});

@@ -1,5 +1,7 @@
 // Every "version" and "cursor" here is a value of the catalogue's counter.
 
+const FAVOURITE = ["userId", "plotId"];
+
 const required = (column) => column.notNull();
 const key = (column) => column.primaryKey().notNull();
 const partOf = (parent) => (column) => column.notNull().references(parent).onDelete("cascade");
@@ -10,7 +12,6 @@ const tables = (db) => [
     .addColumn("id", "text", key)
     .addColumn("kind", "text", required)
     .addColumn("developmentId", "text", partOf("developments.id"))
-    // No key to offers: deleting one must not have to search this table.
     .addColumn("offerId", "text")
     .addColumn("plotIds", "text", required)
     .addColumn("epoch", "text", required)
@@ -33,20 +34,26 @@ const tables = (db) => [
   // Later news of the same sort replaces earlier, so this holds at most four rows a favourite.
   db.schema
     .createTable("savedPlotNews")
-    .addColumn("userId", "text", partOf("users.id"))
-    .addColumn("plotId", "text", partOf("plots.id"))
+    .addColumn("userId", "text", required)
+    .addColumn("plotId", "text", required)
     .addColumn("news", "text", required)
     .addColumn("priceGbp", "integer")
     .addColumn("alertId", "text", required)
     .addColumn("version", "bigint", required)
-    .addPrimaryKeyConstraint("savedPlotNews_key", ["userId", "plotId", "news"]),
+    .addPrimaryKeyConstraint("savedPlotNews_key", ["userId", "plotId", "news"])
+    .addForeignKeyConstraint(
+      "savedPlotNews_favourite",
+      FAVOURITE,
+      "favourites",
+      FAVOURITE,
+      (link) => link.onDelete("cascade"),
+    ),
 ];
 
 const INDEXES = [
   ["alerts", "version"],
   ["alerts", "kind"],
   ["alertDevices", "userId"],
-  ["savedPlotNews", "plotId"],
 ];
 
 export const up = async (db) => {

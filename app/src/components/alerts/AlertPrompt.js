@@ -8,7 +8,7 @@ import Text from "../ui/Text";
 import AlertIcon from "./AlertIcon";
 import PermissionNotice from "./PermissionNotice";
 
-const UNDO_HINT = "You can switch this off in Account.";
+const UNDO_HINT = "Switch off any time in Account.";
 
 const withSavedPlots = (preferences) => ({ ...preferences, savedPlots: true });
 
@@ -30,7 +30,11 @@ const PromptCard = ({ title, message, label, whenOn, isOn, edit, onAccept }) => 
           <Text variant="caption">{isDone ? whenOn : `${message} ${UNDO_HINT}`}</Text>
         </View>
       </View>
-      {isDone ? <PermissionNotice /> : <Button isSmall label={label} onPress={accept} />}
+      {isDone ? (
+        <PermissionNotice />
+      ) : (
+        <Button isSmall kind="secondary" label={label} onPress={accept} />
+      )}
     </View>
   );
 };
@@ -64,7 +68,7 @@ const PlotPrompt = ({ plot }) => {
   return (
     <PromptCard
       title="Not released yet"
-      message="Save this plot and get a notification when it, or another favourite, changes."
+      message="Save it and get alerts about your saved plots."
       label="Tell me when it’s released"
       whenOn="You will hear when this plot is released."
       isOn={({ savedPlots }) => savedPlots && isSaved}
