@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import sharp from "sharp";
 import { saveAccount } from "../server/accounts/users.js";
-import { savePicture } from "../server/media/pictureStore.js";
+import { makePicture } from "../server/test/pictures.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
@@ -78,6 +77,9 @@ test("acceptance check 6: a favourite saved at £400,000 shows a badge and £390
     (await card.boundingBox()).y < (await other.boundingBox()).y,
     "The changed plot is first",
   );
+  await page
+    .locator("#announcements", { hasText: "Plot 1, Reduced by £10,000" })
+    .waitFor({ state: "attached" });
   await assertAccessible(page);
 });
 
@@ -104,8 +106,7 @@ test("opening a plot on one device clears its badge on another", async (t) => {
 
 test("a plot saved from a list opens with its floor plan when there is no signal", async (t) => {
   const server = await startServer(t);
-  const drawing = sharp({ create: { width: 64, height: 48, channels: 3, background: "white" } });
-  const imageUrl = await savePicture(server.settings.mediaDir, await drawing.png().toBuffer());
+  const imageUrl = await makePicture(server);
   const rooms = [{ name: "Snug", lengthM: 3, widthM: 3 }];
   const { plots } = await server.make.development({
     houseTypes: [{ floorPlans: [{ floorLabel: "Ground floor", imageUrl, rooms }] }],

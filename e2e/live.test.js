@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startServer } from "../server/test/server.js";
 import { openApp } from "./support/app.js";
-import { recordRequests, untilStored } from "./support/network.js";
+import { recordRequests, recordWrites, untilStored } from "./support/network.js";
 import { press, see, seeNo } from "./support/see.js";
 
 const isSync = (response) => response.url().includes("/api/plots?since=");
@@ -57,20 +57,12 @@ test("a price change needs no request, and rewrites one development's row", asyn
   await untilStored(page, "Living room");
   const other = await server.make.development({ name: "Withy Meadows" });
   await untilStored(page, `"${other.id}":`);
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    window.written = [];
-    Storage.prototype.setItem = function (key, value) {
-      window.written.push(key);
-      setItem.call(this, key, value);
-    };
-  });
+  const writesSoFar = await recordWrites(page);
   const requests = recordRequests(page);
 
   await edit({ priceGbp: 439_995 });
   await see(page, "£439,995");
-  await page.waitForFunction(() => window.written.includes("catalogue:1:index"));
-  const written = await page.evaluate(() => window.written);
+  const written = (await writesSoFar("catalogue:1:index")).map(({ key }) => key);
   assert.deepEqual(
     written.filter((key) => !/index|confirmedAt/.test(key)),
     [`catalogue:1:${development.id}`],

@@ -25,3 +25,19 @@ export const recordRequests = (page) => {
   });
   return paths;
 };
+
+/** Notes each write to storage. The function it gives lists them once `lastKey` is written. */
+export const recordWrites = async (page) => {
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    window.writes = [];
+    Storage.prototype.setItem = function (key, value) {
+      window.writes.push({ key, length: value.length });
+      setItem.call(this, key, value);
+    };
+  });
+  return async (lastKey) => {
+    await page.waitForFunction((last) => window.writes.some(({ key }) => key === last), lastKey);
+    return page.evaluate(() => window.writes);
+  };
+};

@@ -9,6 +9,7 @@ import LoadFailed from "../components/ui/LoadFailed";
 import Skeleton, { Bone } from "../components/ui/Skeleton";
 import Text from "../components/ui/Text";
 import useSavedPlots from "../hooks/favourites/useSavedPlots";
+import useAnnounceChange from "../hooks/useAnnounceChange";
 import useSession from "../hooks/useSession";
 
 const Loading = () => (
@@ -32,10 +33,19 @@ const SignInHint = ({ onPress }) => (
   </View>
 );
 
+/** The latest change, since several in one breath would be no use to a listener. */
+const latestNews = (savedPlots) => {
+  const [latest] = savedPlots
+    .filter(({ change }) => change)
+    .sort((a, b) => b.plot.version - a.plot.version);
+  return latest ? `Plot ${latest.plot.plotNumber}, ${latest.change}` : "";
+};
+
 const FavouritesScreen = ({ navigation }) => {
   const { savedPlots, isLoading, error, refresh, isRefreshing } = useSavedPlots();
   const { user } = useSession();
   const hasAny = savedPlots.length > 0;
+  useAnnounceChange(latestNews(savedPlots));
 
   return (
     <Page>

@@ -1,9 +1,16 @@
 // Runs the real server for a Jest test, which cannot load its ES modules, and makes calls for it.
+import { makePicture } from "../../../server/test/pictures.js";
 import { startServer } from "../../../server/test/server.js";
 
 const start = async (options) => {
   const server = await startServer(null, options);
-  return { ...server, requests: () => server.faults.requests, app: undefined, db: undefined };
+  return {
+    ...server,
+    makePicture: () => makePicture(server),
+    requests: () => server.faults.requests,
+    app: undefined,
+    db: undefined,
+  };
 };
 
 const functions = [start];

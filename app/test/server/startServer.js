@@ -34,7 +34,8 @@ const unpack = (value) => {
 
 /**
  * The server of server/test/server.js, in another process, closed after the test. Every function
- * on it must be awaited. It has no `app` or `db`, and `requests()` lists what it was asked.
+ * on it must be awaited. It has no `app` or `db`. `requests()` lists what it was asked, and
+ * `makePicture()` stores a picture and gives its address.
  */
 export const startServer = async (options = {}) => {
   if (!host) startHost();
