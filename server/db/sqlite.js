@@ -3,6 +3,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 
+export const SQLITE_FILE = "new-homes.sqlite";
+
 const BUSY_TIMEOUT_MS = 15_000;
 const BUSY_RETRY_MS = 2;
 
@@ -46,7 +48,7 @@ class Adapter extends SqliteAdapter {
 }
 
 export const sqliteDialect = (dataDir) => {
-  const database = new Database(path.join(dataDir, "new-homes.sqlite"), {
+  const database = new Database(path.join(dataDir, SQLITE_FILE), {
     timeout: BUSY_TIMEOUT_MS,
   });
   database.pragma("journal_mode = WAL");

@@ -1,10 +1,10 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 
-const MAIN = fileURLToPath(new URL("../cli/main.js", import.meta.url));
+export const MAIN = fileURLToPath(new URL("../cli/main.js", import.meta.url));
 
 /**
  * Runs `new-homes serve` as a process of its own, on a free port unless `env` names one. Resolves
@@ -29,3 +29,10 @@ export const spawnServer = async (env) => {
   };
   return { pid: child.pid, origin, apiUrl: `${origin}/api`, stop };
 };
+
+/** Runs the command line on the data that `env` names, to `{code, stdout, stderr}`. */
+export const runCommand = ({ env }, args, input = "") =>
+  new Promise((resolve) => {
+    const done = (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr });
+    execFile(process.execPath, [MAIN, ...args], { env }, done).stdin.end(input);
+  });

@@ -1,21 +1,12 @@
 import assert from "node:assert/strict";
-import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { fileURLToPath } from "node:url";
 import { createClient } from "../../test/client.js";
+import { runCommand as run } from "../../test/command.js";
 import { startServer } from "../../test/server.js";
 
-const MAIN = fileURLToPath(new URL("../main.js", import.meta.url));
 const EMAIL = "erin@example.com";
 const PASSWORD = "correct horse battery";
-
-/** Runs the command line on a running server's data. */
-const run = (server, args, input = "") =>
-  new Promise((resolve) => {
-    const done = (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr });
-    execFile(process.execPath, [MAIN, ...args], { env: server.env }, done).stdin.end(input);
-  });
 
 const signIn = async (server, password = PASSWORD) => {
   const { body } = await server.guest.post("/auth/session", { email: EMAIL, password });
