@@ -10,8 +10,11 @@ import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js
 import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
+import { trustedProxies } from "./http/proxies.js";
 import { SECURITY_HEADERS } from "./http/securityHeaders.js";
 import { closeConnectionsOnShutdown } from "./http/shutdown.js";
+import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/slowClients.js";
+import { readCertificate } from "./http/tls.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
@@ -19,6 +22,7 @@ import serviceRoutes from "./service/index.js";
 import { OPEN_API } from "./service/openApi.js";
 import tours from "./tours/index.js";
 import viewings from "./viewings/index.js";
+import appLinks from "./web/appLinks.js";
 import webBuild from "./web/index.js";
 
 const API_FEATURES = [
@@ -53,13 +57,16 @@ const features = async (app) => {
     },
     { prefix: "/api" },
   );
-  for (const feature of [media, tours, webBuild]) app.register(feature);
+  for (const feature of [media, tours, appLinks, webBuild]) app.register(feature);
 };
 
 /** The whole server, not yet listening. `plugins` go in first, which is how tests add faults. */
 export const buildApp = async ({ db, settings, plugins = [] }) => {
   const app = Fastify({
-    logger: { level: settings.logLevel },
+    https: settings.tls && (await readCertificate(settings.tls)),
+    trustProxy: trustedProxies(settings.trustProxy),
+    connectionTimeout: SILENCE_LIMIT_MS,
+    logger: { level: settings.logLevel, stream: process.stdout },
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: errorHandler,
     // Loading a large catalogue, or waiting for a busy database, is no reason not to start.
@@ -73,8 +80,9 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   allowEmptyJsonBodies(app);
   for (const plugin of plugins) await app.register(plugin);
   await app.register(swagger, OPEN_API);
-  await registerTokens(app);
   attachCatalogue(app);
+  await registerTokens(app);
+  cutOffSlowBodies(app);
   closeConnectionsOnShutdown(app);
   app.register(buyerRoutes, { prefix: "/api" });
   app.register(features);

@@ -21,10 +21,20 @@ test("a wrong setting is named", () => {
     PUBLIC_URL: "homes.example.com",
     SMTP_URL: "https://example.com",
     LOG_LEVEL: "loud",
+    TRUST_PROXY: "0.0.0.0/0",
+    IOS_APP_ID: "com.example.newhomes",
+    ANDROID_PACKAGE: "new homes",
+    ANDROID_CERT_SHA256: "AB:CD",
   };
   for (const [name, value] of Object.entries(wrong)) {
     assert.throws(() => readSettings({ [name]: value }), {
       message: new RegExp(`^${name} must be`),
     });
   }
+});
+
+test("a setting that needs another says which", () => {
+  assert.throws(() => readSettings({ TLS_KEY: "key.pem" }), {
+    message: "TLS_KEY needs TLS_CERT as well.",
+  });
 });

@@ -3,13 +3,20 @@ import jwt from "@fastify/jwt";
 const TOKEN_LIFETIME = "30d";
 
 export const registerTokens = async (app) => {
-  const { value: secret } = await app.db
-    .selectFrom("secrets")
-    .select("value")
-    .where("name", "=", "tokenSigning")
-    .executeTakeFirstOrThrow();
+  let secret;
+  const readSecret = async () => {
+    ({ value: secret } = await app.db
+      .selectFrom("secrets")
+      .select("value")
+      .where("name", "=", "tokenSigning")
+      .executeTakeFirstOrThrow());
+  };
+  await readSecret();
+  // A restore may bring another installation's secret, which its phones' tokens were signed with.
+  app.catalogue.onAdvance(readSecret);
+  app.decorate("signingSecret", () => secret);
   await app.register(jwt, {
-    secret,
+    secret: async () => secret,
     sign: { expiresIn: TOKEN_LIFETIME },
     verify: { algorithms: ["HS256"] },
   });
@@ -17,4 +24,4 @@ export const registerTokens = async (app) => {
 
 /** Raising a user's `tokenVersion` ends every token signed before. */
 export const signToken = (app, { id, authSubject, role, tokenVersion }) =>
-  app.jwt.sign({ sub: id, email: authSubject, role, tokenVersion });
+  app.jwt.sign({ sub: id, email: authSubject, role, tokenVersion }, { key: app.signingSecret() });

@@ -1,7 +1,12 @@
 import { PostgresAdapter, PostgresDialect } from "kysely";
 import pg from "pg";
 
-const CONNECT_TIMEOUT_MS = 5000;
+/** The system's own wait before it probes a silent connection is two hours. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -13,12 +18,7 @@ export const postgresDialect = (connectionString) => {
   const types = new pg.TypeOverrides();
   // Counts and versions arrive as numbers, as they do from SQLite.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    keepAlive: true,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+  const pool = new pg.Pool({ connectionString, types, ...CONNECTION_OPTIONS });
   pool.on("error", leaveToTheQuery);
   pool.on("connect", (client) => client.on("error", leaveToTheQuery));
   return new PostgresDialect({ pool });

@@ -1,3 +1,4 @@
+import { outageOf } from "../outages.js";
 import { ApiError, invalid } from "./errors.js";
 
 const CODES = {
@@ -6,6 +7,11 @@ const CODES = {
   404: "not_found",
   413: "too_large",
   415: "unsupported_type",
+};
+
+const OUTAGES = {
+  disk: [507, "disk_full", "The server has no room left to save that. Try again later."],
+  database: [503, "unavailable", "The server cannot reach its database. Try again shortly."],
 };
 
 const fromValidation = ({ validation, validationContext }) => {
@@ -22,6 +28,8 @@ const toApiError = (error) => {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, CODES[error.statusCode] ?? "invalid", error.message);
   }
+  const outage = outageOf(error);
+  if (outage) return new ApiError(...OUTAGES[outage]);
   return new ApiError(500, "server_error", "The server could not do that. Try again shortly.");
 };
 
@@ -30,7 +38,8 @@ export const errorHandler = (error, request, reply) => {
   const { statusCode, code, message, headers, details } = toApiError(error);
   if (statusCode >= 500) {
     // Not the whole error: PostgreSQL's `detail` quotes the row, which can be personal.
-    const fault = { code: error.code, stack: error.stack };
+    const cause = statusCode === 500 ? { stack: error.stack } : { reason: error.message };
+    const fault = { code: error.code, ...cause };
     request.log.error({ route: request.routeOptions?.url, fault }, "request failed");
   }
   return reply

@@ -7,10 +7,12 @@ const GRACE_MS = 10_000;
  */
 export const closeConnectionsOnShutdown = (app) => {
   const sockets = new Set();
-  app.server.on("connection", (socket) => {
+  const watch = (socket) => {
     sockets.add(socket);
     socket.on("close", () => sockets.delete(socket));
-  });
+  };
+  // Under TLS the first has read a handshake, and only the second shows that no request followed.
+  app.server.on("connection", watch).on("secureConnection", watch);
 
   let sweeper;
   app.addHook("preClose", async () => {

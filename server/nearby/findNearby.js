@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { NEARBY_CACHE_MS, PLACE_CATEGORIES } from "../../domain/nearby.js";
 import { insertAll, readTogether } from "../db/queries.js";
+import { outageOf } from "../outages.js";
 import { bundledStations } from "./bundledStations.js";
 import { mergePlaces } from "./mergePlaces.js";
 import { loadedLists, PLACE_FIELDS, placesInReach } from "./placeStore.js";
@@ -45,6 +46,11 @@ const writeCache = (db, developmentId, basis, places) =>
     await insertAll(trx, "amenityCache", rows);
   });
 
+// The answer is in hand, and keeping it only saves time.
+const unlessDiskIsFull = (error) => {
+  if (outageOf(error) !== "disk") throw error;
+};
+
 /** A development's nearby `places`, the `categories` that have any data loaded, and its `credits`. */
 export async function findNearby(db, development) {
   const { lists, basis, cached, inReach } = await readTogether(db, async (trx) => {
@@ -56,7 +62,7 @@ export async function findNearby(db, development) {
   });
 
   const places = cached ?? mergePlaces(development, inReach, bundledStations.places);
-  if (!cached) await writeCache(db, development.id, basis, places);
+  if (!cached) await writeCache(db, development.id, basis, places).catch(unlessDiskIsFull);
 
   return {
     places,

@@ -41,11 +41,11 @@ export const freePort = async () => {
  * Starts an empty cluster on loopback: `{url, pause, resume, stop}`, or null where PostgreSQL is
  * not installed. It skips syncing to disk unless `durable`, which benchmarks ask for.
  */
-export const startPostgres = async ({ durable = false } = {}) => {
+export const startPostgres = async ({ durable = false, under = tmpdir() } = {}) => {
   const binaries = findBinaries();
   if (!binaries) return null;
   const [dir, user, port] = await Promise.all([
-    mkdtemp(path.join(tmpdir(), "new-homes-postgres-")),
+    mkdtemp(path.join(under, "new-homes-postgres-")),
     unprivilegedUser(),
     freePort(),
   ]);

@@ -1,13 +1,15 @@
 import { once } from "node:events";
-import { get } from "node:http";
+import http from "node:http";
+import https from "node:https";
 import { createInterface } from "node:readline";
 
 /**
  * Opens a server's event stream and waits for its greeting, kept as `hello`. `next(name)` gives
  * the data of the next event of that name; `events` holds all so far; `ended` resolves at its end.
  */
-export const openStream = async ({ apiUrl }) => {
-  const [response] = await once(get(`${apiUrl}/events`, { agent: false }), "response");
+export const openStream = async ({ apiUrl, ca }) => {
+  const request = (ca ? https : http).get(`${apiUrl}/events`, { agent: false, ca });
+  const [response] = await once(request, "response");
   const events = [];
   const taken = new Set();
   const lines = createInterface({ input: response });

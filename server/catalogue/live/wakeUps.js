@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import pg from "pg";
-import { isPostgres } from "../../db/postgres.js";
+import { CONNECTION_OPTIONS, isPostgres } from "../../db/postgres.js";
 
 const CHANNEL = "catalogue";
 const RECONNECT_MS = 1000;
@@ -17,7 +17,7 @@ export const listenForWakeUps = async (connectionString, wake, log) => {
   const warn = ({ message }) => log.warn({ reason: message }, "not listening for other instances");
 
   const connect = () => {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client({ connectionString, ...CONNECTION_OPTIONS });
     client.on("notification", wake).on("error", warn);
     client.once("end", () => {
       if (!isStopped) retry = setTimeout(connect, RECONNECT_MS);

@@ -1,3 +1,5 @@
+import { assertNoPlainPublicHttp } from "../../http/tls.js";
+import { readSettings } from "../../settings.js";
 import { withDatabase } from "../withDatabase.js";
 
 const serve = async (context) => {
@@ -9,5 +11,9 @@ export default function serveCommand(program) {
   program
     .command("serve")
     .description("run the API, the media and the browser version")
-    .action(() => withDatabase(serve));
+    .action(async () => {
+      const settings = readSettings();
+      await assertNoPlainPublicHttp(settings);
+      await withDatabase(serve, settings);
+    });
 }
