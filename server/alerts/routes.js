@@ -1,4 +1,3 @@
-import { setImmediate, setTimeout } from "node:timers/promises";
 import { z } from "zod";
 import {
   alertCursorSchema,
@@ -13,8 +12,22 @@ import { gather } from "./gather.js";
 import { createInbox } from "./inbox.js";
 import { readAlertPreferences, saveAlertPreferences } from "./preferences.js";
 
-const ACKNOWLEDGEMENT_WAIT_MS = 25;
+// Node accepts one connection in each turn of its loop, so gathering takes longer than a turn.
+const LOOK_UP_WAIT_MS = 10;
+const ACKNOWLEDGEMENT_WAIT_MS = 100;
 const tags = ["Alerts"];
+
+// Thousands of devices call these within a second of a release. Helmet builds its page headers
+// afresh for every request, and the log would gain a line for every device.
+const IN_A_RUSH = {
+  helmet: false,
+  compress: false,
+  logLevel: "warn",
+  onRequest: (_request, reply, done) => {
+    reply.header("x-content-type-options", "nosniff");
+    done();
+  },
+};
 
 const unknownDevice = () =>
   new ApiError(401, "unknown_device", "Send a registered push token in X-Push-Token.");
@@ -24,11 +37,8 @@ const tokenOf = (request) => request.headers["x-push-token"] ?? "";
 export default async function alertRoutes(app) {
   const { db } = app;
   const readInbox = createInbox(db);
-  const findDevice = gather(setImmediate, (tokens) => findDevices(db, tokens));
-  const moveCursor = gather(
-    () => setTimeout(ACKNOWLEDGEMENT_WAIT_MS),
-    (moves) => moveCursors(db, moves),
-  );
+  const findDevice = gather(LOOK_UP_WAIT_MS, (tokens) => findDevices(db, tokens));
+  const moveCursor = gather(ACKNOWLEDGEMENT_WAIT_MS, (moves) => moveCursors(db, moves));
   const deviceOf = async (request) =>
     (await findDevice(tokenOf(request))) ?? Promise.reject(unknownDevice());
 
@@ -45,13 +55,13 @@ export default async function alertRoutes(app) {
   });
 
   app.get("/alerts", {
+    ...IN_A_RUSH,
     schema: { summary: "List what the device in X-Push-Token has not acknowledged", tags },
     handler: async (request) => readInbox(await deviceOf(request)),
   });
 
   app.post("/alerts/ack", {
-    // Otherwise each release would add a line to the log for every device.
-    logLevel: "warn",
+    ...IN_A_RUSH,
     schema: {
       summary: "Acknowledge the alerts up to a cursor, for the device in X-Push-Token",
       tags,
