@@ -22,6 +22,10 @@ const openSite = async (t, plotCount, options) => {
 const assertNear = (actual, expected, tolerance) =>
   assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not near ${expected}`);
 
+/** The clock and the stream's heartbeat commit now and then. A gesture would on every stroke. */
+const assertGestureCommitsNothing = (commitsByStroke) =>
+  assert.equal(Math.min(...commitsByStroke), 0);
+
 /** Fails unless the part of the picture that was under `position` still is. */
 const assertHeldAt = (position, before, after, tolerance) => {
   assertNear(
@@ -38,14 +42,15 @@ const assertHeldAt = (position, before, after, tolerance) => {
 
 test("a pinch zooms about the fingers, and React commits nothing until they lift", async (t) => {
   const { page, opening, fingers } = await openSite(t, 25);
-  const commits = await commitsDuring(page, async () => {
-    await fingers.down(spread(MIDDLE, 80));
-    await fingers.moveTo(spread(MIDDLE, 240), 30);
-  });
+  await fingers.down(spread(MIDDLE, 80));
+  const commits = [];
+  for (const gap of [130, 180, 240]) {
+    commits.push(await commitsDuring(page, () => fingers.moveTo(spread(MIDDLE, gap))));
+  }
   await fingers.up();
 
   const pinched = await restingBox(page);
-  assert.equal(commits, 0);
+  assertGestureCommitsNothing(commits);
   assert.ok(pinched.width > opening.width * 1.8);
   assertHeldAt(MIDDLE, opening, pinched, 12);
 });
@@ -53,19 +58,36 @@ test("a pinch zooms about the fingers, and React commits nothing until they lift
 test("a drag moves the plan as far as its edge, commits nothing and picks no plot", async (t) => {
   const { page, opening, fingers } = await openSite(t, 25);
   const from = await centreOf(page.getByTestId("hotspot-13"));
-  const commits = await commitsDuring(page, async () => {
-    for (let drags = 0; drags < 3; drags++) {
-      await fingers.down([from]);
-      await fingers.moveTo([{ ...from, x: from.x + 180 }]);
-      await fingers.up();
-      await restingBox(page);
-    }
-  });
+  const drag = async () => {
+    await fingers.down([from]);
+    await fingers.moveTo([{ ...from, x: from.x + 90 }]);
+    await fingers.up();
+    await restingBox(page);
+  };
+  const commits = [];
+  for (let drags = 0; drags < 5; drags++) commits.push(await commitsDuring(page, drag));
 
   assert.ok(opening.x < -100);
   assertNear((await restingBox(page)).x, 0, 0.5);
-  assert.equal(commits, 0);
+  assertGestureCommitsNothing(commits);
   assert.equal(await page.getByTestId("plot-card").count(), 0);
+});
+
+test("a double tap zooms in about the finger", async (t) => {
+  const { page, opening } = await openSite(t, 25);
+  // Sent from inside the page, so that a busy machine cannot part the two taps.
+  const tapTwice = ({ x, y }) => {
+    for (const type of ["pointerdown", "pointerup", "pointerdown", "pointerup"]) {
+      const buttons = Number(type === "pointerdown");
+      const init = { clientX: x, clientY: y, pointerId: 1, pointerType: "mouse", buttons };
+      document
+        .elementFromPoint(x, y)
+        .dispatchEvent(new PointerEvent(type, { ...init, bubbles: true }));
+    }
+  };
+  const zoomed = await zoomedBy(page, () => page.evaluate(tapTwice, MIDDLE));
+  assert.ok(zoomed.width > opening.width * 2);
+  assertHeldAt(MIDDLE, opening, zoomed, 1);
 });
 
 test("the wheel zooms about the pointer, and the buttons step and reset", async (t) => {

@@ -20,7 +20,13 @@ const TourScreen = ({ route }) => {
   const renderBody = () => {
     if (tour) return <TourViewer tour={tour} />;
     if (hasDetail || isWithdrawn) {
-      return <EmptyState icon="videocam-off-outline" title="No longer listed" />;
+      return (
+        <EmptyState
+          icon="videocam-off-outline"
+          title="No longer listed"
+          message="This tour has been taken down."
+        />
+      );
     }
     if (detailError) {
       return <LoadFailed what="this tour" onRetry={refresh} isRetrying={isRefreshing} />;

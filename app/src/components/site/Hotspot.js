@@ -1,24 +1,33 @@
 import { memo } from "react";
-import { BADGE_SIZE, badgeWidth } from "../../utils/hotspots";
+import { StyleSheet } from "react-native";
+import { BADGE_SIZE, badgeWidth, DOT_SIZE } from "../../utils/hotspots";
 import Marker from "../zoom/Marker";
-import HotspotFace from "./HotspotFace";
+import StatusShape from "./StatusShape";
 
-// Room for the largest look, so that no look moves the marker.
-const ROOM = 20;
-const LAYERS = { dot: 0, badge: 1, selected: 2 };
-const DIMMED_OPACITY = 0.35;
+const styles = StyleSheet.create({
+  badge: { zIndex: 1 },
+  selected: { zIndex: 2 },
+  dimmed: { opacity: 0.35 },
+});
 
-/** A plot on the site plan. The plan reports taps itself, so this takes none. */
+const SELECTED_SCALE = 1.4;
+
+const shapeFor = ({ plotNumber }, look) => {
+  if (look === "dot") return { width: DOT_SIZE, rim: 1.5 };
+  const scale = look === "selected" ? SELECTED_SCALE : 1;
+  const [width, height] = [badgeWidth(plotNumber) * scale, BADGE_SIZE * scale];
+  return { width, height, rim: 2 * scale, label: plotNumber };
+};
+
+/** `look` is "dot", "badge" or "selected". The plan reports taps itself, so this takes none. */
 const Hotspot = ({ plot, look, isDimmed }) => (
   <Marker
     testID={`hotspot-${plot.plotNumber}`}
     x={plot.hotspotX}
     y={plot.hotspotY}
-    width={badgeWidth(plot.plotNumber) + ROOM}
-    height={BADGE_SIZE + ROOM}
-    style={{ zIndex: LAYERS[look], opacity: isDimmed ? DIMMED_OPACITY : 1 }}
+    style={[styles[look], isDimmed && styles.dimmed]}
   >
-    <HotspotFace status={plot.status} plotNumber={plot.plotNumber} look={look} />
+    <StatusShape status={plot.status} {...shapeFor(plot, look)} />
   </Marker>
 );
 

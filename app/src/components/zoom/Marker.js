@@ -1,28 +1,33 @@
 import { createContext, useContext } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
+import PlainBox from "./PlainBox";
 
-/** The animated style that undoes the picture's zoom, or null where markers go without. */
-export const MarkerStyleContext = createContext(null);
+const SIDE = 44;
 
-/** Centres its children on a point (0–1) of the `ZoomablePicture` that it is in. */
-const Marker = ({ x, y, width, height, style, ...props }) => {
-  const counterZoom = useContext(MarkerStyleContext);
-  const box = {
+const { box } = StyleSheet.create({
+  box: {
     position: "absolute",
-    left: `${x * 100}%`,
-    top: `${y * 100}%`,
-    width,
-    height,
-    marginLeft: -width / 2,
-    marginTop: -height / 2,
+    width: SIDE,
+    height: SIDE,
+    margin: -SIDE / 2,
     alignItems: "center",
     justifyContent: "center",
-  };
-  return counterZoom ? (
-    <Animated.View {...props} style={[box, style, ...counterZoom]} />
-  ) : (
-    <View {...props} style={[box, style]} />
+  },
+});
+
+/** The animated styles that undo the picture's zoom, or null where markers go without. */
+export const MarkerStyleContext = createContext(null);
+
+/** Centres its child, which may overflow it, on a point (0–1) of its `ZoomablePicture`. */
+const Marker = ({ x, y, style, testID, children }) => {
+  const counterZoom = useContext(MarkerStyleContext);
+  const Box = counterZoom ? Animated.View : PlainBox;
+  const place = { left: `${x * 100}%`, top: `${y * 100}%` };
+  return (
+    <Box testID={testID} style={[box, style, place, counterZoom]}>
+      {children}
+    </Box>
   );
 };
 

@@ -1,19 +1,28 @@
+import { memo } from "react";
 import { Platform, View } from "react-native";
+import { centreOf, openingView, zoomAbout } from "../../utils/zoomGeometry";
 import RoundButton from "../ui/RoundButton";
 
 const STEP = 1.8;
 
 /** Phones pinch and double-tap, so only a browser spends room on the two steps. */
-const ZoomButtons = ({ top, onZoom, onReset }) => (
-  <View className="absolute right-3.5" style={{ top }}>
-    {Platform.OS === "web" && (
-      <>
-        <RoundButton label="Zoom in" icon="add" onPress={() => onZoom(STEP)} />
-        <RoundButton label="Zoom out" icon="remove" onPress={() => onZoom(1 / STEP)} />
-      </>
-    )}
-    <RoundButton label="Show the whole plan" icon="scan-outline" onPress={onReset} />
-  </View>
-);
+const ZoomButtons = ({ frame, view }) => {
+  const zoom = (factor) => view.glideTo(zoomAbout(frame, view.read(), centreOf(frame), factor));
+  return (
+    <View className="absolute right-3.5" style={{ top: frame.insets.top }}>
+      {Platform.OS === "web" && (
+        <>
+          <RoundButton label="Zoom in" icon="add" onPress={() => zoom(STEP)} />
+          <RoundButton label="Zoom out" icon="remove" onPress={() => zoom(1 / STEP)} />
+        </>
+      )}
+      <RoundButton
+        label="Show the whole plan"
+        icon="scan-outline"
+        onPress={() => view.glideTo(openingView(frame, {}))}
+      />
+    </View>
+  );
+};
 
-export default ZoomButtons;
+export default memo(ZoomButtons);
