@@ -67,11 +67,13 @@ export const developmentSchema = z.object({
   ...listingFacts,
 });
 
+export const releaseTimeSchema = z.object({ publishAt: instant("The release time") });
+
 export const developmentChangesSchema = changesTo(developmentSchema).extend({
   status: z
     .enum(["draft", "published", "archived"], "Choose draft, published or archived.")
     .optional(),
-  publishAt: instant("The release time").nullish(),
+  publishAt: releaseTimeSchema.shape.publishAt.nullish(),
 });
 
 export const salesSuiteSchema = z.object({

@@ -14,7 +14,7 @@ const useServerForm = ({ schema, send, ...options }) => {
     try {
       await send(values);
     } catch ({ message, fields }) {
-      const onForm = Object.keys(fields ?? {}).filter((name) => name in form.getValues());
+      const onForm = Object.keys(fields ?? {}).filter((name) => form.getValues(name) !== undefined);
       for (const name of onForm) form.setError(name, { message: fields[name] });
       if (onForm.length === 0) form.setError("root", { message });
     }

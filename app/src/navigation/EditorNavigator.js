@@ -1,4 +1,47 @@
-// Shell, owner: editor. Props: none. The Editor tab's own stack, loaded lazily.
-const EditorNavigator = () => null;
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEditorSession } from "../hooks/editor/useEditorData";
+import EditorDevelopmentScreen from "../screens/editor/EditorDevelopmentScreen";
+import EditorHomeScreen from "../screens/editor/EditorHomeScreen";
+import DetailsFormScreen, { NewDevelopmentScreen } from "../screens/editor/forms/DetailsFormScreen";
+import HouseTypeFormScreen from "../screens/editor/forms/HouseTypeFormScreen";
+import MediaFormScreen from "../screens/editor/forms/MediaFormScreen";
+import OfferFormScreen from "../screens/editor/forms/OfferFormScreen";
+import PlotFormScreen from "../screens/editor/forms/PlotFormScreen";
+import ReleaseTimeFormScreen from "../screens/editor/forms/ReleaseTimeFormScreen";
+import SalesSuiteFormScreen from "../screens/editor/forms/SalesSuiteFormScreen";
+import HouseTypesScreen from "../screens/editor/HouseTypesScreen";
+import InboxScreen from "../screens/editor/InboxScreen";
+import MediaScreen from "../screens/editor/MediaScreen";
+import OffersScreen from "../screens/editor/OffersScreen";
+import PlotsScreen from "../screens/editor/PlotsScreen";
+import PriceListScreen from "../screens/editor/PriceListScreen";
+import useStackProps from "./useStackProps";
+
+const Stack = createStackNavigator();
+
+/** Mounted only while an editor is signed in. */
+const EditorNavigator = () => {
+  useEditorSession();
+  return (
+    <Stack.Navigator {...useStackProps()}>
+      <Stack.Screen name="EditorHome" component={EditorHomeScreen} options={{ title: "Editor" }} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="NewDevelopment" component={NewDevelopmentScreen} />
+      <Stack.Screen name="EditorDevelopment" component={EditorDevelopmentScreen} />
+      <Stack.Screen name="DetailsForm" component={DetailsFormScreen} />
+      <Stack.Screen name="SalesSuiteForm" component={SalesSuiteFormScreen} />
+      <Stack.Screen name="ReleaseTimeForm" component={ReleaseTimeFormScreen} />
+      <Stack.Screen name="HouseTypes" component={HouseTypesScreen} />
+      <Stack.Screen name="HouseTypeForm" component={HouseTypeFormScreen} />
+      <Stack.Screen name="Plots" component={PlotsScreen} />
+      <Stack.Screen name="PlotForm" component={PlotFormScreen} />
+      <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="Offers" component={OffersScreen} />
+      <Stack.Screen name="OfferForm" component={OfferFormScreen} />
+      <Stack.Screen name="Media" component={MediaScreen} />
+      <Stack.Screen name="MediaForm" component={MediaFormScreen} />
+    </Stack.Navigator>
+  );
+};
 
 export default EditorNavigator;

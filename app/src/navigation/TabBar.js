@@ -7,31 +7,17 @@ import Touchable from "../components/ui/Touchable";
 // Five labels share 320 points, so they grow less than other text, as the systems' own do.
 const LABEL_SCALE_LIMIT = 1.2;
 
-const Tab = ({ options: { title, icon, tabBarBadge }, isActive, onPress }) => {
+const Tab = ({ options: { title, icon, tabBarBadge, badgeMeaning }, isActive, onPress }) => {
   const tone = isActive ? "ink" : "slate";
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      aria-label={tabBarBadge ? `${title}, ${tabBarBadge} changed` : title}
+      aria-label={tabBarBadge ? `${title}, ${tabBarBadge} ${badgeMeaning}` : title}
       className="min-h-[56px] flex-1 items-center justify-center gap-0.5"
       onPress={onPress}
     >
-      <View>
-        <Icon name={`${icon}-outline`} size={24} tone={tone} />
-        {tabBarBadge > 0 && (
-          <View className="absolute -top-1 left-[14px] min-w-[18px] items-center rounded-full bg-danger px-1">
-            <Text
-              variant="tag"
-              tone="paper"
-              allowFontScaling={false}
-              style={{ fontSize: 11, lineHeight: 18 }}
-            >
-              {tabBarBadge}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={`${icon}-outline`} size={24} tone={tone} />
       <Text
         variant={isActive ? "tag" : "caption"}
         tone={tone}
@@ -40,11 +26,25 @@ const Tab = ({ options: { title, icon, tabBarBadge }, isActive, onPress }) => {
       >
         {title}
       </Text>
+      {/* After the label, so that the words on show run in the order of the tab's name. */}
+      {tabBarBadge > 0 && (
+        <View className="absolute left-1/2 top-0.5 ml-0.5 min-w-[18px] items-center rounded-full bg-danger px-1">
+          <Text
+            variant="tag"
+            tone="paper"
+            allowFontScaling={false}
+            style={{ fontSize: 11, lineHeight: 18 }}
+          >
+            {tabBarBadge}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 };
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const listed = state.routes.filter(({ key }) => descriptors[key].options.isListed);
   const open = (route) => {
     // Stacks and lists listen for this to return to their top.
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -55,11 +55,11 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       <CompareBar />
       <View className="border-t border-hairline" style={{ paddingBottom: insets.bottom }}>
         <View role="tablist" className="w-full max-w-page flex-row self-center">
-          {state.routes.map((route, index) => (
+          {listed.map((route) => (
             <Tab
               key={route.key}
               options={descriptors[route.key].options}
-              isActive={index === state.index}
+              isActive={route === state.routes[state.index]}
               onPress={() => open(route)}
             />
           ))}

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import useNewRequestCount from "../hooks/editor/useNewRequestCount";
 import useChangedCount from "../hooks/favourites/useChangedCount";
 import useSession from "../hooks/useSession";
+import EditorTabScreen from "../screens/EditorTabScreen";
 import FavouritesScreen from "../screens/FavouritesScreen";
 import MapScreen from "../screens/MapScreen";
 import SearchScreen from "../screens/SearchScreen";
-import { AccountScreen, EditorNavigator } from "./lazyScreens";
+import { AccountScreen } from "./lazyScreens";
 import { screenLayout } from "./screenLayout";
 import TabBar from "./TabBar";
 
@@ -12,10 +14,11 @@ const Tabs = createBottomTabNavigator();
 
 const TabNavigator = () => {
   const changedCount = useChangedCount();
+  const newRequestCount = useNewRequestCount();
   const { isEditor } = useSession();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, isListed: true }}
       screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -28,20 +31,30 @@ const TabNavigator = () => {
       <Tabs.Screen
         name="Favourites"
         component={FavouritesScreen}
-        options={{ title: "Favourites", icon: "heart", tabBarBadge: changedCount }}
+        options={{
+          title: "Favourites",
+          icon: "heart",
+          tabBarBadge: changedCount,
+          badgeMeaning: "changed",
+        }}
       />
       <Tabs.Screen
         name="Account"
         component={AccountScreen}
         options={{ title: "Account", icon: "person-circle" }}
       />
-      {isEditor && (
-        <Tabs.Screen
-          name="Editor"
-          component={EditorNavigator}
-          options={{ title: "Editor", icon: "create" }}
-        />
-      )}
+      {/* Always a route, so that a link to it can lead a guest through sign-in. */}
+      <Tabs.Screen
+        name="Editor"
+        component={EditorTabScreen}
+        options={{
+          title: "Editor",
+          icon: "create",
+          isListed: isEditor,
+          tabBarBadge: newRequestCount,
+          badgeMeaning: "new",
+        }}
+      />
     </Tabs.Navigator>
   );
 };

@@ -1,5 +1,26 @@
 import { SERVER_URL } from "../constants/api";
 
+const DEVELOPMENT = "developments/:developmentId";
+
+const editorScreens = {
+  EditorHome: "",
+  Inbox: "inbox",
+  NewDevelopment: "new",
+  EditorDevelopment: DEVELOPMENT,
+  DetailsForm: `${DEVELOPMENT}/details`,
+  SalesSuiteForm: `${DEVELOPMENT}/sales-suite`,
+  ReleaseTimeForm: `${DEVELOPMENT}/release-time`,
+  HouseTypes: `${DEVELOPMENT}/house-types`,
+  HouseTypeForm: `${DEVELOPMENT}/house-types/:recordId`,
+  Plots: `${DEVELOPMENT}/plots`,
+  PlotForm: `${DEVELOPMENT}/plots/:recordId`,
+  PriceList: `${DEVELOPMENT}/price-list`,
+  Offers: `${DEVELOPMENT}/offers`,
+  OfferForm: `${DEVELOPMENT}/offers/:recordId`,
+  Media: `${DEVELOPMENT}/media`,
+  MediaForm: `${DEVELOPMENT}/media/:recordId`,
+};
+
 /** The same paths open the phone app and the browser build. */
 export const linking = {
   prefixes: ["newhomes://", SERVER_URL],
@@ -13,7 +34,7 @@ export const linking = {
           Search: "search",
           Favourites: "favourites",
           Account: "account",
-          Editor: "editor",
+          Editor: { path: "editor", initialRouteName: "EditorHome", screens: editorScreens },
         },
       },
       Development: "developments/:developmentId/:tab?",

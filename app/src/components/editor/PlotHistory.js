@@ -1,0 +1,29 @@
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { formatMoment } from "@new-homes/domain/ukTime";
+import { dotted } from "@new-homes/domain/words";
+import { View } from "react-native";
+import { usePlotHistory } from "../../hooks/editor/useEditorData";
+import useNow from "../../hooks/useNow";
+import { editorPriceLabel } from "../../utils/editor/labels";
+import ValueRow from "../ui/ValueRow";
+import Pending from "./Pending";
+
+const PlotHistory = ({ plotId }) => {
+  const query = usePlotHistory(plotId);
+  const now = useNow();
+  if (!query.data) return <Pending query={query} what="the history" />;
+  return (
+    <View>
+      {query.data.map((entry, index) => (
+        <ValueRow
+          key={index}
+          label={dotted(PLOT_STATUS_LABELS[entry.status], editorPriceLabel(entry))}
+          value={formatMoment(entry.changedAt, now)}
+          detail={entry.changedBy}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default PlotHistory;

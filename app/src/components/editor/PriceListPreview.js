@@ -1,0 +1,64 @@
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { countOf, dotted } from "@new-homes/domain/words";
+import { View } from "react-native";
+import { editorPriceLabel } from "../../utils/editor/labels";
+import List from "../ui/List";
+import SectionHeading from "../ui/SectionHeading";
+import Text from "../ui/Text";
+
+const FACTS = [
+  editorPriceLabel,
+  ({ status }) => PLOT_STATUS_LABELS[status],
+  ({ completionNote }) => completionNote,
+];
+
+const describeChange = ({ before, after }) => {
+  if (!before) return dotted("New plot", ...FACTS.map((fact) => fact(after)));
+  const changed = FACTS.filter((fact) => fact(before) !== fact(after));
+  return changed.map((fact) => `${fact(before) ?? "No note"} → ${fact(after)}`).join("\n");
+};
+
+const section = (heading, rows) => (rows.length > 0 ? [{ heading }, ...rows] : []);
+
+const problems = (found, tone) =>
+  found.map(({ row, plotNumber, message }) => ({
+    title: dotted(`Row ${row}`, plotNumber && `Plot ${plotNumber}`),
+    text: message,
+    tone,
+  }));
+
+const toRows = ({ errors, warnings, changes }) => [
+  ...section(`${countOf(errors.length, "error")} to correct`, problems(errors, "danger")),
+  ...section(`${countOf(warnings.length, "warning")} to check`, problems(warnings, "reserved")),
+  ...section(
+    countOf(changes.length, "change"),
+    changes.map((change) => ({
+      title: dotted(`Plot ${change.plotNumber}`, change.houseTypeName),
+      text: describeChange(change),
+    })),
+  ),
+];
+
+const Row = ({ heading, title, text, tone }) =>
+  heading ? (
+    <SectionHeading>{heading}</SectionHeading>
+  ) : (
+    <View accessible className="mx-4 gap-0.5 border-b border-hairline py-3">
+      <Text variant="strong" tone={tone}>
+        {title}
+      </Text>
+      <Text>{text}</Text>
+    </View>
+  );
+
+/** Errors, then warnings, then every change. `header` scrolls with them. */
+const PriceListPreview = ({ preview, header }) => (
+  <List
+    data={preview ? toRows(preview) : []}
+    getItemType={({ heading }) => (heading ? "heading" : "row")}
+    renderItem={({ item }) => <Row {...item} />}
+    ListHeaderComponent={header}
+  />
+);
+
+export default PriceListPreview;

@@ -1,0 +1,61 @@
+import { isVisibleToBuyers } from "@new-homes/domain/developments";
+import { gapsBeforeRelease } from "@new-homes/domain/release";
+import { formatMoment } from "@new-homes/domain/ukTime";
+import { View } from "react-native";
+import { useRelease } from "../../hooks/editor/useRelease";
+import useNow from "../../hooks/useNow";
+import Button from "../ui/Button";
+import MenuRow from "../ui/MenuRow";
+import SectionHeading from "../ui/SectionHeading";
+import Text from "../ui/Text";
+
+const describeState = (development, now) => {
+  const { publishAt } = development;
+  if (publishAt) return `It will be published at ${formatMoment(publishAt, now)}, UK time.`;
+  return isVisibleToBuyers(development)
+    ? "Buyers see each change as soon as you save it."
+    : "Buyers can’t see this development.";
+};
+
+/** What is missing, and the moves between draft, published and archived. */
+const ReleasePanel = ({ development, onOpen }) => {
+  const { status, publishAt } = development;
+  const { publish, unschedule, restore, archive, isBusy } = useRelease(development);
+  const now = useNow();
+  const gaps = gapsBeforeRelease(development);
+  const moves = [
+    !isVisibleToBuyers(development) && { label: "Publish now", kind: "primary", onPress: publish },
+    status === "draft" && {
+      label: publishAt ? "Change the release time" : "Publish at a set time",
+      onPress: () => onOpen("releaseTime"),
+    },
+    publishAt && { label: "Cancel the timed release", onPress: unschedule },
+    status === "archived"
+      ? { label: "Make it a draft again", onPress: restore }
+      : { label: "Archive", onPress: archive },
+  ].filter(Boolean);
+
+  return (
+    <View>
+      {gaps.length > 0 && <SectionHeading>Still missing</SectionHeading>}
+      {gaps.map(({ section, message }) => (
+        <MenuRow
+          key={message}
+          icon="alert-circle-outline"
+          tone="reserved"
+          label={message}
+          onPress={() => onOpen(section)}
+        />
+      ))}
+      <SectionHeading>Release</SectionHeading>
+      <View className="gap-2">
+        <Text className="pb-2 text-center">{describeState(development, now)}</Text>
+        {moves.map((move) => (
+          <Button key={move.label} kind="secondary" disabled={isBusy} {...move} />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+export default ReleasePanel;

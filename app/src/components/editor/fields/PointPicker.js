@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { Keyboard, Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import BottomBar from "../../page/BottomBar";
+import Page from "../../page/Page";
+import TopBar from "../../page/TopBar";
+import Button from "../../ui/Button";
+import Text from "../../ui/Text";
+
+/**
+ * A button that opens a map or plan, which needs the whole screen: inside the form, dragging it
+ * would fight the scroll.
+ */
+const PointPicker = ({ label, icon, title, hint, children }) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+  const open = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  return (
+    <>
+      <Button isSmall kind="secondary" icon={icon} label={label} onPress={open} />
+      {isOpen && (
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={title}
+          onRequestClose={close}
+        >
+          {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+          <GestureHandlerRootView style={{ flex: 1 }}>
+            <Page isWide hasBanner={false}>
+              <TopBar title={title} onBack={close} />
+              {children}
+              <BottomBar>
+                <Text variant="caption" tone="slate" className="text-center">
+                  {hint}
+                </Text>
+                <Button label="Done" onPress={close} />
+              </BottomBar>
+            </Page>
+          </GestureHandlerRootView>
+        </Modal>
+      )}
+    </>
+  );
+};
+
+export default PointPicker;

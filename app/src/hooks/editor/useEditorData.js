@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+import { onStreamEvent } from "../../services/api/eventStream";
+import {
+  developmentQuery,
+  developmentsQuery,
+  plotHistoryQuery,
+} from "../../services/editor/developments";
+import { forgetEditorData, refreshEditorData } from "../../services/editor/editorCache";
+import useEditorQuery from "./useEditorQuery";
+
+export const useEditorDevelopments = () => useEditorQuery(developmentsQuery());
+
+export const useEditorDevelopment = (id) => useEditorQuery(developmentQuery(id));
+
+export const usePlotHistory = (id) => useEditorQuery(plotHistoryQuery(id));
+
+/** The record with that id. It outlives its deletion, so that its open form keeps what was typed. */
+export const useHeldRecord = (records, id) => {
+  const found = records?.find((record) => record.id === id);
+  const [held, setHeld] = useState(found);
+  if (found && found !== held) setHeld(found);
+  return found ?? (held?.id === id ? held : undefined);
+};
+
+/** Follows colleagues' saves for as long as the caller is mounted, and then forgets everything. */
+export const useEditorSession = () =>
+  useEffect(() => {
+    const stopListening = onStreamEvent("plots", () => refreshEditorData());
+    return () => {
+      stopListening();
+      forgetEditorData();
+    };
+  }, []);

@@ -1,0 +1,68 @@
+import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { plotSchema } from "@new-homes/domain/schemas/catalogue";
+import HotspotField from "../../../components/editor/fields/HotspotField";
+import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
+import DeleteButton from "../../../components/editor/form/DeleteButton";
+import Disclosure from "../../../components/editor/form/Disclosure";
+import FormPage from "../../../components/editor/form/FormPage";
+import RecordField from "../../../components/editor/form/RecordField";
+import PlotHistory from "../../../components/editor/PlotHistory";
+import withDevelopment from "../../../components/editor/withDevelopment";
+import usePartForm from "../../../hooks/editor/usePartForm";
+import { plotQuestions } from "../../../utils/editor/questions";
+import { plotFields } from "../../../utils/editor/recordFields";
+
+const PlotFormScreen = ({ development, record }) => {
+  const { houseTypes } = development;
+  const state = usePartForm({
+    development,
+    record,
+    list: "plots",
+    fields: plotFields(development),
+    schema: plotSchema,
+    defaults: {
+      status: "coming_soon",
+      houseTypeId: houseTypes.length === 1 ? houseTypes[0].id : null,
+    },
+    questions: plotQuestions,
+  });
+  const from = state.form.formState.defaultValues.status;
+  const statuses = Object.entries(PLOT_STATUS_LABELS).filter(
+    ([status]) => !record || canMoveStatus(from, status),
+  );
+
+  const identity = (
+    <>
+      <RecordField name="plotNumber" />
+      <RecordField name="houseTypeId" />
+    </>
+  );
+  // Most visits to a plot are to change its status or price, so those then come first.
+  return (
+    <FormPage
+      title={record ? `Plot ${record.plotNumber}` : "New plot"}
+      subtitle={development.name}
+      state={state}
+    >
+      {!record && identity}
+      <RecordField name="status" options={statuses} />
+      <RecordField name="priceGbp" onSubmitEditing={record && state.submit} />
+      {record && identity}
+      <RecordField name="completionNote" />
+      <HotspotField development={development} plotId={record?.id} />
+      <ListingFactFields intro="Give only those that differ from the development’s." />
+      {record && (
+        <Disclosure title="Price and status history">
+          <PlotHistory plotId={record.id} />
+        </Disclosure>
+      )}
+      <DeleteButton
+        label="Delete this plot"
+        name={`plot ${record?.plotNumber}`}
+        consequence="Buyers who saved it will see “No longer listed”."
+      />
+    </FormPage>
+  );
+};
+
+export default withDevelopment(PlotFormScreen, "plots");

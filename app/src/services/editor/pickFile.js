@@ -1,0 +1,50 @@
+import {
+  formatMegabytes,
+  MAX_PICTURE_BYTES,
+  MAX_PRICE_LIST_BYTES,
+  MAX_VIDEO_BYTES,
+} from "@new-homes/domain/uploads";
+import { getDocumentAsync } from "expo-document-picker";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+
+// Each picker resolves to `{name, part}`, where `part` goes in a FormData, or to null if cancelled.
+
+const checkSize = (what, size, limit) => {
+  if (size > limit) throw new Error(`${what} can be at most ${formatMegabytes(limit)}.`);
+};
+
+/** A phone uploads from the file's address. Android refuses a part that has no type. */
+const phonePart = ({ uri, mimeType }, name) => ({
+  uri,
+  name,
+  type: mimeType ?? "application/octet-stream",
+});
+
+/** `mediaTypes` holds "images", "videos" or both. The system's picker needs no permission. */
+export const pickMedia = async (mediaTypes) => {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes,
+    // iOS would otherwise hand over HEIC, which the server refuses.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  if (!assets) return null;
+  const [asset] = assets;
+  if (asset.type === "video") checkSize("A video", asset.fileSize, MAX_VIDEO_BYTES);
+  else checkSize("A picture", asset.fileSize, MAX_PICTURE_BYTES);
+  const name = asset.fileName ?? "upload";
+  return { name, part: asset.file ?? phonePart(asset, name) };
+};
+
+/** Offers every file, because Android's providers each give a CSV file a different type. */
+export const pickPriceList = async () => {
+  const { assets } = await getDocumentAsync({ base64: false });
+  if (!assets) return null;
+  const [{ name, size, file }] = assets;
+  checkSize("A price list", size, MAX_PRICE_LIST_BYTES);
+  // A copy, since a browser will not send a file again once it has been saved over.
+  const part = file ? new File([await file.arrayBuffer()], name) : phonePart(assets[0], name);
+  return { name, part };
+};

@@ -1,0 +1,31 @@
+import { isOfferActive } from "@new-homes/domain/offers";
+import { plotPriceLabel } from "@new-homes/domain/plots";
+
+export const MEDIA_LABELS = {
+  image: "Picture",
+  tour_panorama: "360° panorama",
+  video: "Video",
+  tour_web: "Tour page",
+};
+
+export const REQUEST_LABELS = { new: "New", contacted: "Contacted", closed: "Closed" };
+
+const DEVELOPMENT_PILLS = {
+  draft: { label: "Draft", tone: "reserved" },
+  published: { label: "Published", tone: "available" },
+  sold_out: { label: "Sold out", tone: "sold" },
+  archived: { label: "Archived", tone: "sold" },
+};
+
+export const developmentPill = ({ status, publishAt }) =>
+  publishAt ? { label: "Scheduled", tone: "soon" } : DEVELOPMENT_PILLS[status];
+
+export const offerPill = (offer, now) => {
+  if (isOfferActive(offer, now)) return { label: "Running", tone: "available" };
+  return now < Date.parse(offer.startsAt)
+    ? { label: "Scheduled", tone: "soon" }
+    : { label: "Ended", tone: "sold" };
+};
+
+/** Unlike buyers, editors see what a sold plot went for. */
+export const editorPriceLabel = ({ priceGbp }) => plotPriceLabel({ priceGbp });
