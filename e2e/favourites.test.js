@@ -125,6 +125,21 @@ test("a plot saved from a list opens with its floor plan when there is no signal
   );
 });
 
+test("hearts work in a browser on plain HTTP, which has no randomUUID or cache storage", async (t) => {
+  const { server, plots } = await setUp(t);
+  const sam = await samWithFavourite(server, plots[0]);
+  const prepare = (page) =>
+    page.addInitScript(() => {
+      delete Crypto.prototype.randomUUID;
+      Object.defineProperty(window, "caches", { value: undefined });
+    });
+  const page = await openApp(server, "/account", { prepare });
+  await signIn(page, SAM);
+  await openTab(page, "Search");
+  await Promise.all([untilAnswered(page, "PUT", "/favourites/"), save(page, 2)]);
+  assert.equal((await sam.listed()).length, 2);
+});
+
 test("a guest's hearts in two browser tabs are both kept", async (t) => {
   const { server, plots } = await setUp(t);
   const first = await openApp(server, `/plots/${plots[0].id}`);

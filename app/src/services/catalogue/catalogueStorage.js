@@ -24,13 +24,24 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
   const sizes = new WeakMap();
   let usedAt = {};
   let room = mostBytes;
+  let storedBytes = mostBytes;
 
-  const rowText = (epoch, entry) => JSON.stringify({ epoch, ...packEntry(entry) });
+  /** Entries that were packed to be measured, until they are written. */
+  const packed = new Map();
+
+  const pack = (entry) => packed.get(entry) ?? JSON.stringify(packEntry(entry));
 
   const sizeOfRow = (entry) => {
-    if (!sizes.has(entry)) sizes.set(entry, sizeOf(rowText("", entry)));
+    if (!sizes.has(entry)) {
+      packed.set(entry, pack(entry));
+      sizes.set(entry, sizeOf(packed.get(entry)));
+    }
     return sizes.get(entry);
   };
+
+  /** A row records its size, or every launch would pack the whole catalogue again to find it. */
+  const rowText = (epoch, entry) =>
+    `{"epoch":${JSON.stringify(epoch)},"size":${sizeOfRow(entry)},"entry":${pack(entry)}}`;
 
   const readEntries = (rows, epoch) => {
     const entries = {};
@@ -39,7 +50,8 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
       stored.set(id, null);
       if (row?.epoch !== epoch) continue;
       try {
-        entries[id] = unpackEntry(row);
+        entries[id] = unpackEntry(row.entry);
+        sizes.set(entries[id], row.size);
         stored.set(id, entries[id]);
       } catch (error) {
         reportError(error, "reading the catalogue");
@@ -115,13 +127,11 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
     return [...whole].reduce((bytes, id) => bytes + sizeOfRow(entries[id]), 0);
   };
 
-  let storedBytes = mostBytes;
-
   return {
     load,
     /** Writes the rows that changed. `keptIds` are the developments that are dropped last. */
     save: async (catalogue, keptIds) => {
-      storedBytes = await write(catalogue, keptIds);
+      storedBytes = await write(catalogue, keptIds).finally(() => packed.clear());
     },
     /** Halves what later saves may store. Gives false when there is nothing left to give up. */
     shrink: () => {

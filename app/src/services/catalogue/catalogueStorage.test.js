@@ -140,7 +140,7 @@ test("when a row cannot be written, the cursor and the time stay behind with it"
 test.each([
   ["missing", (key) => device.storage.delete(key)],
   ["cut short", (key) => device.storage.set(key, device.storage.get(key).slice(0, 99))],
-  ["something else", (key) => device.storage.set(key, '{"epoch":"e","summary":7}')],
+  ["something else", (key) => device.storage.set(key, '{"epoch":"e","entry":7}')],
   ["too big to read", (key) => device.storage.set(key, " ".repeat(3_000_000))],
 ])("when a row is %s, the others are kept and the cursor is dropped", async (_how, damage) => {
   const [one, two] = [makeEntry(5), makeEntry(5)];

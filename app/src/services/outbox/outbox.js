@@ -1,9 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { entriesRemoved, entryQueued, selectOutbox } from "../../redux/slices/outboxSlice";
 import { selectUser } from "../../redux/slices/sessionSlice";
 import store, { confirmStored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
+import randomId from "../../utils/randomId";
 import ApiError from "../api/ApiError";
 import backOff from "../api/backOff";
 import { reportError } from "../crashReports";
@@ -66,7 +66,7 @@ export const sendOutbox = () => Promise.all([...lanes.values()].map((lane) => la
 
 /** Resolves with the entry once it is in storage. If it cannot be stored, rejects and drops it. */
 export const enqueue = async (kind, payload, ownerId = selectUserId(store.getState())) => {
-  const entry = { id: randomUUID(), kind, ownerId, payload };
+  const entry = { id: randomId(), kind, ownerId, payload };
   beingWritten.add(entry.id);
   store.dispatch(entryQueued(entry));
   try {
