@@ -46,3 +46,16 @@ test("what an operator can put right is explained in one line", async (t) => {
     .execute();
   await failsWith(env, "This data was written by a newer version. Upgrade to open it.");
 });
+
+test("each write is logged as JSON, with nothing that a person typed", async (t) => {
+  const other = await startServer(t);
+  const server = await spawnServer(other.env);
+  other.closeFirst(server.stop);
+  const account = { email: "erin@example.com", password: "correct horse battery" };
+  await createClient(server.apiUrl).post("/auth/register?from=erin", account);
+  await server.stop();
+
+  const { route, statusCode } = JSON.parse(server.printed.at(-1));
+  assert.deepEqual([route, statusCode], ["/api/auth/register", 201]);
+  assert.doesNotMatch(server.printed.join(), /erin|horse/);
+});

@@ -16,8 +16,10 @@ export const spawnServer = async (env) => {
   });
   const complaints = text(child.stderr);
   const exited = once(child, "close").then(([code]) => code);
+  const printed = [];
   const origin = await new Promise((resolve, reject) => {
     createInterface({ input: child.stdout }).on("line", (line) => {
+      printed.push(line);
       const [, address] = /running at (\S+)/.exec(line) ?? [];
       if (address) resolve(address);
     });
@@ -27,7 +29,7 @@ export const spawnServer = async (env) => {
     child.kill(signal);
     return exited;
   };
-  return { pid: child.pid, origin, apiUrl: `${origin}/api`, stop };
+  return { pid: child.pid, origin, apiUrl: `${origin}/api`, printed, stop };
 };
 
 /** Runs the command line on the data that `env` names, to `{code, stdout, stderr}`. */

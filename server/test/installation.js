@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
@@ -8,6 +9,9 @@ import { createClient } from "./client.js";
 import { DARTMOOR, loadPlaces } from "./places.js";
 import { viewingRequest } from "./viewings.js";
 
+export const RELEASE_FIXTURES = fileURLToPath(new URL("./fixtures", import.meta.url));
+
+// The fixtures of past releases hold these, so they cannot change.
 export const PASSWORD = "correct horse battery";
 export const BUYER = "buyer@example.com";
 export const EDITOR = "editor@example.com";

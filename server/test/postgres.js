@@ -54,7 +54,7 @@ export const startPostgres = async ({ durable = false, under = tmpdir() } = {}) 
     run(path.join(binaries, name), ["-D", dir, ...args], { ...user, cwd: dir });
   const options = `-p ${port} -h 127.0.0.1 -k '' -N 300 ${durable ? "" : "-F"}`;
   const resume = () => tool("pg_ctl", "-w", "-l", path.join(dir, "log"), "-o", options, "start");
-  const pause = () => tool("pg_ctl", "-w", "-m", "immediate", "stop");
+  const pause = (mode = "immediate") => tool("pg_ctl", "-w", "-m", mode, "stop");
   const stop = async () => {
     if (existsSync(path.join(dir, "postmaster.pid"))) await pause();
     await rm(dir, { recursive: true, force: true });
