@@ -8,8 +8,7 @@ const SAVED = { savedPriceGbp: 400_000, savedStatus: "available" };
 const press = async (name, role = "button") =>
   fireEvent.press(await screen.findByRole(role, { name }));
 const titles = () =>
-  listRows("favourite")
-    .map((card) => within(card).getByText(/^Plot /).props.children);
+  listRows("favourite").map((card) => within(card).getByText(/^Plot /).props.children);
 
 const setUp = async () => {
   const server = await startServer();
@@ -72,6 +71,21 @@ test("a changed plot rises to the top with a badge, which opening it clears on t
 
   await server.change.plot(plots[0].id, { status: "reserved" });
   await screen.findByText("Now reserved");
+});
+
+test("pulling the list brings new prices and another phone's changes, with the stream blocked", async () => {
+  const { server, plots, buyer, app } = await withSavedPlots();
+  await server.faults.blockStream();
+  const next = await app.restart();
+  await screen.findByText("2 saved plots");
+  const { default: queryClient } = next.require("services/api/queryClient");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await server.change.plot(plots[0].id, { priceGbp: 390_000 });
+  await buyer.delete(`/favourites/${plots[1].id}`);
+
+  screen.getByTestId("favourites").props.refreshControl.props.onRefresh();
+  await screen.findByText("£390,000");
+  await screen.findByText("1 saved plot");
 });
 
 test("Undo brings a removed favourite back as it was", async () => {

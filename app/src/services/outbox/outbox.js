@@ -33,7 +33,8 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
     try {
       await send(entry, { signedInAs: entry.ownerId });
     } catch (error) {
-      if (!error.isRefusal) throw error;
+      // No buyer's route answers 403, so it comes from something on the way and may pass.
+      if (!error.isRefusal || error.status === 403) throw error;
       await onRefused(entry, error);
     }
     store.dispatch(entriesRemoved([entry.id]));
@@ -84,7 +85,7 @@ export const enqueue = async (kind, payload, ownerId = selectUserId(store.getSta
 /**
  * Sends until the returned function is called. `senders` maps each kind to:
  * - `send(entry, requestOptions)`, which may be repeated after a lost reply;
- * - `onRefused(entry, error)`, for a 4xx, after which the entry is dropped;
+ * - `onRefused(entry, error)`, when the server says no, after which the entry is dropped;
  * - `needsOwner`, to hold entries until their owner is signed in. Otherwise they go as a guest's.
  */
 export const runOutbox = (senders) => {

@@ -36,7 +36,7 @@ test("what was confirmed offline survives a kill, and goes in order on the next 
   expect(await savedIds()).toEqual([plots[1].id]);
 });
 
-test.each([{ status: 500 }, { status: 429 }, { html: true }, { drop: true }])(
+test.each([{ status: 500 }, { status: 403 }, { status: 429 }, { html: true }, { drop: true }])(
   "an entry that meets %j is kept, and is retried without being asked",
   async (fault) => {
     const { server, plots, app, savedIds, savePlot } = await setUp();
