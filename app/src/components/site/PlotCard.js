@@ -1,11 +1,11 @@
-import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/plots";
 import { formatSquareFeet } from "@new-homes/domain/units";
 import { dotted } from "@new-homes/domain/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { softShadow } from "../../constants/theme";
-import StatusPill from "../plot/StatusPill";
+import PriceAndStatus from "../plot/PriceAndStatus";
 import Icon from "../ui/Icon";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
@@ -33,14 +33,7 @@ const PlotCard = ({ plot }) => {
               formatSquareFeet(plot.areaM2),
             )}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 pt-1">
-            {plot.status !== "sold" && (
-              <Text variant="price" className="shrink">
-                {plotPriceLabel(plot)}
-              </Text>
-            )}
-            <StatusPill status={plot.status} />
-          </View>
+          <PriceAndStatus plot={plot} variant="price" className="pt-1" />
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
