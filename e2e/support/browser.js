@@ -6,13 +6,21 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 export const TABLET = { width: 820, height: 1180 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+/** Loopback under a name that the browser does not trust, like a laptop's on a home network. */
+export const LAN_HOST = "laptop.test";
+
 // Generous, because only a failing test waits this long.
 const PATIENCE_MS = 30_000;
 
 export const launchBrowser = async () =>
   chromium.launch({
     executablePath: await findBrowser(),
-    args: ["--disable-gpu", "--disable-quic", "--lang=en-GB"],
+    args: [
+      "--disable-gpu",
+      "--disable-quic",
+      "--lang=en-GB",
+      `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
+    ],
     // On Linux the date field takes its order from here.
     env: { ...process.env, LANGUAGE: "en_GB" },
   });

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createClient } from "../test/client.js";
 import { spawnServer } from "../test/command.js";
-import { BUYER, PASSWORD, signIn, tinyPicture } from "../test/installation.js";
+import { BUYER, PASSWORD, signIn } from "../test/installation.js";
+import { blankPicture } from "../test/pictures.js";
 import { DARTMOOR, loadPlaces, placeAt } from "../test/places.js";
 import { startServer } from "../test/server.js";
 import { createStorage } from "../test/storage.js";
@@ -34,7 +35,7 @@ test("what one instance changes, another does not answer from memory", async (t)
   const second = await startServer(t, { sharing: first });
   const editor = await first.make.editor();
 
-  const { url } = (await editor.post("/editor/media", fileForm(await tinyPicture()))).body;
+  const { url } = (await editor.post("/editor/media", fileForm(await blankPicture()))).body;
   assert.equal((await fetch(second.origin + url)).status, 200);
 
   const { id } = await first.make.development(DARTMOOR);

@@ -4,6 +4,7 @@ import { createClient } from "../test/client.js";
 import { spawnServer } from "../test/command.js";
 import { freePort } from "../test/postgres.js";
 import { startServer } from "../test/server.js";
+import { createStorage } from "../test/storage.js";
 import { openStream } from "../test/stream.js";
 
 const failsWith = (env, message) =>
@@ -59,3 +60,11 @@ test("each write is logged as JSON, with nothing that a person typed", async (t)
   assert.deepEqual([route, statusCode], ["/api/auth/register", 201]);
   assert.doesNotMatch(server.printed.join(), /erin|horse/);
 });
+
+if (process.env.TEST_DATABASE_URL) {
+  test("a database that cannot hold every character is refused at the start", async (t) => {
+    const { env, remove } = await createStorage(undefined, "template template0 encoding 'LATIN1'");
+    t.after(remove);
+    await failsWith(env, "DATABASE_URL must name a UTF8 database, and this one is LATIN1.");
+  });
+}

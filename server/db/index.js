@@ -2,7 +2,7 @@ import { mkdir } from "node:fs/promises";
 import { Kysely } from "kysely";
 import { OperatorError } from "../OperatorError.js";
 import { migrate } from "./migrate.js";
-import { postgresDialect } from "./postgres.js";
+import { assertHoldsAnyText, postgresDialect } from "./postgres.js";
 import { sqliteDialect } from "./sqlite.js";
 
 const connect = async ({ databaseUrl, dataDir }) => {
@@ -10,6 +10,7 @@ const connect = async ({ databaseUrl, dataDir }) => {
   const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir);
   const db = new Kysely({ dialect });
   try {
+    if (databaseUrl) await assertHoldsAnyText(db);
     await migrate(db);
     return db;
   } catch (error) {

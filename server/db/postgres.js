@@ -1,5 +1,6 @@
-import { PostgresAdapter, PostgresDialect } from "kysely";
+import { PostgresAdapter, PostgresDialect, sql } from "kysely";
 import pg from "pg";
+import { OperatorError } from "../OperatorError.js";
 
 /** The system's own wait before it probes a silent connection is two hours. */
 export const CONNECTION_OPTIONS = {
@@ -9,6 +10,13 @@ export const CONNECTION_OPTIONS = {
 };
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Any other encoding would work until the first name or emoji that it has no letter for. */
+export const assertHoldsAnyText = async (db) => {
+  const [{ server_encoding: encoding }] = (await sql`show server_encoding`.execute(db)).rows;
+  if (["UTF8", "SQL_ASCII"].includes(encoding)) return;
+  throw new OperatorError(`DATABASE_URL must name a UTF8 database, and this one is ${encoding}.`);
+};
 
 // pg reports a lost connection twice: to the query that needs it, and as an event that would end
 // the process if nothing listened. The pool drops that connection and opens another when asked.

@@ -5,7 +5,7 @@ import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import fc from "fast-check";
 import { inBatches } from "../db/queries.js";
-import { tinyPicture } from "../test/installation.js";
+import { blankPicture } from "../test/pictures.js";
 import { encodeJunk, junkHeader, junkText, junkValue } from "../test/junk.js";
 import {
   exampleRequest,
@@ -36,7 +36,7 @@ const asUpload = (content) => ({
 
 const uploadFor = async ({ path }) => {
   if (path.endsWith("/price-list")) return asUpload("Plot,Price,Status\n1,440000,Available\n");
-  return path === "/api/editor/media" ? asUpload(await tinyPicture()) : undefined;
+  return path === "/api/editor/media" ? asUpload(await blankPicture()) : undefined;
 };
 
 const encodeBody = ({ upload, body }) =>

@@ -6,7 +6,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { createClient } from "../test/client.js";
 import { MAIN, runCommand } from "../test/command.js";
-import { tinyPicture } from "../test/installation.js";
+import { blankPicture } from "../test/pictures.js";
 import { freePort, startPostgres } from "../test/postgres.js";
 import { startServer } from "../test/server.js";
 import { mountSmallDisk } from "../test/smallDisk.js";
@@ -38,7 +38,7 @@ test("on a full disk buyers still read, saves say why they fail, and all recover
   await setup.close();
   const server = await serveWithLog(env, onDisk("log"));
   const editor = createClient(server.apiUrl, writers.token);
-  const upload = async () => editor.post("/editor/media", fileForm(await tinyPicture()));
+  const upload = async () => editor.post("/editor/media", fileForm(await blankPicture()));
 
   const stopWriting = writers.start(server);
   try {

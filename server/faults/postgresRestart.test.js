@@ -46,7 +46,9 @@ const restartUnderLoad = async (t) => {
   await writers.assertNothingLost(server);
   const { cursor } = (await guest.get("/plots")).body;
   await until(() => stream.events.some(({ data }) => data.cursor === cursor));
-  assert.equal(await server.stop(), 0);
+
+  await cluster.pause();
+  assert.equal(await server.stop(), 0, "It must be able to stop while PostgreSQL is away");
 };
 
 if (process.env.TEST_DATABASE_URL) {

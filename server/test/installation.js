@@ -1,11 +1,10 @@
 import assert from "node:assert/strict";
 import { fileURLToPath } from "node:url";
-import sharp from "sharp";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
-import { savePicture } from "../media/pictureStore.js";
 import { optIn } from "./alerts.js";
 import { createClient } from "./client.js";
+import { makePicture } from "./pictures.js";
 import { DARTMOOR, loadPlaces } from "./places.js";
 import { viewingRequest } from "./viewings.js";
 
@@ -28,20 +27,15 @@ const succeed = async (request) => {
   return body;
 };
 
-export const tinyPicture = () =>
-  sharp({ create: { width: 8, height: 6, channels: 3, background: "green" } })
-    .png()
-    .toBuffer();
-
 /** Uses every feature once, which leaves a row in every table. */
 export const fillEveryTable = async (server) => {
   const { db, make, change } = server;
-  const url = await savePicture(server.settings.mediaDir, await tinyPicture());
+  const url = await makePicture(server);
   const development = await make.development({
     ...DARTMOOR,
     name: "Siân’s Meadow 🏡",
     heroMediaUrl: url,
-    plots: [{ plotNumber: "007" }, { plotNumber: "12A", status: "sold" }, {}],
+    plots: [{ plotNumber: "007" }, { plotNumber: "12A", status: "sold" }, { plotNumber: "13" }],
     daysAgo: 2,
   });
   const [saved, , deleted] = development.plots;

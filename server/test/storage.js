@@ -14,12 +14,12 @@ const administer = async (clusterUrl, statement) => {
  * An empty data folder, with an empty PostgreSQL database where there is a cluster to make it in.
  * `env` points a server or a command at them.
  */
-export const createStorage = async (clusterUrl = process.env.TEST_DATABASE_URL) => {
+export const createStorage = async (clusterUrl = process.env.TEST_DATABASE_URL, options = "") => {
   const dataDir = await mkdtemp(path.join(tmpdir(), "new-homes-test-"));
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const env = { DATA_DIR: dataDir, DATABASE_URL: "" };
   if (clusterUrl) {
-    await administer(clusterUrl, `create database ${name}`);
+    await administer(clusterUrl, `create database ${name} ${options}`);
     env.DATABASE_URL = Object.assign(new URL(clusterUrl), { pathname: name }).href;
   }
   const remove = async () => {
