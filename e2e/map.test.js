@@ -4,7 +4,9 @@ import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
 import { DESKTOP, PHONE, SMALL_PHONE, TABLET } from "./support/browser.js";
+import { fingersOn, spread } from "./support/fingers.js";
 import { eventually, rowsOf } from "./support/lists.js";
+import { untilStored } from "./support/network.js";
 import { press, see, seeNo } from "./support/see.js";
 
 const WINCHESTER = { name: "Larkfield Rise", town: "Winchester", lat: 51.06, lng: -1.31 };
@@ -99,6 +101,34 @@ test("pins that would collide cluster, and a tap parts even two at one position"
   await page.getByRole("heading", { name: "Phase Two" }).first().waitFor();
 });
 
+test("a pinch parts a cluster, and a finger raises the sheet and scrolls it to its end", async (t) => {
+  const far = Array.from({ length: 8 }, (_, n) => ({
+    name: `Far ${n}`,
+    lat: 51.06,
+    lng: -2.3 - n / 100,
+  }));
+  const [server] = await serverWith(t, WINCHESTER, { ...POOLE, lat: 51.06, lng: -1.2 }, ...far);
+  const page = await openApp(server, "/", { hasTouch: true, isMobile: true });
+  const fingers = await fingersOn(page);
+  const swipe = async (from, to) => {
+    await fingers.down(from);
+    await fingers.moveTo(to);
+    await fingers.up();
+  };
+
+  const { x, y } = await pins(page, "2 developments").boundingBox();
+  await swipe(spread({ x: x - 20, y: y + 60 }, 30), spread({ x: x - 60, y: y + 60 }, 150));
+  await pins(page, "Larkfield Rise").waitFor();
+
+  await swipe([{ x: 195, y: 700 }], [{ x: 195, y: 200 }]);
+  await page.getByRole("button", { name: "Show the map" }).waitFor();
+  await eventually(async () => {
+    await swipe([{ x: 195, y: 700 }], [{ x: 195, y: 200 }]);
+    const last = page.getByTestId("development-row").filter({ hasText: "Far 7" });
+    assert.ok((await last.boundingBox({ timeout: 100 })).y < 680);
+  });
+});
+
 test("rows mark recent releases and running offers", async (t) => {
   const [server, recent] = await serverWith(
     t,
@@ -180,18 +210,21 @@ test("Near me, when denied, shows the southern region and a toast", async (t) =>
 test("the empty map gains a release by itself, and marks one made while away", async (t) => {
   const [server] = await serverWith(t);
   const page = await openApp(server);
+  const untilSeen = ({ releasedAt }) => untilStored(page, `newestReleasedAt":"\\"${releasedAt}`);
   await see(page, "No developments yet");
   await assertAccessible(page);
 
-  await server.make.development(WINCHESTER);
+  const first = await server.make.development(WINCHESTER);
   await pins(page, /Larkfield Rise.*new since you last looked/).click({ trial: true });
 
+  await untilSeen(first);
   await page.goto("about:blank");
-  await server.make.development(POOLE);
+  const second = await server.make.development(POOLE);
   await page.goto("/");
   await press(page, "1 new since you last looked");
   await firstRowIs(page, /Released since you last looked\s+Harbour Reach/);
 
+  await untilSeen(second);
   await page.reload();
   await pins(page, "Harbour Reach").waitFor();
   await seeNo(page, /since you last looked/);

@@ -5,6 +5,8 @@ import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
 import { SMALL_PHONE } from "./support/browser.js";
 import { eventually, rowsOf } from "./support/lists.js";
+import { loseSignal, untilStored } from "./support/network.js";
+import { renderedDuring } from "./support/renders.js";
 import { openTab, press, see, seeNo } from "./support/see.js";
 
 const seePlots = (page, ...numbers) =>
@@ -54,6 +56,7 @@ test("choices come from the data, count as they are made, and survive a restart"
   await press(page, "Show 2 plots");
   await seePlots(page, 7, 4);
 
+  await untilStored(page, ":[3]");
   await page.reload();
   await seePlots(page, 7, 4);
   await press(page, "Remove 3 beds");
@@ -109,15 +112,16 @@ test("it stays current without downloading everything again, and works offline",
   await server.change.plot(larkfield.plots[3].id, { priceGbp: 380_000 });
   await seePlots(page, 4, 7, 3, 2, 1);
 
-  server.faults.requests.length = 0;
+  await untilStored(page, "380000");
   await page.goto("about:blank");
+  server.faults.requests.length = 0;
   await server.change.plot(larkfield.plots[1].id, { status: "available" });
   await page.goto("/search");
   await seePlots(page, 2, 4, 7, 3, 1);
   const syncs = server.faults.requests.filter(({ url }) => url.startsWith("/api/plots"));
   assert.ok(syncs.length > 0 && syncs.every(({ url }) => url.includes("since=")));
 
-  server.faults.add({ drop: true });
+  await loseSignal(server, page);
   await page.goto("/");
   await openTab(page, "Search");
   await see(page, /^Offline – prices and availability as of/);
@@ -125,4 +129,29 @@ test("it stays current without downloading everything again, and works offline",
   await press(page, "Romsey", "checkbox");
   await press(page, "Show 1 plot");
   await seePlots(page, 7);
+});
+
+test("a long list holds only the rows in view, and one change redraws one of them", async (t) => {
+  const server = await startServer(t);
+  const { plots } = await server.make.development({ plots: Array(300).fill({}) });
+  const page = await openApp(server, "/search");
+  const rows = page.getByTestId("plot-row");
+  await see(page, /^Plot 7 /);
+
+  const rendered = await renderedDuring(rows.filter({ hasText: /Plot [1-5] / }), async () => {
+    await server.change.plot(plots[0].id, { priceGbp: 449_000 });
+    await see(page, "£449,000");
+  });
+  assert.equal(rendered.length, 1);
+
+  await rows.first().hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 8000);
+    assert.match((await rowsOf(page, "plot-row")).at(-1), /Plot 300 /);
+  });
+  assert.ok((await rows.count()) < 20);
+
+  await press(page, "Filters");
+  await page.getByRole("textbox", { name: "Maximum price" }).fill("449k");
+  await seePlots(page, 1);
 });

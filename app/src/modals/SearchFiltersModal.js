@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { NO_FILTERS } from "@new-homes/domain/plotFilters";
+import { filterChoices, NO_FILTERS } from "@new-homes/domain/plotFilters";
 import { countOf } from "@new-homes/domain/words";
-import { useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,12 +28,25 @@ const Backdrop = (props) => (
 );
 
 /** Each choice takes effect at once, so however the sheet is closed, nothing is lost. */
-const SearchFiltersModal = ({ search: { matches, filters, setFilters, getChoices }, onClose }) => {
+const SearchFiltersModal = ({ search, onClose }) => {
+  const { plots, developments, matches, filters, setFilters, toggle } = search;
   const sheet = useRef(null);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const prices = usePriceFields(filters, setFilters);
-  const group = { choices: getChoices(), filters, onChange: setFilters };
+  // A choice that has left the catalogue stays on offer until the sheet closes, to be turned off.
+  const [openedWith] = useState(filters);
+  const choices = useMemo(
+    () =>
+      filterChoices({ plots, towns: developments.map(({ town }) => town), filters: openedWith }),
+    [plots, developments, openedWith],
+  );
+  const group = (list) => ({
+    list,
+    choices: choices[list],
+    chosen: filters[list],
+    onToggle: toggle,
+  });
 
   const raise = () => sheet.current.expand();
   const reset = () => {
@@ -82,9 +95,9 @@ const SearchFiltersModal = ({ search: { matches, filters, setFilters, getChoices
             >
               {/* First, and raised on focus, so that the keyboard never covers it. */}
               <PriceRange prices={prices} onFocus={raise} />
-              <ChoiceGroup title="Bedrooms" icon="bed-outline" list="bedrooms" {...group} />
-              <ChoiceGroup title="Status" icon="key-outline" list="statuses" {...group} />
-              <ChoiceGroup title="Town" icon="location-outline" list="towns" {...group} />
+              <ChoiceGroup title="Bedrooms" icon="bed-outline" {...group("bedrooms")} />
+              <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
+              <ChoiceGroup title="Town" icon="location-outline" {...group("towns")} />
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetFrame>

@@ -12,14 +12,14 @@ import SearchFiltersModal from "../modals/SearchFiltersModal";
 
 const SearchScreen = () => {
   const search = usePlotSearch();
-  const { matches, hasPlots, filters, setFilters } = search;
+  const { plots, matches, filters, setFilters } = search;
   const [isChoosing, setChoosing] = useState(false);
   const isFocused = useIsFocused();
 
   return (
     <Page>
       <PageTitle title="Search">
-        {hasPlots && (
+        {plots.length > 0 && (
           <Button
             label="Filters"
             icon="options-outline"

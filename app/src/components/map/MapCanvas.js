@@ -39,7 +39,8 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
 
   useEffect(() => {
     if (isFollowing.current) surfaceRef.current?.moveTo(fitted);
-  }, [fitted]);
+    // The same camera shows something else once the edges move.
+  }, [fitted, edges]);
 
   const stopFollowing = useCallback(() => {
     isFollowing.current = false;

@@ -4,7 +4,7 @@
 const WORLD_SIZE = 256;
 const RADIANS = Math.PI / 180;
 
-export const MIN_ZOOM = 5;
+export const MIN_ZOOM = 6;
 export const MAX_ZOOM = 18;
 
 /** Where a position lies, in points, on a map of the whole world at this zoom. */

@@ -1,7 +1,9 @@
 import BottomSheet, { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
-import { createContext, use, useCallback, useMemo, useRef } from "react";
+import { createContext, use, useCallback, useMemo, useRef, useState } from "react";
 import { BackHandler, Platform, View } from "react-native";
+import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import Grabber from "../ui/Grabber";
 import plainSheet from "../ui/plainSheet";
 import SheetFrame from "../ui/SheetFrame";
@@ -44,6 +46,16 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   const scrollable = useBottomSheetScrollableCreator();
   const isFull = stop === STOPS.full;
 
+  // The sheet's own onChange says nothing of a drag that goes all the way to a stop.
+  const [firstStop] = useState(stop);
+  const index = useSharedValue(firstStop);
+  useAnimatedReaction(
+    () => Math.round(index.get()),
+    (nearest, before) => {
+      if (nearest !== before && nearest >= STOPS.low) scheduleOnRN(onStop, nearest);
+    },
+  );
+
   useFocusEffect(
     useCallback(() => {
       if (!isFull || Platform.OS !== "android") return undefined;
@@ -62,12 +74,12 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
         <BottomSheet
           {...plainSheet}
           ref={sheet}
-          index={stop}
+          index={firstStop}
           snapPoints={snapPoints}
           animateOnMount={false}
           animatedPosition={position}
           handleComponent={Handle}
-          onChange={onStop}
+          animatedIndex={index}
         >
           {/* In a browser the list draws every row unless something limits its height. */}
           <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>

@@ -1,22 +1,23 @@
-import { CHOICE_LABELS, toggleChoice } from "@new-homes/domain/plotFilters";
+import { CHOICE_LABELS } from "@new-homes/domain/plotFilters";
+import { memo } from "react";
 import { View } from "react-native";
 import Chip from "../ui/Chip";
 import FilterSection from "./FilterSection";
 
 /** Chips for one of the filters' lists: "towns", "bedrooms" or "statuses". */
-const ChoiceGroup = ({ list, choices, filters, onChange, ...section }) => (
+const ChoiceGroup = ({ list, choices, chosen, onToggle, ...section }) => (
   <FilterSection {...section}>
     <View className="flex-row flex-wrap gap-x-2">
-      {choices[list].map((value) => (
+      {choices.map((value) => (
         <Chip
           key={value}
           label={CHOICE_LABELS[list](value)}
-          isChosen={filters[list].includes(value)}
-          onPress={() => onChange(toggleChoice(filters, list, value))}
+          isChosen={chosen.includes(value)}
+          onPress={() => onToggle(list, value)}
         />
       ))}
     </View>
   </FilterSection>
 );
 
-export default ChoiceGroup;
+export default memo(ChoiceGroup);

@@ -8,10 +8,14 @@ import EmptyState from "../ui/EmptyState";
 import List from "../ui/List";
 import LoadFailed from "../ui/LoadFailed";
 
-const NoRows = ({ search: { isLoading, error, hasPlots, setFilters }, refresh, isRefreshing }) => {
+// A change of filter redraws every row that the list holds, so it holds few beyond those in view.
+const DRAW_AHEAD = 150;
+const SPARE_ROWS = 4;
+
+const NoRows = ({ search: { isLoading, error, plots, setFilters }, refresh, isRefreshing }) => {
   if (isLoading) return <PlotRowsSkeleton />;
   if (error) return <LoadFailed what="the plots" onRetry={refresh} isRetrying={isRefreshing} />;
-  return hasPlots ? (
+  return plots.length > 0 ? (
     <EmptyState
       icon="search-outline"
       title="No plots match"
@@ -43,6 +47,8 @@ const SearchResults = ({ search }) => {
       ref={list}
       testID="search-results"
       data={matches}
+      drawDistance={DRAW_AHEAD}
+      maxItemsInRecyclePool={SPARE_ROWS}
       keyExtractor={(plot) => plot.id}
       renderItem={({ item: plot }) => (
         <PlotRow plot={plot} place={placeOf(developmentsById.get(plot.developmentId))} />

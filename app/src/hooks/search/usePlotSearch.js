@@ -1,11 +1,15 @@
-import { filterChoices, matchesFilters, sortForSearch } from "@new-homes/domain/plotFilters";
-import { useMemo } from "react";
+import { matchesFilters, sortForSearch } from "@new-homes/domain/plotFilters";
+import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";
+import {
+  choiceToggled,
+  filtersChanged,
+  selectSearchFilters,
+} from "../../redux/slices/searchFiltersSlice";
 import useAllPlots from "../catalogue/useAllPlots";
 import useDevelopments from "../catalogue/useDevelopments";
 
-/** The stored filters, what they can be set to, and the plots that match them, in order. */
+/** The stored filters, and the plots that match them, in order. */
 const usePlotSearch = () => {
   const { plots, isLoading, error } = useAllPlots();
   const { developments } = useDevelopments();
@@ -18,22 +22,20 @@ const usePlotSearch = () => {
   );
   // Sorted before filtering, so that changing a filter costs one pass.
   const sorted = useMemo(() => sortForSearch(plots), [plots]);
-  const matches = useMemo(
-    () =>
-      sorted.filter((plot) =>
-        matchesFilters(plot, filters, developmentsById.get(plot.developmentId)?.town),
-      ),
-    [sorted, filters, developmentsById],
-  );
+  const matches = useMemo(() => {
+    const townOf = (plot) =>
+      filters.towns.length > 0 && developmentsById.get(plot.developmentId)?.town;
+    return sorted.filter((plot) => matchesFilters(plot, filters, townOf(plot)));
+  }, [sorted, filters, developmentsById]);
 
   return {
-    matches,
-    hasPlots: plots.length > 0,
+    plots,
+    developments,
     developmentsById,
+    matches,
     filters,
     setFilters: (next) => dispatch(filtersChanged(next)),
-    getChoices: () =>
-      filterChoices({ plots, towns: developments.map(({ town }) => town), filters }),
+    toggle: useCallback((list, value) => dispatch(choiceToggled({ list, value })), [dispatch]),
     isLoading,
     error,
   };
