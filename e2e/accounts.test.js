@@ -5,6 +5,7 @@ import { startMailbox } from "../server/test/mailbox.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
+import { untilStored } from "./support/network.js";
 import { press, see } from "./support/see.js";
 import { fillCredentials, signIn } from "./support/signIn.js";
 
@@ -28,6 +29,7 @@ test("a buyer registers, stays signed in, signs out and in, and deletes the acco
   await see(page, SAM.email);
   await page.waitForURL("**/account");
 
+  await untilStored(page, SAM.email);
   await page.reload();
   await see(page, SAM.email);
   await assertAccessible(page);
@@ -75,4 +77,18 @@ test("without a mail server, the app says whom to contact, as the privacy notice
   await page.goto("/privacy");
   await see(page, /what we hold about you, contact help@example.com/);
   await assertAccessible(page);
+});
+
+test("signing out in one tab signs out the others", async (t) => {
+  const server = await startServer(t);
+  await saveAccount(server.db, SAM);
+  const first = await openApp(server, "/account");
+  await signIn(first, SAM);
+  await untilStored(first, SAM.email);
+  const second = await first.context().newPage();
+  await second.goto("/account");
+
+  await press(second, "Sign out");
+
+  await see(first, "You’ve been signed out");
 });

@@ -25,10 +25,11 @@ const UNSENT_QUESTION = {
 const useAccountActions = () => {
   const confirm = useConfirm();
   const hasUnsent = useUnsentFavourites();
-  const leaving = useMutation({
-    mutationFn: signOut,
-    onSuccess: () => showToast("You’re signed out"),
-  });
+  const leave = async () => {
+    if (hasUnsent && !(await confirm(UNSENT_QUESTION))) return;
+    await signOut();
+    showToast("You’re signed out");
+  };
   const deleting = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast("Your account has been deleted"),
@@ -36,9 +37,8 @@ const useAccountActions = () => {
       showToast(message, { title: "We couldn’t delete your account", icon: "alert-circle" }),
   });
   return {
-    signOut: async () => (!hasUnsent || (await confirm(UNSENT_QUESTION))) && leaving.mutate(),
+    signOut: leave,
     deleteAccount: async () => (await confirm(DELETE_QUESTION)) && deleting.mutate(),
-    isSigningOut: leaving.isPending,
     isDeleting: deleting.isPending,
   };
 };

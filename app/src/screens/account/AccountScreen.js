@@ -22,22 +22,21 @@ const LastSynced = () => {
 };
 
 const LeavingRows = () => {
-  const { signOut, deleteAccount, isSigningOut, isDeleting } = useAccountActions();
-  const disabled = isSigningOut || isDeleting;
+  const { signOut, deleteAccount, isDeleting } = useAccountActions();
   return (
     <>
       <SectionHeading>Your account</SectionHeading>
       <MenuRow
         icon="trash-outline"
         label={isDeleting ? "Deleting…" : "Delete account"}
-        disabled={disabled}
+        disabled={isDeleting}
         onPress={deleteAccount}
       />
       <MenuRow
         icon="log-out-outline"
-        label={isSigningOut ? "Signing out…" : "Sign out"}
+        label="Sign out"
         tone="danger"
-        disabled={disabled}
+        disabled={isDeleting}
         onPress={signOut}
       />
     </>

@@ -7,10 +7,8 @@ import createVault from "../storage/createVault";
 
 const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
 const RENEWAL_GAP_MS = 60 * 1000;
-const SIGN_OUT_WAIT_MS = 3000;
 
 const tokenVault = createVault("session-token.v1");
-const signOutTasks = new Set();
 let store;
 /** `{token, user, issuedAt}`, or null for a guest. */
 let current = null;
@@ -38,6 +36,8 @@ export const endSession = async (reason, user = selectUser(store.getState())) =>
 /** Call once the store is restored, and before any request that needs the token. */
 export const startSession = async (appStore) => {
   store = appStore;
+  // On a shared computer, signing out in one tab must not leave another signed in.
+  tokenVault.onErasedElsewhere(() => endSession("expired"));
   current = await tokenVault
     .read()
     .then((token) => token && readToken(token))
@@ -46,25 +46,8 @@ export const startSession = async (appStore) => {
   if (current?.user.id !== selectUser(store.getState())?.id) await endSession("expired");
 };
 
-/** `task(user)` runs when someone chooses to sign out, while their token still works. */
-export const beforeSignOut = (task) => {
-  signOutTasks.add(task);
-  return () => signOutTasks.delete(task);
-};
-
-/** Waits only briefly for the tasks: signing out has to work with no signal. */
-export const signOut = async () => {
-  const user = selectUser(store.getState());
-  const run = async (task) => task(user);
-  const tasks = [...signOutTasks].map((task) =>
-    run(task).catch((error) => reportError(error, "sign-out")),
-  );
-  let timer;
-  const patience = new Promise((resolve) => (timer = setTimeout(resolve, SIGN_OUT_WAIT_MS)));
-  await Promise.race([Promise.all(tasks), patience]);
-  clearTimeout(timer);
-  await endSession("chosen", user);
-};
+/** Needs no signal: the features that hold an account's data tidy up after `signedOut`. */
+export const signOut = () => endSession("chosen");
 
 export const deleteAccount = async () => {
   // Read first: another request's 401 can end the session before this answer arrives.

@@ -9,6 +9,8 @@ const createVault = (key) => ({
   read: () => SecureStore.getItemAsync(key, OPTIONS),
   write: (secret) => SecureStore.setItemAsync(key, secret, OPTIONS),
   erase: () => SecureStore.deleteItemAsync(key, OPTIONS),
+  // Only a browser has other tabs.
+  onErasedElsewhere: () => {},
 });
 
 export default createVault;

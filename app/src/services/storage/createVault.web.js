@@ -3,6 +3,11 @@ const createVault = (key) => ({
   read: async () => localStorage.getItem(key),
   write: async (secret) => localStorage.setItem(key, secret),
   erase: async () => localStorage.removeItem(key),
+  onErasedElsewhere: (listener) =>
+    window.addEventListener(
+      "storage",
+      (event) => event.key === key && !event.newValue && listener(),
+    ),
 });
 
 export default createVault;
