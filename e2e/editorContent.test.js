@@ -144,12 +144,12 @@ test("a price list shows its errors, sets warnings apart, and is previewed again
 
   await server.change.plot(development.plots[0].id, { priceGbp: 445_000 });
   await press(page, "Apply");
-  await answer(page, "Apply");
+  await answer(page, "Apply the list");
   await see(page, "£445,000 → £440,000");
   assert.equal((await stored()).plots.length, 2);
 
   await press(page, "Apply");
-  await answer(page, "Apply");
+  await answer(page, "Apply the list");
   await see(page, "3 plots updated");
   assert.deepEqual(
     (await stored()).plots.map(({ priceGbp, status }) => `${priceGbp} ${status}`),

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import useScreenTitle from "../../hooks/useScreenTitle";
 import Page from "../page/Page";
 import TopBar from "../page/TopBar";
@@ -11,9 +12,15 @@ const EditorPage = ({ title, subtitle, action, children }) => {
     <Page>
       <TopBar title={title}>{action && <Button isSmall {...action} />}</TopBar>
       {subtitle && (
-        <Text variant="caption" tone="slate" numberOfLines={1} className="px-4 pb-2 text-center">
-          {subtitle}
-        </Text>
+        // Tucked under the title, between the bar's buttons.
+        <View
+          className={`-mt-5 pb-2 pl-[66px] ${action ? "pr-[88px]" : "pr-[66px]"}`}
+          pointerEvents="none"
+        >
+          <Text variant="caption" tone="slate" numberOfLines={1} className="text-center">
+            {subtitle}
+          </Text>
+        </View>
       )}
       {children}
     </Page>

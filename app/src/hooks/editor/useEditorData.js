@@ -25,9 +25,9 @@ export const useHeldRecord = (records, id) => {
 /** Follows colleagues' saves for as long as the caller is mounted, and then forgets everything. */
 export const useEditorSession = () =>
   useEffect(() => {
-    const stopListening = onStreamEvent("plots", () => refreshEditorData());
+    const stops = ["hello", "plots"].map((name) => onStreamEvent(name, () => refreshEditorData()));
     return () => {
-      stopListening();
+      stops.forEach((stop) => stop());
       forgetEditorData();
     };
   }, []);

@@ -16,7 +16,11 @@ const questionFor = ({ changes, warnings }) => {
     sold.length > 0 && `${countOf(sold.length, "plot")} will be marked as sold, which is final.`,
   ].filter(Boolean);
   if (risks.length === 0) return null;
-  return { title: "Apply this price list?", message: risks.join(" "), confirmLabel: "Apply" };
+  return {
+    title: "Apply this price list?",
+    message: risks.join(" "),
+    confirmLabel: "Apply the list",
+  };
 };
 
 /** `list` is the chosen `{file, preview}`, and `step` is "reading", "applying" or null. */

@@ -35,8 +35,11 @@ const useRecordForm = (options) => {
     } catch (error) {
       const theirs = savedMeanwhile(error);
       if (!theirs) throw error;
-      const theirNames = differences(fields, before, theirs);
-      // A save that touched nothing on this form, such as a release, is no conflict.
+      const unlikeMine = differences(fields, theirs, values);
+      const theirNames = differences(fields, before, theirs).filter((name) =>
+        unlikeMine.includes(name),
+      );
+      // No conflict if that save touched nothing on this form, or was our own and its reply was lost.
       if (theirNames.length === 0) await saveOver(theirs, values);
       else setConflict({ theirs, theirNames, changes });
     }

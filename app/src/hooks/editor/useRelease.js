@@ -14,9 +14,10 @@ const beforeRelease = (development) => {
 };
 
 export const useRelease = (development) => {
-  const { id, name } = development;
+  const { id, name, updatedAt: expectedUpdatedAt } = development;
   const { run, isBusy } = useAction();
-  const change = (fields, options) => () => run(() => changeDevelopment(id, fields), options);
+  const change = (fields, options) => () =>
+    run(() => changeDevelopment(id, { ...fields, expectedUpdatedAt }), options);
   return {
     isBusy,
     publish: change(

@@ -1,5 +1,5 @@
 import { use } from "react";
-import { useFieldArray, useFormState, get } from "react-hook-form";
+import { get, useFieldArray, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { toInputs } from "../../../utils/editor/fieldKinds";
 import { floorFields, roomFields } from "../../../utils/editor/recordFields";
@@ -13,7 +13,7 @@ import RecordFormContext from "../form/RecordFormContext";
 
 const USUAL_FLOORS = ["Ground floor", "First floor", "Second floor", "Third floor"];
 
-/** A list in the form. `renderItem(field)` gets a function that gives one field of that item. */
+/** A list in the form. `renderItem(field, path)` lays out one item: `field(key)` is its control. */
 const Repeated = ({ name, noun, fields, className, defaultsAt, renderItem }) => {
   const { control } = use(RecordFormContext).form;
   const { fields: items, append, remove } = useFieldArray({ control, name });

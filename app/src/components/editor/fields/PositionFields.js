@@ -1,5 +1,6 @@
 import { use } from "react";
 import { useWatch } from "react-hook-form";
+import { Platform } from "react-native";
 import { SOUTHERN_REGION } from "../../../constants/region";
 import hasMap from "../../map/hasMap";
 import MapCanvas from "../../map/MapCanvas";
@@ -12,6 +13,14 @@ import PointPicker from "./PointPicker";
 
 /** About a metre. */
 const DECIMALS = 5;
+
+const MAP = Platform.select({
+  web: {
+    zoom: 10,
+    hint: "Tap where the development is. This map has no streets, so for an exact place type its coordinates.",
+  },
+  default: { zoom: 15, hint: "Zoom in, then tap where the development is." },
+});
 
 const PositionMap = () => {
   const { form, fields } = use(RecordFormContext);
@@ -30,6 +39,7 @@ const PositionMap = () => {
     <MapCanvas
       label="Map of the development’s position"
       fitTo={isPlaced ? [{ lat, lng }] : SOUTHERN_REGION}
+      maxFitZoom={MAP.zoom}
       onPress={place}
     >
       {isPlaced && (
@@ -48,12 +58,7 @@ const PositionFields = () => (
       <RecordField name="lng" />
     </FieldRow>
     {hasMap() && (
-      <PointPicker
-        label="Choose on the map"
-        icon="map-outline"
-        title="Position"
-        hint="Zoom in, then tap where the development is."
-      >
+      <PointPicker label="Choose on the map" icon="map-outline" title="Position" hint={MAP.hint}>
         <PositionMap />
       </PointPicker>
     )}

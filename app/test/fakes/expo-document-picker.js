@@ -1,0 +1,1 @@
+export const getDocumentAsync = jest.fn();

@@ -1,0 +1,3 @@
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: "compatible" };
+
+export const launchImageLibraryAsync = jest.fn();
