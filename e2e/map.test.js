@@ -232,6 +232,8 @@ test("the empty map gains a release by itself, and marks one made while away", a
 
 test("the list needs neither the map's download nor a first answer to succeed", async (t) => {
   const [server] = await serverWith(t, WINCHESTER);
+  // With the stream, the list would load by itself as soon as the server was mended.
+  server.faults.blockStream();
   const mendApi = server.faults.add({ drop: true });
   const mendMap = server.faults.add({ path: "createLeafletMap", drop: true });
   const page = await openApp(server);
@@ -239,10 +241,7 @@ test("the list needs neither the map's download nor a first answer to succeed", 
   await see(page, "We couldn’t load the map");
 
   mendApi();
-  await page
-    .getByTestId("development-list")
-    .getByRole("button", { name: "Retry" })
-    .dispatchEvent("click");
+  await press(page.getByTestId("development-list"), "Retry");
   await see(page, "From £450,000");
 
   mendMap();

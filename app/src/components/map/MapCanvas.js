@@ -20,8 +20,9 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
  * - `onPress({lat, lng})` for a tap on the map itself.
  * - `ref`: `moveTo({lat, lng, zoom?})`, `fit(positions)`, and `reset()` to return to `fitTo`.
  */
-const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, ...surface }) => {
-  const surfaceRef = useRef(null);
+const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, ...props }) => {
+  // Null until the map can take commands.
+  const [surface, setSurface] = useState(null);
   const isFollowing = useRef(true);
   const [size, onLayout] = useMeasuredSize();
   const reducesMotion = useReducedMotion();
@@ -38,9 +39,9 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   const camera = settled ?? fitted;
 
   useEffect(() => {
-    if (isFollowing.current) surfaceRef.current?.moveTo(fitted);
+    if (isFollowing.current) surface?.moveTo(fitted);
     // The same camera shows something else once the edges move.
-  }, [fitted, edges]);
+  }, [surface, fitted, edges]);
 
   const stopFollowing = useCallback(() => {
     isFollowing.current = false;
@@ -50,9 +51,9 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
     (target) => {
       stopFollowing();
       // Until the surface is ready there is nothing to animate, so it will open at the target.
-      (surfaceRef.current?.moveTo ?? setSettled)(target);
+      (surface?.moveTo ?? setSettled)(target);
     },
-    [stopFollowing],
+    [surface, stopFollowing],
   );
 
   useImperativeHandle(ref, () => ({
@@ -60,7 +61,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
     fit: (positions) => moveTo(cameraToFit(positions, view, maxFitZoom)),
     reset: () => {
       isFollowing.current = true;
-      surfaceRef.current?.moveTo(fitted);
+      surface?.moveTo(fitted);
     },
   }));
 
@@ -70,8 +71,8 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
     <View style={[{ flex: 1, overflow: "hidden" }, style]} onLayout={onLayout}>
       <MapContext value={context}>
         <MapSurface
-          {...surface}
-          ref={surfaceRef}
+          {...props}
+          ref={setSurface}
           camera={camera}
           size={size}
           insets={edges}

@@ -33,13 +33,16 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
   const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [isReady, setReady] = useState(false);
 
-  useImperativeHandle(ref, () =>
-    isReady
-      ? {
-          moveTo: (target) =>
-            map.current[reducesMotion ? "setCamera" : "animateCamera"](toGoogleCamera(target)),
-        }
-      : null,
+  useImperativeHandle(
+    ref,
+    () =>
+      isReady
+        ? {
+            moveTo: (target) =>
+              map.current[reducesMotion ? "setCamera" : "animateCamera"](toGoogleCamera(target)),
+          }
+        : null,
+    [isReady, reducesMotion],
   );
 
   const handleReady = () => {

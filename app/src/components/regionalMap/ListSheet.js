@@ -15,9 +15,16 @@ export const STOPS = { low: 0, half: 1, full: 2 };
 const HANDLE_HEIGHT = 25;
 
 const PEEK = 56;
+/** Enough for an empty or failed list to show its message and button whole. */
+const MESSAGE_HEIGHT = 332;
 
 /** The sheet's height at each stop. At either end, a little of the list or of the map stays in view. */
-export const sheetHeights = (height, top) => [PEEK, Math.round(height * 0.44), height - top - PEEK];
+export const sheetHeights = ({ height, top, hasMessage }) => {
+  const half = Math.round(
+    Math.max(height * 0.44, hasMessage ? Math.min(MESSAGE_HEIGHT, height * 0.7) : 0),
+  );
+  return [PEEK, half, height - top - PEEK];
+};
 
 // The sheet passes its handle no props of ours, and a new component each time would lose the focus.
 const IsFull = createContext(false);

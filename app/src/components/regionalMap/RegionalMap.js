@@ -14,7 +14,7 @@ import MapNotices from "./MapNotices";
 import { surroundings } from "./nearest";
 import YouAreHere from "./YouAreHere";
 
-const WIDE = 700;
+const WIDE = 660;
 /** Close enough to know the place, with the towns around it still in view. */
 const CLOSEST_FIT = 9.5;
 
@@ -33,7 +33,8 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
   });
 
   const hasPanel = width >= WIDE && width > height;
-  const heights = hasPanel ? [0, 0, 0] : sheetHeights(height, safe.top);
+  const hasMessage = !isLoading && developments.length === 0;
+  const heights = hasPanel ? [0, 0, 0] : sheetHeights({ height, top: safe.top, hasMessage });
   const insets = {
     top: safe.top + noticesHeight,
     right: safe.right,

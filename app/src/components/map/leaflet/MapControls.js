@@ -11,7 +11,7 @@ const MapControls = ({ insets, onZoom }) => (
     </View>
     <Text
       tone="sold"
-      className="absolute bottom-0.5 left-5"
+      className="absolute bottom-0.5 left-4 rounded-full bg-white/80 px-1.5"
       style={{ fontSize: 10, lineHeight: 14 }}
     >
       Natural Earth · GeoNames (CC BY 4.0)
