@@ -1,7 +1,7 @@
 import useNearMe from "../../hooks/map/useNearMe";
 import Page from "../page/Page";
 import PageTitle from "../page/PageTitle";
-import DevelopmentList from "./DevelopmentList";
+import DevelopmentList from "../developmentList/DevelopmentList";
 import NearMeButton from "./NearMeButton";
 
 /** The first screen of a phone build that has no Maps key. */

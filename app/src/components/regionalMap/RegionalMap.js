@@ -7,11 +7,11 @@ import useNearMe from "../../hooks/map/useNearMe";
 import { centreOf } from "../map/camera";
 import MapCanvas from "../map/MapCanvas";
 import DevelopmentPins from "./DevelopmentPins";
-import ListPanel, { PANEL_REACH } from "./ListPanel";
-import ListSheet, { sheetHeights, STOPS } from "./ListSheet";
+import ListPanel, { PANEL_REACH } from "../developmentList/ListPanel";
+import ListSheet, { sheetHeights, STOPS } from "../developmentList/ListSheet";
 import MapButtons from "./MapButtons";
 import MapNotices from "./MapNotices";
-import { surroundings } from "./nearest";
+import { surroundings } from "../developmentList/nearest";
 import YouAreHere from "./YouAreHere";
 
 const WIDE = 660;

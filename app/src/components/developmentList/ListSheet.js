@@ -8,7 +8,7 @@ import Grabber from "../ui/Grabber";
 import plainSheet from "../ui/plainSheet";
 import SheetFrame from "../ui/SheetFrame";
 import Touchable from "../ui/Touchable";
-import DevelopmentList from "./DevelopmentList";
+import DevelopmentList from "../developmentList/DevelopmentList";
 
 export const STOPS = { low: 0, half: 1, full: 2 };
 

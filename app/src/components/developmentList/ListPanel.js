@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { softShadow } from "../../constants/theme";
-import DevelopmentList from "./DevelopmentList";
+import DevelopmentList from "../developmentList/DevelopmentList";
 
 const WIDTH = 380;
 const MARGIN = 16;
