@@ -6,9 +6,14 @@ import { launchApp, startServer } from "../../../test/launchApp";
 
 const MAIN = "Offers and new developments";
 
-const switchNamed = (name) => screen.getByRole("switch", { name });
+// By label, and with both spellings of its props: the test library knows only iOS's switch.
+const switchNamed = (name) => screen.getByLabelText(name);
+const stateOf = (name) => {
+  const { value, on, disabled, enabled } = switchNamed(name).props;
+  return { isOn: on ?? value, isEnabled: enabled ?? !disabled };
+};
 const flip = async (name, isOn) => {
-  await waitFor(() => expect(switchNamed(name).props.disabled).toBeFalsy());
+  await waitFor(() => expect(stateOf(name).isEnabled).toBe(true));
   fireEvent(switchNamed(name), "valueChange", isOn);
 };
 const press = async (name, role = "button") =>
@@ -25,7 +30,7 @@ const openAs = async (server, path) => {
 test("permission is asked when a switch is turned on, and never at launch", async () => {
   const server = await startServer();
   const { app, buyer, centre } = await openAs(server, "/account");
-  await waitFor(() => expect(switchNamed(MAIN).props.disabled).toBeFalsy());
+  await waitFor(() => expect(stateOf(MAIN).isEnabled).toBe(true));
   expect(centre.timesAsked).toBe(0);
   expect(screen.queryByText("Enable in Settings")).toBeNull();
 
@@ -97,7 +102,7 @@ test("a save that fails says so, and the switch goes back", async () => {
   await app.goOffline();
   await flip(MAIN, false);
   await screen.findByText("Your alerts were not changed");
-  await waitFor(() => expect(switchNamed(MAIN).props.value).toBe(true));
+  await waitFor(() => expect(stateOf(MAIN).isOn).toBe(true));
 });
 
 test("a guest who turns back at sign-in is not opted in by signing in later", async () => {
