@@ -99,7 +99,8 @@ test("no matches offers to clear the filters, also on a small phone", async (t) 
   await press(page, "Filters");
   await press(page, "Sold", "checkbox");
   await press(page, "Romsey", "checkbox");
-  await press(page, "Show 0 plots");
+  await see(page, "Show 0 plots");
+  await page.getByRole("button", { name: "Close filters" }).click({ position: { x: 20, y: 20 } });
 
   await see(page, "No plots match");
   await press(page, "Clear filters");
@@ -153,5 +154,6 @@ test("a long list holds only the rows in view, and one change redraws one of the
 
   await press(page, "Filters");
   await page.getByRole("textbox", { name: "Maximum price" }).fill("449k");
+  await press(page, "Show 1 plot");
   await seePlots(page, 1);
 });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { filterChoices, NO_FILTERS } from "@new-homes/domain/plotFilters";
+import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/plotFilters";
 import { countOf } from "@new-homes/domain/words";
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,15 +27,20 @@ const Backdrop = (props) => (
   />
 );
 
-/** Each choice takes effect at once, so however the sheet is closed, nothing is lost. */
-const SearchFiltersModal = ({ search, onClose }) => {
-  const { plots, developments, matches, filters, setFilters, toggle } = search;
+/** Counts the matches as choices are made. However it is closed, `onDone` gets the choices. */
+const SearchFiltersModal = ({ search, onDone }) => {
+  const { plots, developments, matching, filters: openedWith } = search;
+  const [filters, setFilters] = useState(openedWith);
+  const toggle = useCallback(
+    (list, value) => setFilters((now) => toggleChoice(now, list, value)),
+    [],
+  );
+  const onClose = () => onDone(filters);
   const sheet = useRef(null);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const prices = usePriceFields(filters, setFilters);
   // A choice that has left the catalogue stays on offer until the sheet closes, to be turned off.
-  const [openedWith] = useState(filters);
   const choices = useMemo(
     () =>
       filterChoices({ plots, towns: developments.map(({ town }) => town), filters: openedWith }),
@@ -81,7 +86,7 @@ const SearchFiltersModal = ({ search, onClose }) => {
               </Text>
               <Button label="Reset" kind="plain" isSmall onPress={reset} />
               <Button
-                label={`Show ${countOf(matches.length, "plot")}`}
+                label={`Show ${countOf(matching(filters).length, "plot")}`}
                 aria-live="polite"
                 isSmall
                 disabled={!prices.isValid}

@@ -38,7 +38,13 @@ const SearchScreen = () => {
       )}
       <SearchResults search={search} />
       {isChoosing && isFocused && (
-        <SearchFiltersModal search={search} onClose={() => setChoosing(false)} />
+        <SearchFiltersModal
+          search={search}
+          onDone={(chosen) => {
+            setFilters(chosen);
+            setChoosing(false);
+          }}
+        />
       )}
     </Page>
   );

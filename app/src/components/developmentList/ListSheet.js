@@ -77,7 +77,6 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   return (
     <SheetFrame onKeyboardFocus={() => sheet.current.expand()}>
       <IsFull value={isFull}>
-        {" "}
         <BottomSheet
           {...plainSheet}
           ref={sheet}

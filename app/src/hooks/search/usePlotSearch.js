@@ -1,15 +1,11 @@
 import { matchesFilters, sortForSearch } from "@new-homes/domain/plotFilters";
 import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import {
-  choiceToggled,
-  filtersChanged,
-  selectSearchFilters,
-} from "../../redux/slices/searchFiltersSlice";
+import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";
 import useAllPlots from "../catalogue/useAllPlots";
 import useDevelopments from "../catalogue/useDevelopments";
 
-/** The stored filters, and the plots that match them, in order. */
+/** The stored filters and their `matches`, in order. `matching(filters)` tries out others. */
 const usePlotSearch = () => {
   const { plots, isLoading, error } = useAllPlots();
   const { developments } = useDevelopments();
@@ -22,20 +18,23 @@ const usePlotSearch = () => {
   );
   // Sorted before filtering, so that changing a filter costs one pass.
   const sorted = useMemo(() => sortForSearch(plots), [plots]);
-  const matches = useMemo(() => {
-    const townOf = (plot) =>
-      filters.towns.length > 0 && developmentsById.get(plot.developmentId)?.town;
-    return sorted.filter((plot) => matchesFilters(plot, filters, townOf(plot)));
-  }, [sorted, filters, developmentsById]);
+  const matching = useCallback(
+    (tried) => {
+      const townOf = (plot) =>
+        tried.towns.length > 0 && developmentsById.get(plot.developmentId)?.town;
+      return sorted.filter((plot) => matchesFilters(plot, tried, townOf(plot)));
+    },
+    [sorted, developmentsById],
+  );
 
   return {
     plots,
     developments,
     developmentsById,
-    matches,
+    matching,
+    matches: useMemo(() => matching(filters), [matching, filters]),
     filters,
     setFilters: (next) => dispatch(filtersChanged(next)),
-    toggle: useCallback((list, value) => dispatch(choiceToggled({ list, value })), [dispatch]),
     isLoading,
     error,
   };

@@ -1,4 +1,4 @@
-import { NO_FILTERS, toggleChoice } from "@new-homes/domain/plotFilters";
+import { NO_FILTERS } from "@new-homes/domain/plotFilters";
 import { createSlice } from "@reduxjs/toolkit";
 
 const searchFiltersSlice = createSlice({
@@ -8,13 +8,10 @@ const searchFiltersSlice = createSlice({
     filtersChanged: (state, { payload: filters }) => {
       state.chosen = filters;
     },
-    choiceToggled: (state, { payload: { list, value } }) => {
-      state.chosen = toggleChoice(state.chosen, list, value);
-    },
   },
 });
 
-export const { choiceToggled, filtersChanged } = searchFiltersSlice.actions;
+export const { filtersChanged } = searchFiltersSlice.actions;
 
 export const selectSearchFilters = (state) => state.searchFilters.chosen;
 
