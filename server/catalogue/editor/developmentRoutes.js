@@ -4,6 +4,7 @@ import {
   developmentSchema,
   salesSuiteSchema,
 } from "../../../domain/schemas/catalogue.js";
+import { assertInScope } from "../../accounts/guards.js";
 import { insertAll, readTogether } from "../../db/queries.js";
 import { editorDetailShape, editorSummaryShape, salesSuiteShape } from "../shapes.js";
 import { findSalesSuite } from "../write/developments.js";
@@ -11,6 +12,7 @@ import { createDevelopment, saveSalesSuite, updateDevelopment } from "../write/i
 import { mustFind } from "../write/records.js";
 import { assertNotSavedSince, editorRoute, recordRoute } from "./checks.js";
 import { listDevelopments, readDevelopment } from "./queries.js";
+import { readRepeat, repeatableHeaders } from "./repeats.js";
 
 export default async function developmentRoutes(app) {
   const { catalogue, db } = app;
@@ -30,11 +32,18 @@ export default async function developmentRoutes(app) {
     editorRoute({
       summary: "Start a draft, in its creator's scope",
       body: developmentSchema,
+      headers: repeatableHeaders,
       response: { 201: editorDetailShape },
     }),
-    async ({ user, body }, reply) => {
+    async (request, reply) => {
+      const { user, body } = request;
       const developmentId = await catalogue.write(user.id, async (change) => {
-        const { id } = await createDevelopment(change, body);
+        const { earlier, fields } = await readRepeat(change, "developments", request);
+        if (earlier) {
+          assertInScope(user, earlier.id);
+          return (await updateDevelopment(change, earlier.id, body)).id;
+        }
+        const { id } = await createDevelopment(change, fields);
         await insertAll(change.trx, "editorScopes", [{ userId: user.id, developmentId: id }]);
         return id;
       });

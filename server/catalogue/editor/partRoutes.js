@@ -1,10 +1,12 @@
 import { z } from "zod";
 import * as inputs from "../../../domain/schemas/catalogue.js";
+import { conflict } from "../../http/errors.js";
 import { historyShape, houseTypeShape, mediaShape, offerShape, plotShape } from "../shapes.js";
 import * as writes from "../write/index.js";
 import { mustFind } from "../write/records.js";
 import { assertNotSavedSince, recordRoute } from "./checks.js";
 import { readHouseType, readMedia, readOffer, readPlot, readPlotHistory } from "./queries.js";
+import { readRepeat, repeatableHeaders } from "./repeats.js";
 
 // The four things that a development has many of are added, changed and deleted in the same way.
 const PARTS = [
@@ -25,6 +27,8 @@ const PARTS = [
     table: "plots",
     schemas: { create: inputs.plotSchema, update: inputs.plotChangesSchema },
     shape: plotShape,
+    // Its number already rules out a second copy, and a deleted plot's id must never return.
+    isRepeatable: false,
     read: readPlot,
     create: writes.createPlot,
     update: writes.updatePlot,
@@ -54,7 +58,8 @@ const PARTS = [
   },
 ];
 
-const addRoutes = (app, { name, path, table, schemas, shape, read, create, update, remove }) => {
+const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true, ...actions }) => {
+  const { read, create, update, remove } = actions;
   const { catalogue } = app;
 
   app.post(
@@ -62,11 +67,19 @@ const addRoutes = (app, { name, path, table, schemas, shape, read, create, updat
     recordRoute("developments", {
       summary: `Add ${name}`,
       body: schemas.create,
+      ...(isRepeatable && { headers: repeatableHeaders }),
       response: { 201: shape },
     }),
-    ({ user, params, body }, reply) =>
-      catalogue.write(user.id, async (change) => {
-        const { id } = await create(change, params.id, body);
+    (request, reply) =>
+      catalogue.write(request.user.id, async (change) => {
+        const { params, body } = request;
+        const { earlier, fields = body } = isRepeatable
+          ? await readRepeat(change, table, request)
+          : {};
+        if (earlier && earlier.developmentId !== params.id) throw conflict("That key is in use.");
+        const { id } = await (earlier
+          ? update(change, earlier.id, body)
+          : create(change, params.id, fields));
         reply.code(201);
         return read(change.trx, id);
       }),

@@ -9,7 +9,10 @@ import useRecordForm from "./useRecordForm";
  */
 const usePartForm = ({ development, list, ...options }) => {
   const part = { developmentId: development.id, list, id: options.record?.id };
-  const state = useRecordForm({ ...options, save: (body) => savePart(part, body) });
+  const state = useRecordForm({
+    ...options,
+    save: (body, formKey) => savePart(part, body, formKey),
+  });
   const { run, isBusy } = useAction();
 
   const remove = async () => {

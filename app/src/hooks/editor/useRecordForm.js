@@ -3,6 +3,7 @@ import { z } from "zod";
 import { useConfirm } from "../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../services/editor/conflicts";
 import { differences, toInputs, toValues } from "../../utils/editor/fieldKinds";
+import randomId from "../../utils/randomId";
 import { showToast } from "../../utils/toast";
 import useServerForm from "../useServerForm";
 import useLeaveGuard from "./useLeaveGuard";
@@ -12,7 +13,7 @@ const pick = (values, names) => Object.fromEntries(names.map((name) => [name, va
 /**
  * A form that changes `record`, or makes a new one from `defaults`, and then closes.
  *
- * - `save(body)` gets only the changed fields of an existing record, unless `sendsWhole`.
+ * - `save(body, formKey)` gets only the changed fields of an existing record, unless `sendsWhole`.
  * - `questions(values, before)` lists what to confirm first.
  * - `onSaved(saved)` replaces going back.
  * - If a colleague saved first, `conflict` holds both versions until one is chosen.
@@ -22,6 +23,7 @@ const useRecordForm = (options) => {
   const confirm = useConfirm();
   /** The version that the editor's changes are changes to. */
   const base = useRef(record);
+  const [formKey] = useState(randomId);
   const [conflict, setConflict] = useState(null);
   const [uploadCount, setUploadCount] = useState(0);
 
@@ -29,7 +31,10 @@ const useRecordForm = (options) => {
     const changes = pick(values, differences(fields, before, values));
     const body = before && !sendsWhole ? changes : values;
     try {
-      const saved = await save({ ...body, ...(before && { expectedUpdatedAt: before.updatedAt }) });
+      const saved = await save(
+        { ...body, ...(before && { expectedUpdatedAt: before.updatedAt }) },
+        formKey,
+      );
       showToast(options.done ?? "Saved", { icon: "checkmark-circle" });
       leave(onSaved && (() => onSaved(saved)));
     } catch (error) {

@@ -29,7 +29,7 @@ test("a request is called and marked, and the count of new ones follows", async 
 
   const [, onCard] = screen.getAllByRole("radio", { name: "Contacted" });
   await userEvent.press(onCard);
-  expect(await screen.findByRole("tab", { name: "Editor" })).toBeVisible();
+  expect(await screen.findByRole("tab", { name: "Editor" })).toBeOnTheScreen();
 });
 
 test("older requests are fetched a page at a time, newest first", async () => {

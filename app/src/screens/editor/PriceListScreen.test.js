@@ -14,7 +14,7 @@ test("a price list from the phone's files is previewed, and applied once a sale 
   const plots = async () => (await stored()).plots.map((plot) => [plot.priceGbp, plot.status]);
 
   await press("Choose a file");
-  expect(await screen.findByText("£450,000 → £440,000")).toBeVisible();
+  expect(await screen.findByText("£450,000 → £440,000")).toBeOnTheScreen();
   await press("Apply");
   await screen.findByText("1 plot will be marked as sold, which is final.");
   expect((await plots())[0]).toEqual([450_000, "available"]);

@@ -29,8 +29,12 @@ const write = async (developmentId, request, apply) => {
   }
 };
 
-export const createDevelopment = async (fields) =>
-  (await client.post("/editor/developments", fields)).data;
+/** However often a form is saved with the same `formKey`, it adds one record. */
+const add = (path, fields, formKey) =>
+  client.post(path, fields, { headers: { "Idempotency-Key": formKey } });
+
+export const createDevelopment = async (fields, formKey) =>
+  (await add("/editor/developments", fields, formKey)).data;
 
 export const changeDevelopment = (id, fields) =>
   write(id, client.patch(pathOf(id), fields), (_held, saved) => saved);
@@ -51,12 +55,12 @@ const withRecord = (records, saved) =>
     : [...records, saved];
 
 /** Adds to one of a development's lists ("plots", "offers"…) or, given an `id`, changes a record. */
-export const savePart = ({ developmentId, list, id }, fields) =>
+export const savePart = ({ developmentId, list, id }, fields, formKey) =>
   write(
     developmentId,
     id
       ? client.patch(`/editor/${PART_PATHS[list]}/${id}`, fields)
-      : client.post(`${pathOf(developmentId)}/${PART_PATHS[list]}`, fields),
+      : add(`${pathOf(developmentId)}/${PART_PATHS[list]}`, fields, formKey),
     (held, saved) => ({ ...held, [list]: withRecord(held[list], saved) }),
   );
 

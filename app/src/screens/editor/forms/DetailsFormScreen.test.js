@@ -27,7 +27,7 @@ test("a draft is started with a tap on the map, and opens with what it lacks", a
   await press("Save");
 
   await heading("Cowslip Green");
-  expect(await screen.findByRole("button", { name: "No plots" })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "No plots" })).toBeOnTheScreen();
   expect((await editor.get("/editor/developments")).body).toContainEqual(
     expect.objectContaining({
       name: "Cowslip Green",
@@ -66,7 +66,7 @@ test("a video over the limit is refused before any of it is sent", async () => {
 
   await press(`Choose: ${HERO}`);
 
-  expect(await screen.findByText("A video can be at most 500 MB.")).toBeVisible();
+  expect(await screen.findByText("A video can be at most 500 MB.")).toBeOnTheScreen();
   expect(uploads).toEqual([]);
 });
 

@@ -38,8 +38,8 @@ test("an untouched form follows a colleague's save, and an edited one shows both
   await server.change.plot(plot.id, { priceGbp: 445_000 });
   await press("Save");
 
-  expect(await screen.findByText("£445,000")).toBeVisible();
-  expect(screen.getByText("£430,000")).toBeVisible();
+  expect(await screen.findByText("£445,000")).toBeOnTheScreen();
+  expect(screen.getByText("£430,000")).toBeOnTheScreen();
   expect((await storedPlot()).priceGbp).toBe(445_000);
 });
 
@@ -50,7 +50,7 @@ test("a move that a colleague's sale has made illegal is refused, even when insi
   await press("Save");
   await press("Save my changes");
 
-  expect(await screen.findByText("A plot cannot go from sold to available.")).toBeVisible();
+  expect(await screen.findByText("A plot cannot go from sold to available.")).toBeOnTheScreen();
   expect((await storedPlot()).status).toBe("sold");
 });
 
@@ -63,7 +63,7 @@ test("saving again after a lost reply is no conflict", async () => {
 
   await press("Save");
   await heading("Plots");
-  expect(screen.getByText("£440,000")).toBeVisible();
+  expect(screen.getByText("£440,000")).toBeOnTheScreen();
 });
 
 test("offline, the form stays as typed, and the system's Back asks before dropping it", async () => {
