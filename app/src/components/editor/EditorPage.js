@@ -1,9 +1,22 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import useScreenTitle from "../../hooks/useScreenTitle";
 import Page from "../page/Page";
 import TopBar from "../page/TopBar";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
+
+/** Tucked under the title, between the bar's buttons. Large text leaves less room to tuck into. */
+const Subtitle = ({ text, isBesideAction }) => {
+  const tuck = useWindowDimensions().fontScale > 1.2 ? "-mt-2" : "-mt-5";
+  const right = isBesideAction ? "pr-[88px]" : "pr-[66px]";
+  return (
+    <View className={`pb-2 pl-[66px] ${right} ${tuck}`} pointerEvents="none">
+      <Text variant="caption" tone="slate" numberOfLines={1} className="text-center">
+        {text}
+      </Text>
+    </View>
+  );
+};
 
 /** Any screen above the Editor's first. Its `action`, a Button's props, stays clear of the keyboard. */
 const EditorPage = ({ title, subtitle, action, children }) => {
@@ -11,17 +24,7 @@ const EditorPage = ({ title, subtitle, action, children }) => {
   return (
     <Page>
       <TopBar title={title}>{action && <Button isSmall {...action} />}</TopBar>
-      {subtitle && (
-        // Tucked under the title, between the bar's buttons.
-        <View
-          className={`-mt-5 pb-2 pl-[66px] ${action ? "pr-[88px]" : "pr-[66px]"}`}
-          pointerEvents="none"
-        >
-          <Text variant="caption" tone="slate" numberOfLines={1} className="text-center">
-            {subtitle}
-          </Text>
-        </View>
-      )}
+      {subtitle && <Subtitle text={subtitle} isBesideAction={Boolean(action)} />}
       {children}
     </Page>
   );

@@ -75,7 +75,7 @@ test("a colleague's release while the form is open is no conflict, and is not un
     ({ id }) => `/developments/${id}/details`,
     { status: "draft" },
   );
-  fireEvent(await screen.findByRole("switch"), "valueChange", true);
+  fireEvent(await screen.findByLabelText("The hero is computer-generated"), "valueChange", true);
   await server.change.development(development.id, { status: "published" });
   await press("Save");
 
