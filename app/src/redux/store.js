@@ -59,6 +59,9 @@ export const confirmStored = async (sliceName) => {
   await storages[sliceName].settle();
 };
 
+/** Whether that slice started empty although something was stored for it. */
+export const wasLost = (sliceName) => storages[sliceName].wasLost();
+
 /** Replaces those fields of a slice with what storage holds now. */
 export const rereadStored = async (sliceName, fields) => {
   await confirmStored(sliceName);

@@ -1,8 +1,9 @@
-import store, { storeRestored } from "../redux/store";
+import store, { storeRestored, wasLost } from "../redux/store";
 import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
 import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
 import { runClock } from "./clock";
+import { forgetWhenEditorLeaves } from "./editor/editorCache";
 import { favouritesSender } from "./favourites/accountFavourites";
 import { OUTBOX_KIND as FAVOURITES } from "./favourites/changes";
 import followAccount from "./favourites/followAccount";
@@ -20,7 +21,7 @@ const SENDERS = { [FAVOURITES]: favouritesSender, [VIEWING]: viewingSender };
 /** Reads what the device holds. It never waits for the network, and never fails. */
 export const restoreDevice = () =>
   Promise.all([
-    storeRestored.then(() => startSession(store)),
+    storeRestored.then(() => startSession(store, { wasUserLost: wasLost("session") })),
     restoreCatalogue(),
     restoreQueries(),
     restorePictures(),
@@ -36,6 +37,7 @@ export const startServices = () => {
     followOtherTabs(),
     whileInFront(keepCatalogueLive),
     followAccount(),
+    forgetWhenEditorLeaves(),
     whileInFront(keepSavedPlots),
     whileInFront(() => runOutbox(SENDERS)),
   ];

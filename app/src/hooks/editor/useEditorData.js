@@ -5,7 +5,7 @@ import {
   developmentsQuery,
   plotHistoryQuery,
 } from "../../services/editor/developments";
-import { forgetEditorData, refreshEditorData } from "../../services/editor/editorCache";
+import { refreshEditorData } from "../../services/editor/editorCache";
 import useEditorQuery from "./useEditorQuery";
 
 export const useEditorDevelopments = () => useEditorQuery(developmentsQuery());
@@ -22,12 +22,9 @@ export const useHeldRecord = (records, id) => {
   return found ?? (held?.id === id ? held : undefined);
 };
 
-/** Follows colleagues' saves for as long as the caller is mounted, and then forgets everything. */
+/** Follows colleagues' saves for as long as the caller is mounted. */
 export const useEditorSession = () =>
   useEffect(() => {
     const stops = ["hello", "plots"].map((name) => onStreamEvent(name, () => refreshEditorData()));
-    return () => {
-      stops.forEach((stop) => stop());
-      forgetEditorData();
-    };
+    return () => stops.forEach((stop) => stop());
   }, []);

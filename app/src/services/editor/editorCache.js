@@ -1,3 +1,5 @@
+import { selectUser } from "../../redux/slices/sessionSlice";
+import { watchStore } from "../../redux/store";
 import queryClient from "../api/queryClient";
 
 // No query under this key asks to be persisted: drafts and buyers' details stay in memory.
@@ -7,7 +9,11 @@ export const editorKey = (...parts) => ["editor", ...parts];
 export const refreshEditorData = (...parts) =>
   queryClient.invalidateQueries({ queryKey: editorKey(...parts) });
 
-export const forgetEditorData = () => queryClient.removeQueries({ queryKey: editorKey() });
+const selectEditorId = (state) => selectUser(state)?.role === "editor" && selectUser(state).id;
+
+/** Not tied to the Editor's screens: when they are replaced, the old outlive the new ones' start. */
+export const forgetWhenEditorLeaves = () =>
+  watchStore(selectEditorId, () => queryClient.removeQueries({ queryKey: editorKey() }));
 
 /** Shows a save at once. An answer that arrives after sign-out finds nothing to change. */
 export const changeHeld = (queryKey, change) =>

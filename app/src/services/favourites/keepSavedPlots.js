@@ -1,6 +1,6 @@
 import { plotTitle } from "@new-homes/domain/plots";
 import { namesRemembered } from "../../redux/slices/favouritesSlice";
-import store from "../../redux/store";
+import store, { wasLost } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
 import { getConnection, subscribeToConnection } from "../api/connection";
 import queryClient from "../api/queryClient";
@@ -35,6 +35,8 @@ const keepOnDevice = oneAtATime(async () => {
   const savedPlots = getSavedPlots();
   rememberNames(savedPlots);
   const plots = savedPlots.map(({ plot }) => plot).filter(Boolean);
+  // Favourites that could not be read have not been removed, so their pictures stay.
+  if (plots.length === 0 && wasLost("favourites")) return;
   const developmentIds = new Set(plots.map((plot) => plot.developmentId));
   keepDevelopments(developmentIds);
   for (const id of developmentIds) {

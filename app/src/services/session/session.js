@@ -33,8 +33,15 @@ export const endSession = async (reason, user = selectUser(store.getState())) =>
   await tokenVault.erase().catch(reportVaultError);
 };
 
+/** Losing the record of who was signed in is not signing out, which would drop unsent changes. */
+const recoverUser = () => {
+  const { ownerId } = store.getState().favourites;
+  if (current) store.dispatch(signedIn(current.user));
+  else if (ownerId) store.dispatch(signedOut({ userId: ownerId, reason: "expired" }));
+};
+
 /** Call once the store is restored, and before any request that needs the token. */
-export const startSession = async (appStore) => {
+export const startSession = async (appStore, { wasUserLost } = {}) => {
   store = appStore;
   // On a shared computer, signing out in one tab must not leave another signed in.
   tokenVault.onErasedElsewhere(() => endSession("expired"));
@@ -42,6 +49,7 @@ export const startSession = async (appStore) => {
     .read()
     .then((token) => token && readToken(token))
     .catch(reportVaultError);
+  if (wasUserLost) recoverUser();
   // iOS keeps the keychain through a reinstall, so a token alone signs nobody in.
   if (current?.user.id !== selectUser(store.getState())?.id) await endSession("expired");
 };

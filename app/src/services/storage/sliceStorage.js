@@ -25,6 +25,7 @@ const createSliceStorage = (key, migrations) => {
   const version = migrations.length + 1;
   /** Set when the row may hold something that this run could not take in. */
   let lock = null;
+  let isDamaged = false;
   let wanted = null;
   let written = null;
 
@@ -37,6 +38,7 @@ const createSliceStorage = (key, migrations) => {
       state = parseRow(text);
       storedVersion = state._persist.version;
     } catch (error) {
+      isDamaged = true;
       reportError(error, `reading ${key}`);
       return undefined;
     }
@@ -56,6 +58,7 @@ const createSliceStorage = (key, migrations) => {
   return {
     version,
     settle,
+    wasLost: () => isDamaged || lock !== null,
     getStoredState: () =>
       read().catch((error) => {
         lock = error;
