@@ -24,6 +24,8 @@ module.exports = {
         caption: type(13, 18),
         tag: type(12, 16),
       },
+      // On phones NativeWind has a width of this name, which would outline every divided row.
+      borderWidth: { hairline: undefined },
       borderRadius: { picture: "24px", sheet: "30px" },
       maxWidth: { page: `${PAGE_WIDTH}px` },
     },

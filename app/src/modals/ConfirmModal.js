@@ -1,5 +1,6 @@
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import Button from "../components/ui/Button";
+import SystemModal from "../components/ui/SystemModal";
 import Text from "../components/ui/Text";
 
 // Our own dialog, because Alert.alert does nothing in a browser.
@@ -11,13 +12,7 @@ const ConfirmModal = ({
   isDestructive,
   onAnswer,
 }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={title}
-    onRequestClose={() => onAnswer(false)}
-  >
+  <SystemModal label={title} onClose={() => onAnswer(false)}>
     <View className="flex-1 items-center justify-center bg-black/40 px-6 py-16">
       <ScrollView
         className="w-full max-w-sm grow-0 rounded-sheet bg-paper"
@@ -36,7 +31,7 @@ const ConfirmModal = ({
         <Button label={cancelLabel} kind="secondary" onPress={() => onAnswer(false)} />
       </ScrollView>
     </View>
-  </Modal>
+  </SystemModal>
 );
 
 export default ConfirmModal;

@@ -2,8 +2,7 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom
 import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/plotFilters";
 import { countOf } from "@new-homes/domain/words";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { Modal, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ChoiceGroup from "../components/search/ChoiceGroup";
 import PriceRange from "../components/search/PriceRange";
@@ -11,6 +10,7 @@ import Button from "../components/ui/Button";
 import Grabber from "../components/ui/Grabber";
 import plainSheet from "../components/ui/plainSheet";
 import SheetFrame from "../components/ui/SheetFrame";
+import SystemModal from "../components/ui/SystemModal";
 import Text from "../components/ui/Text";
 import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
@@ -60,54 +60,45 @@ const SearchFiltersModal = ({ search, onDone }) => {
   };
 
   return (
-    // The system's modal brings Android's Back, the Escape key and a screen reader's focus with it.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Filters"
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <SheetFrame onKeyboardFocus={raise}>
-          <BottomSheet
-            {...plainSheet}
-            ref={sheet}
-            snapPoints={SNAP_POINTS}
-            enablePanDownToClose
-            backdropComponent={Backdrop}
-            handleComponent={Grabber}
-            style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
-            onClose={onClose}
+    <SystemModal label="Filters" onClose={onClose}>
+      <SheetFrame onKeyboardFocus={raise}>
+        <BottomSheet
+          {...plainSheet}
+          ref={sheet}
+          snapPoints={SNAP_POINTS}
+          enablePanDownToClose
+          backdropComponent={Backdrop}
+          handleComponent={Grabber}
+          style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
+          onClose={onClose}
+        >
+          <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
+            <Text variant="heading" role="heading" aria-level={2} className="grow">
+              Filters
+            </Text>
+            <Button label="Reset" kind="plain" isSmall onPress={reset} />
+            <Button
+              label={`Show ${countOf(matching(filters).length, "plot")}`}
+              aria-live="polite"
+              isSmall
+              disabled={!prices.isValid}
+              onPress={onClose}
+            />
+          </View>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            // At the lower stop a quarter of the sheet is off screen, and a wheel must reach its end.
+            contentContainerStyle={{ paddingBottom: bottom + 16 + height * 0.25 }}
           >
-            <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
-              <Text variant="heading" role="heading" aria-level={2} className="grow">
-                Filters
-              </Text>
-              <Button label="Reset" kind="plain" isSmall onPress={reset} />
-              <Button
-                label={`Show ${countOf(matching(filters).length, "plot")}`}
-                aria-live="polite"
-                isSmall
-                disabled={!prices.isValid}
-                onPress={onClose}
-              />
-            </View>
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              // At the lower stop a quarter of the sheet is off screen, and a wheel must reach its end.
-              contentContainerStyle={{ paddingBottom: bottom + 16 + height * 0.25 }}
-            >
-              {/* First, and raised on focus, so that the keyboard never covers it. */}
-              <PriceRange prices={prices} onFocus={raise} />
-              <ChoiceGroup title="Bedrooms" icon="bed-outline" {...group("bedrooms")} />
-              <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
-              <ChoiceGroup title="Town" icon="location-outline" {...group("towns")} />
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </SheetFrame>
-      </GestureHandlerRootView>
-    </Modal>
+            {/* First, and raised on focus, so that the keyboard never covers it. */}
+            <PriceRange prices={prices} onFocus={raise} />
+            <ChoiceGroup title="Bedrooms" icon="bed-outline" {...group("bedrooms")} />
+            <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
+            <ChoiceGroup title="Town" icon="location-outline" {...group("towns")} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetFrame>
+    </SystemModal>
   );
 };
 

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import DevelopmentSkeleton from "../components/development/DevelopmentSkeleton";
 import DevelopmentTabs, { knownTab } from "../components/development/DevelopmentTabs";
 import OverviewTab from "../components/development/OverviewTab";
@@ -50,7 +50,11 @@ const DevelopmentScreen = ({ navigation, route }) => {
     );
   }
 
-  const chooseTab = (name) => navigation.setParams({ tab: name === "overview" ? undefined : name });
+  const chooseTab = (name) => {
+    // A hidden tab stays mounted, and on a phone its field would keep the keyboard.
+    Keyboard.dismiss();
+    navigation.setParams({ tab: name === "overview" ? undefined : name });
+  };
   const tabs = <DevelopmentTabs tab={tab} onChoose={chooseTab} />;
   const share = (
     <ShareButton

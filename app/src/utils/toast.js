@@ -1,6 +1,5 @@
-import { Platform } from "react-native";
 import Toast from "react-native-toast-message";
-import { announce } from "./announce";
+import { announceOnIos } from "./announceOnIos";
 
 /**
  * Shows a short message. Options: `title`, `icon` (an Ionicons name), `position` ("top" for
@@ -13,6 +12,5 @@ export const showToast = (message, { title, icon, action, onPress, position = "b
     visibilityTime: action || onPress ? 7000 : 4000,
     props: { title, message, icon, action, onPress },
   });
-  // Android and browsers read the toast's live region; iOS has no such thing.
-  if (Platform.OS === "ios") announce(title ? `${title}. ${message}` : message);
+  announceOnIos(title ? `${title}. ${message}` : message);
 };

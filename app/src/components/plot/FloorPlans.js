@@ -54,7 +54,7 @@ const FloorPlans = ({ plotId, floorPlans }) => {
           url={floor.imageUrl}
           size="screen"
           contentFit="contain"
-          className="aspect-[9/8] max-h-[480px] w-full"
+          className="aspect-[9/8] max-h-[480px] w-full self-center"
           style={floor.imageUrl && { backgroundColor: "transparent" }}
         />
         <View className="absolute bottom-3 right-3 rounded-full bg-paper p-2.5" style={softShadow}>

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { Keyboard, Modal } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Keyboard } from "react-native";
 import BottomBar from "../../page/BottomBar";
 import Page from "../../page/Page";
 import TopBar from "../../page/TopBar";
 import Button from "../../ui/Button";
+import SystemModal from "../../ui/SystemModal";
 import Text from "../../ui/Text";
 
 /**
@@ -22,26 +22,18 @@ const PointPicker = ({ label, icon, title, hint, children }) => {
     <>
       <Button isSmall kind="secondary" icon={icon} label={label} onPress={open} />
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={title}
-          onRequestClose={close}
-        >
-          {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-          <GestureHandlerRootView style={{ flex: 1 }}>
-            <Page isWide hasBanner={false}>
-              <TopBar title={title} onBack={close} />
-              {children}
-              <BottomBar>
-                <Text variant="caption" tone="slate" className="text-center">
-                  {hint}
-                </Text>
-                <Button label="Done" onPress={close} />
-              </BottomBar>
-            </Page>
-          </GestureHandlerRootView>
-        </Modal>
+        <SystemModal isOpaque label={title} onClose={close}>
+          <Page isWide hasBanner={false}>
+            <TopBar title={title} onBack={close} />
+            {children}
+            <BottomBar>
+              <Text variant="caption" tone="slate" className="text-center">
+                {hint}
+              </Text>
+              <Button label="Done" onPress={close} />
+            </BottomBar>
+          </Page>
+        </SystemModal>
       )}
     </>
   );
