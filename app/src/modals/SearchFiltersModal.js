@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/plotFilters";
 import { countOf } from "@new-homes/domain/words";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ChoiceGroup from "../components/search/ChoiceGroup";
@@ -16,6 +16,8 @@ import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
 
 const SNAP_POINTS = ["65%", "90%"];
+/** A tap shows its count at once. The rows behind follow in a pause, to be ready on closing. */
+const APPLY_AFTER_MS = 150;
 
 const Backdrop = (props) => (
   <BottomSheetBackdrop
@@ -29,13 +31,18 @@ const Backdrop = (props) => (
 
 /** Counts the matches as choices are made. However it is closed, `onDone` gets the choices. */
 const SearchFiltersModal = ({ search, onDone }) => {
-  const { plots, developments, matching, filters: openedWith } = search;
+  const { plots, developments, matching, setFilters: apply } = search;
+  const [openedWith] = useState(search.filters);
   const [filters, setFilters] = useState(openedWith);
   const toggle = useCallback(
     (list, value) => setFilters((now) => toggleChoice(now, list, value)),
     [],
   );
   const onClose = () => onDone(filters);
+  useEffect(() => {
+    const timer = setTimeout(() => apply(filters), APPLY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [filters, apply]);
   const sheet = useRef(null);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();

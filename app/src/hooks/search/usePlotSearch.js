@@ -34,7 +34,7 @@ const usePlotSearch = () => {
     matching,
     matches: useMemo(() => matching(filters), [matching, filters]),
     filters,
-    setFilters: (next) => dispatch(filtersChanged(next)),
+    setFilters: useCallback((next) => dispatch(filtersChanged(next)), [dispatch]),
     isLoading,
     error,
   };
