@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { openDatabase } from "../db/index.js";
 import { readTogether } from "../db/queries.js";
@@ -11,10 +11,8 @@ const assertUsable = async (folder, { mediaDir }) => {
   if (`${folder}${path.sep}`.startsWith(`${mediaDir}${path.sep}`)) {
     throw new OperatorError("Anyone can read the media folder. Keep backups somewhere else.");
   }
-  const isTaken = await readdir(folder).then(
-    (names) => names.length > 0,
-    (error) => error.code === "ENOTDIR" || ifMissing(false)(error),
-  );
+  const present = await stat(folder).catch(ifMissing(null));
+  const isTaken = present && (!present.isDirectory() || (await readdir(folder)).length > 0);
   if (isTaken) throw new OperatorError(`${folder} already exists. Give a new name.`);
 };
 
