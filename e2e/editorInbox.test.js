@@ -6,6 +6,7 @@ import { dayFromToday, viewingRequest } from "../server/test/viewings.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
 import { answer, EDITOR, fill, openEditor } from "./support/editor.js";
+import { untilStored } from "./support/network.js";
 import { openTab, press, see, seeNo } from "./support/see.js";
 import { signIn } from "./support/signIn.js";
 
@@ -48,6 +49,8 @@ test("a link to the Editor survives a reload, and signing out leaves nothing for
   await server.make.development({ name: "Secret Field", status: "draft" });
   await server.guest.post("/viewing-requests", viewingRequest(released, { name: "Ada Okafor" }));
   const page = await openEditor(server, "/inbox");
+  await page.waitForURL("/editor/inbox");
+  await untilStored(page, EDITOR.email);
   await page.reload();
   await see(page, "Ada Okafor");
   await press(page, "Back");
