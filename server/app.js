@@ -1,5 +1,4 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
@@ -11,7 +10,7 @@ import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
 import { trustedProxies } from "./http/proxies.js";
-import { SECURITY_HEADERS } from "./http/securityHeaders.js";
+import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { closeConnectionsOnShutdown } from "./http/shutdown.js";
 import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/slowClients.js";
 import { readCertificate } from "./http/tls.js";
@@ -45,7 +44,7 @@ const logWrite = async ({ method, routeOptions, user, log }, { statusCode, elaps
 
 /** All but the catalogue's reads, which carry their own headers and are compressed ahead of time. */
 const features = async (app) => {
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook("onRequest", addSecurityHeaders);
   app.addHook("onResponse", logWrite);
   app.register(
     async (api) => {

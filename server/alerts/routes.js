@@ -17,18 +17,6 @@ const LOOK_UP_WAIT_MS = 10;
 const ACKNOWLEDGEMENT_WAIT_MS = 100;
 const tags = ["Alerts"];
 
-// Thousands of devices call these within a second of a release. Helmet builds its page headers
-// afresh for every request, and the log would gain a line for every device.
-const IN_A_RUSH = {
-  helmet: false,
-  compress: false,
-  logLevel: "warn",
-  onRequest: (_request, reply, done) => {
-    reply.header("x-content-type-options", "nosniff");
-    done();
-  },
-};
-
 const unknownDevice = () =>
   new ApiError(401, "unknown_device", "Send a registered push token in X-Push-Token.");
 
@@ -55,13 +43,13 @@ export default async function alertRoutes(app) {
   });
 
   app.get("/alerts", {
-    ...IN_A_RUSH,
     schema: { summary: "List what the device in X-Push-Token has not acknowledged", tags },
     handler: async (request) => readInbox(await deviceOf(request)),
   });
 
   app.post("/alerts/ack", {
-    ...IN_A_RUSH,
+    // Thousands of devices acknowledge each release, and the log would gain a line for every one.
+    logLevel: "warn",
     schema: {
       summary: "Acknowledge the alerts up to a cursor, for the device in X-Push-Token",
       tags,

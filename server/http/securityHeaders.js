@@ -1,4 +1,6 @@
-export const SECURITY_HEADERS = {
+import helmet from "helmet";
+
+const setHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -21,4 +23,8 @@ export const SECURITY_HEADERS = {
   referrerPolicy: { policy: "strict-origin-when-cross-origin" },
   // The housebuilder's other hosts are not ours to bind to HTTPS.
   strictTransportSecurity: { includeSubDomains: false },
-};
+});
+
+/** Fastify's own plugin for helmet would work these headers out afresh for every request. */
+export const addSecurityHeaders = (request, reply, done) =>
+  setHeaders(request.raw, reply.raw, done);
