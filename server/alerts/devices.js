@@ -54,9 +54,11 @@ const selectDevices = (db, hashes) =>
   db
     .selectFrom("alertDevices as device")
     .leftJoin("alertPreferences as preferences", "preferences.userId", "device.userId")
-    .crossJoin("catalogueState")
     .selectAll("device")
-    .select(["catalogueState.epoch", "catalogueState.version"])
+    // No join: PostgreSQL takes this one row for hundreds, and compiles the query at great cost.
+    .select((eb) =>
+      ["epoch", "version"].map((name) => eb.selectFrom("catalogueState").select(name).as(name)),
+    )
     .select(["developmentIds", "consentedAt", "savedPlotsConsentedAt", "listeningSince"])
     .select((eb) =>
       eb
