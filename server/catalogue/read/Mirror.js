@@ -1,7 +1,9 @@
 import { LRUCache } from "lru-cache";
 import { isVisibleToBuyers } from "../../../domain/developments.js";
+import { inBatches } from "../../db/queries.js";
 import { ReadyAnswer } from "../../http/ReadyAnswer.js";
 import { readCursor, toCursor } from "../cursor.js";
+import { coalesce } from "../live/coalesce.js";
 import { inPlotOrder, toBuyerPlot, toSummary } from "./buyerRecords.js";
 
 const SYNC_ANSWER_BYTES = 32 * 1024 * 1024;
@@ -9,6 +11,15 @@ const SYNC_ANSWER_BYTES = 32 * 1024 * 1024;
 const MAX_PLOTS_TO_CATCH_UP = 10_000;
 
 const byName = new Intl.Collator("en-GB").compare;
+
+/** A sync answer as JSON, a few plots at a time, so that other requests are served in between. */
+function* inPieces({ plots, ...rest }) {
+  yield '{"plots":[';
+  for (const [index, batch] of [...inBatches(plots)].entries()) {
+    yield (index > 0 ? "," : "") + JSON.stringify(batch).slice(1, -1);
+  }
+  yield `],${JSON.stringify(rest).slice(1)}`;
+}
 
 /**
  * What buyers may see of the catalogue, held in memory with its answers ready to send. Applying a
@@ -21,6 +32,9 @@ export class Mirror {
   #entries = new Map();
   #listAnswer = null;
   #wholeAnswers = {};
+  // However fast saves come, only one of each is being made at a time.
+  #makeFirstAnswer = coalesce(() => this.#wholeAnswer({}));
+  #makeResetAnswer = coalesce(() => this.#wholeAnswer({ reset: true }));
   #syncAnswers = new LRUCache({
     max: 500,
     maxSize: SYNC_ANSWER_BYTES,
@@ -92,15 +106,21 @@ export class Mirror {
     return readCursor(cursor, this);
   }
 
-  #everything() {
+  get #headers() {
+    return { "x-epoch": this.epoch };
+  }
+
+  #wholeAnswer(fields) {
     const shown = this.#entriesAfter(-1).filter((entry) => entry.summary);
-    return {
+    const body = {
       plots: shown.flatMap((entry) => [...entry.plots.values()]),
       removedIds: [],
       developments: shown.map((entry) => entry.summary),
       removedDevelopmentIds: [],
       ...this.position,
+      ...fields,
     };
+    return ReadyAnswer.ofPieces(inPieces(body), this.#headers);
   }
 
   /** `cursor` must be one that this mirror can honour. */
@@ -127,7 +147,7 @@ export class Mirror {
   }
 
   #ready(body) {
-    return new ReadyAnswer(body, { "x-epoch": this.epoch });
+    return ReadyAnswer.of(body, this.#headers);
   }
 
   listAnswer() {
@@ -150,13 +170,13 @@ export class Mirror {
     }));
   }
 
-  syncAnswer(cursor) {
-    if (!cursor) return (this.#wholeAnswers.first ??= this.#ready(this.#everything()));
+  async syncAnswer(cursor) {
+    if (!cursor) return (this.#wholeAnswers.first ??= this.#makeFirstAnswer());
     const held = this.#syncAnswers.get(cursor);
     if (held) return held;
     const changes = this.#versionAt(cursor) === null ? null : this.changesSince(cursor);
     if (!changes || changes.plots.length > MAX_PLOTS_TO_CATCH_UP) {
-      return (this.#wholeAnswers.reset ??= this.#ready({ ...this.#everything(), reset: true }));
+      return (this.#wholeAnswers.reset ??= this.#makeResetAnswer());
     }
     const answer = this.#ready(changes);
     this.#syncAnswers.set(cursor, answer);

@@ -35,8 +35,10 @@ export default async function buyerRoutes(app) {
       querystring: z.object({ since: z.string("Give one cursor.").optional() }),
       response: { 200: syncShape },
     }),
-    async (request, reply) =>
-      (await catalogue.current()).syncAnswer(request.query.since).bodyFor(request, reply),
+    async (request, reply) => {
+      const answer = await (await catalogue.current()).syncAnswer(request.query.since);
+      return answer.bodyFor(request, reply);
+    },
   );
 
   app.get(

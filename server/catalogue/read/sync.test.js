@@ -133,3 +133,16 @@ test("following the cursor misses no change, with writers and readers on two ins
   const rounds = fc.array(fc.array(edit, { maxLength: 6 }), { minLength: 3, maxLength: 8 });
   await fc.assert(fc.asyncProperty(rounds, run), { seed: 2027, numRuns: 12, endOnFailure: true });
 });
+
+test("a large catalogue arrives whole, compressed or not", async (t) => {
+  const server = await startServer(t);
+  const { plots } = await server.make.development({ plots: Array(1100).fill({}) });
+  const get = (encoding) =>
+    server.guest.get("/plots", { headers: { "accept-encoding": encoding } });
+  const [compressed, plain] = [await get("gzip"), await get("identity")];
+  assert.equal(compressed.headers.get("content-encoding"), "gzip");
+  assert.equal(plain.headers.get("content-encoding"), null);
+  assert.deepEqual(plain.body, compressed.body);
+  const idsOf = (list) => list.map(({ id }) => id).sort();
+  assert.deepEqual(idsOf(plain.body.plots), idsOf(plots));
+});
