@@ -10,8 +10,8 @@ export const MAIN = fileURLToPath(new URL("../cli/main.js", import.meta.url));
  * Runs `new-homes serve` as a process of its own, on a free port unless `env` names one. Resolves
  * once it listens, and rejects with what it printed if it exits first.
  */
-export const spawnServer = async (env) => {
-  const child = spawn(process.execPath, [MAIN, "serve"], {
+export const spawnServer = async (env, command = "serve") => {
+  const child = spawn(process.execPath, [MAIN, command], {
     env: { ...process.env, PORT: "0", ...env },
   });
   const complaints = text(child.stderr);

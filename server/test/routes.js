@@ -6,22 +6,25 @@ import { dayFromToday, viewingRequest } from "./viewings.js";
 /** Every operation in the server's own OpenAPI, so that a new route is tested without being listed. */
 export const listRoutes = (server) =>
   Object.entries(server.app.swagger().paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, { parameters = [], requestBody }]) => ({
+    Object.entries(operations).map(([method, { tags, parameters = [], requestBody }]) => ({
       method: method.toUpperCase(),
       path,
+      tags,
       parameters,
       bodySchema: requestBody?.content["application/json"].schema,
     })),
   );
 
+const newPlotNumber = () => randomUUID().slice(0, 8);
+
 /** Fills the server, and gives a function that makes fresh records for one route to work on. */
 export const prepareRecords = async (server) => {
   const { make, guest } = server;
   await fillEveryTable(server);
-  return async () => {
-    const development = await make.development({ houseTypes: [{}, { name: "The Unused" }] });
+  return async (existing) => {
+    const development = existing ?? (await make.development());
     const editor = await make.editor();
-    const [plot] = development.plots;
+    const plot = await make.plot(development, { plotNumber: newPlotNumber() });
     const pushToken = randomUUID();
     await editor.put("/alerts/device", { pushToken });
     await editor.put(`/favourites/${plot.id}`, { savedStatus: "available" });
@@ -31,7 +34,7 @@ export const prepareRecords = async (server) => {
     const { cursor } = (await guest.get("/plots")).body;
     const ids = {
       developments: development.id,
-      "house-types": development.houseTypes.find(({ id }) => id !== plot.houseTypeId).id,
+      "house-types": (await make.houseType(development, { name: "The Unused" })).id,
       plots: plot.id,
       favourites: plot.id,
       offers: (await make.offer(development)).id,
@@ -56,7 +59,7 @@ const knownValues = ({ ids, pushToken, cursor }) => ({
   houseTypeId: ids["house-types"],
   plotId: ids.plots,
   plotIds: [ids.plots],
-  plotNumber: randomUUID().slice(0, 8),
+  plotNumber: newPlotNumber(),
   email: `${randomUUID()}@example.com`,
   password: "correct horse battery",
   phone: "07700 900123",
