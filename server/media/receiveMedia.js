@@ -9,6 +9,7 @@ import { overLimit, readUpload } from "../http/upload.js";
 import { judgeType, SIGNATURE_BYTES } from "./mediaTypes.js";
 import { savePicture } from "./pictureStore.js";
 import { saveVideo } from "./videoStore.js";
+import { eraseVideoTags } from "./videoTags.js";
 
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -71,9 +72,9 @@ export async function receiveMedia(request, settings) {
   const path = join(incomingDir(settings), randomUUID());
   try {
     const { isVideo, extension } = await spool(request, path);
-    return isVideo
-      ? await saveVideo(settings.mediaDir, path, extension)
-      : await storePicture(settings.mediaDir, path);
+    if (!isVideo) return await storePicture(settings.mediaDir, path);
+    if (extension !== "webm") await eraseVideoTags(path);
+    return await saveVideo(settings.mediaDir, path, extension);
   } finally {
     await rm(path, { force: true });
   }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import * as inputs from "../../../domain/schemas/catalogue.js";
 import { conflict } from "../../http/errors.js";
+import { discardUpload } from "../../media/discardUpload.js";
 import { historyShape, houseTypeShape, mediaShape, offerShape, plotShape } from "../shapes.js";
 import * as writes from "../write/index.js";
 import { mustFind } from "../write/records.js";
@@ -55,11 +56,12 @@ const PARTS = [
     create: writes.createMedia,
     update: writes.updateMedia,
     remove: writes.deleteMedia,
+    afterRemoval: (app, { url }) => discardUpload(app, url),
   },
 ];
 
 const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true, ...actions }) => {
-  const { read, create, update, remove } = actions;
+  const { read, create, update, remove, afterRemoval } = actions;
   const { catalogue } = app;
 
   app.post(
@@ -107,7 +109,8 @@ const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true
     `/${path}/:id`,
     recordRoute(table, { summary: `Delete ${name}`, response: { 204: z.null() } }),
     async ({ user, params }, reply) => {
-      await catalogue.write(user.id, (change) => remove(change, params.id));
+      const removed = await catalogue.write(user.id, (change) => remove(change, params.id));
+      await afterRemoval?.(app, removed);
       return reply.code(204).send();
     },
   );

@@ -26,4 +26,5 @@ export const deleteMedia = async (change, id) => {
   const row = await mustFind(change.trx, "media", id);
   await touchDetail(change, row.developmentId);
   await deleteById(change.trx, "media", id);
+  return row;
 };
