@@ -89,6 +89,8 @@ test("with keys, they carry the maps, the links, the identifiers and Crashlytics
   assert.match(gradle, /applicationId 'com.example.builder'/);
   assert.match(gradle, /com.google.firebase.crashlytics/);
   assert.ok(linked.includes("@react-native-firebase/crashlytics"));
+  const firebase = JSON.parse(await readFile(path.join(app.cwd, "firebase.json")));
+  assert.equal(firebase["react-native"].crashlytics_debug_enabled, true);
 });
 
 test("a release bundle refuses an address that is not https", async (t) => {
