@@ -1,5 +1,5 @@
 import { findById } from "../db/queries.js";
-import { forbidden, unauthorised } from "../http/errors.js";
+import { ApiError, forbidden, unauthorised } from "../http/errors.js";
 import { scopeOf } from "./users.js";
 
 const sessionEnded = () => unauthorised("Your session has ended. Sign in again.");
@@ -9,7 +9,8 @@ export const requireUser = async (request) => {
   if (!request.headers.authorization) throw unauthorised();
   const claims = await request.jwtVerify().catch(() => Promise.reject(sessionEnded()));
   const user = await findById(request.server.db, "users", claims.sub);
-  if (!user || user.tokenVersion !== claims.tokenVersion) throw sessionEnded();
+  if (!user) throw new ApiError(401, "account_deleted", "This account has been deleted.");
+  if (user.tokenVersion !== claims.tokenVersion) throw sessionEnded();
   request.user = user;
 };
 

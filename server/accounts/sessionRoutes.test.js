@@ -110,5 +110,6 @@ test("deleting an account leaves only its viewing requests, and ends its token",
   assert.deepEqual([kept.name, kept.phone, kept.userId], ["Sam Carter", "+447700900123", null]);
   assert.equal((await server.guest.post("/auth/session", SAM)).status, 401);
   await register(server);
-  assert.equal((await sam.get("/favourites")).status, 401);
+  const { status, body } = await sam.get("/favourites");
+  assert.deepEqual([status, body.error.code], [401, "account_deleted"]);
 });

@@ -7,7 +7,7 @@ import useUnsentFavourites from "../favourites/useUnsentFavourites";
 const DELETE_QUESTION = {
   title: "Delete your account?",
   message:
-    "Your favourites and alerts are removed from every device, and this cannot be undone. " +
+    "Your favourites and alerts are deleted with it, and this cannot be undone. " +
     "Viewing requests stay with the sales suite, with your name and phone number: ask the suite " +
     "if you want those deleted too.",
   confirmLabel: "Delete my account",

@@ -51,6 +51,8 @@ const followAccount = () => {
   matchSession();
   const stops = [
     watchStore(signedInId, matchSession),
+    // A session can expire just before its account's deletion is confirmed.
+    watchStore(selectHasExpired, (hasExpired) => !hasExpired && !signedInId() && matchSession()),
     whileInFront(() => {
       refresh();
       return onlineManager.subscribe((isOnline) => isOnline && refresh());

@@ -1,5 +1,12 @@
 import { jwtDecode } from "jwt-decode";
-import { roleChanged, selectUser, signedIn, signedOut } from "../../redux/slices/sessionSlice";
+import {
+  deletionAsked,
+  roleChanged,
+  selectHasAskedToDelete,
+  selectUser,
+  signedIn,
+  signedOut,
+} from "../../redux/slices/sessionSlice";
 import { showToast } from "../../utils/toast";
 import client from "../api/client";
 import { reportError } from "../crashReports";
@@ -60,7 +67,10 @@ export const signOut = () => endSession("chosen");
 export const deleteAccount = async () => {
   // Read first: another request's 401 can end the session before this answer arrives.
   const user = selectUser(store.getState());
-  await client.delete("/account");
+  store.dispatch(deletionAsked());
+  await client.delete("/account").catch((error) => {
+    if (error.code !== "account_deleted") throw error;
+  });
   await endSession("deleted", user);
 };
 
@@ -79,6 +89,17 @@ const renew = async () => {
     // The old token is good for weeks yet, so a lost connection only means trying again later.
     if (!error.isUnreachable && error.status !== 401) reportError(error, "token renewal");
   }
+};
+
+/** A refused token keeps local data, unless it shows that a deletion asked for here went through. */
+const endRefusedSession = async ({ code }) => {
+  const isDeleted = code === "account_deleted" && selectHasAskedToDelete(store.getState());
+  await endSession(isDeleted ? "deleted" : "expired");
+  showToast(
+    isDeleted
+      ? "Your account has been deleted"
+      : "You’ve been signed out. Sign in again from Account.",
+  );
 };
 
 // A request made for one person (`signedInAs: id`) must never go out with another's token.
@@ -100,10 +121,7 @@ client.interceptors.response.use(
   async (error) => {
     // A late answer to an earlier session's request says nothing about this one.
     if (current && error.config?.headers.Authorization === `Bearer ${current.token}`) {
-      if (error.status === 401) {
-        await endSession("expired");
-        showToast("You’ve been signed out. Sign in again from Account.");
-      }
+      if (error.status === 401) await endRefusedSession(error);
       // The editor role may have been withdrawn, and a new token says so.
       if (error.status === 403) renew();
     }

@@ -101,3 +101,50 @@ test("signing out works with no signal, and empties the keychain", async () => {
   expect(app.user()).toBeNull();
   expect([...app.device.keychain.values()]).not.toContain(person.token);
 });
+
+describe("the account's favourites", () => {
+  const withFavourite = async () => {
+    const { server, person, app } = await signedIn();
+    const { plots } = await server.make.development();
+    await app.require("services/favourites/editFavourites").savePlot(plots[0]);
+    await app.require("services/outbox/outbox").sendOutbox();
+    await app.require("services/favourites/accountFavourites").fetchAccountFavourites(person.id);
+    const held = () => app.require("services/favourites/currentFavourites").getFavourites().size;
+    expect(held()).toBe(1);
+    return { server, person, app, held };
+  };
+
+  const afterLostReply = async () => {
+    const setUp = await withFavourite();
+    await setUp.server.faults.add({ path: "/account", loseReply: true, times: 1 });
+    await expect(setUp.app.deleteAccount()).rejects.toMatchObject({ isUnreachable: true });
+    return setUp;
+  };
+
+  test("go at the next request when the reply to a deletion was lost", async () => {
+    const { app, held } = await afterLostReply();
+    await expect(app.client.get("/favourites")).rejects.toMatchObject({ status: 401 });
+    expect([app.user(), held()]).toEqual([null, 0]);
+  });
+
+  test("go when such a deletion is asked for again", async () => {
+    const { app, held } = await afterLostReply();
+    await app.deleteAccount();
+    expect([app.user(), held()]).toEqual([null, 0]);
+  });
+
+  test("go when the session expires just before the deletion is confirmed", async () => {
+    const { app, held } = await withFavourite();
+    const user = app.user();
+    await app.endSession("expired");
+    await app.endSession("deleted", user);
+    expect(held()).toBe(0);
+  });
+
+  test("stay after a 401 when the deletion never reached the server", async () => {
+    const { server, app, held } = await withFavourite();
+    await server.faults.add({ path: "/account", status: 401 });
+    await expect(app.deleteAccount()).rejects.toMatchObject({ status: 401 });
+    expect([app.user(), held()]).toEqual([null, 1]);
+  });
+});
