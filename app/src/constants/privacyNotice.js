@@ -11,8 +11,8 @@ export const privacyNotice = (supportContact) => [
     heading: "With an account",
     paragraphs: [
       "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a reset code.",
-      "We keep your favourites with when you saved them and the price and status that you last saw. So that no change to them is applied twice, we keep a random code for each one for a year.",
-      "We keep your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that collects alerts.",
+      "We keep your favourites with when you saved them and the price and status that you last saw. So that no change to them is applied twice, we keep a random code for each one for a year or so.",
+      "We keep your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that you are signed in on, by which it collects any alerts.",
     ],
   },
   {
@@ -32,13 +32,15 @@ export const privacyNotice = (supportContact) => [
     heading: "Keeping the service safe",
     paragraphs: [
       "To slow down password guessing and floods, we briefly count sign-ins, registrations, resets and viewing requests against a scrambled form of the network address and e-mail address used.",
+      "Our server’s log notes when an account changes something, by the account’s random number alone. It holds no names, phone numbers or addresses.",
+      "When a sales editor changes a price or a status, we record who did it, and the development’s other editors can see that.",
     ],
   },
   {
     heading: "Other companies",
     paragraphs: [
-      "In the phone app, Google draws the map and so sees which area you are looking at. Firebase Crashlytics, also Google’s, may receive reports of faults, with your phone’s model and an installation code.",
-      "A virtual tour hosted by another company is covered by that company’s notice. The app has no advertising or analytics.",
+      "In the phone app, Google draws the map and so sees which area you are looking at. Firebase Crashlytics, also Google’s, may receive reports of faults, with your phone’s model and system, when the app was in use, and an installation code.",
+      "A tour, picture or video hosted by another company is covered by that company’s notice. The app has no advertising or analytics.",
     ],
   },
   {
