@@ -15,8 +15,6 @@ const MOVES = {
   sold: [],
 };
 
-export const nextStatuses = (status) => MOVES[status];
-
 /** A price list may take several forward steps at once; everyone else takes one. */
 export const canMoveStatus = (from, to, { skipForward = false } = {}) =>
   from === to ||

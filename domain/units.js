@@ -22,7 +22,7 @@ export const speakFeet = (metres) => {
   return inches === 0 ? wholeFeet : `${wholeFeet} ${countOf(inches, "inch", "inches")}`;
 };
 
-export const toSquareFeet = (areaM2) => Math.round(areaM2 * SQUARE_FEET_PER_SQUARE_METRE);
+const toSquareFeet = (areaM2) => Math.round(areaM2 * SQUARE_FEET_PER_SQUARE_METRE);
 
 export const formatSquareFeet = (areaM2) => `${formatNumber(toSquareFeet(areaM2))} ft²`;
 
