@@ -1,7 +1,15 @@
+const defaultTheme = require("tailwindcss/defaultTheme");
 const { colours, PAGE_WIDTH } = require("./src/constants/theme");
 
 const rem = (points) => `${points / 16}rem`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
+
+// In points, so that a browser's larger text leaves the gaps alone, as a phone's does.
+const spacing = Object.fromEntries(
+  Object.keys(defaultTheme.spacing)
+    .filter(Number)
+    .map((step) => [step, `${step * 4}px`]),
+);
 
 module.exports = {
   content: ["./App.js", "./src/**/*.js"],
@@ -11,6 +19,7 @@ module.exports = {
   theme: {
     extend: {
       colors: colours,
+      spacing,
       fontFamily: {
         inter:
           process.env.NATIVEWIND_OS === "web" ? ["Inter", "system-ui", "sans-serif"] : ["Inter"],
