@@ -6,6 +6,7 @@ import useSession from "../hooks/useSession";
 import CompareScreen from "../screens/CompareScreen";
 import DevelopmentScreen from "../screens/DevelopmentScreen";
 import FloorPlanScreen from "../screens/FloorPlanScreen";
+import NotFoundScreen from "../screens/NotFoundScreen";
 import PlotScreen from "../screens/PlotScreen";
 import TourScreen from "../screens/TourScreen";
 import { ForgotPasswordScreen, PrivacyScreen, RegisterScreen, SignInScreen } from "./lazyScreens";
@@ -42,11 +43,20 @@ const RootNavigator = () => {
         <Stack.Screen
           name="FloorPlan"
           component={FloorPlanScreen}
-          options={{ title: "Floor plan" }}
+          options={{ title: "Floor plan", closesOnEscape: true }}
         />
-        <Stack.Screen name="Tour" component={TourScreen} options={{ title: "Tour" }} />
+        <Stack.Screen
+          name="Tour"
+          component={TourScreen}
+          options={{ title: "Tour", closesOnEscape: true }}
+        />
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
+        <Stack.Screen
+          name="NotFound"
+          component={NotFoundScreen}
+          options={{ title: "Page not found" }}
+        />
         {/* Signing in drops these from the stack, which returns to wherever they were opened. */}
         {!user && (
           <Stack.Group>

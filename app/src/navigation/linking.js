@@ -24,6 +24,8 @@ const editorScreens = {
 /** The same paths open the phone app and the browser build. */
 export const linking = {
   prefixes: ["newhomes://", SERVER_URL],
+  // A development build is launched by a link of its own, which names no screen.
+  filter: (url) => !url.includes("expo-development-client"),
   config: {
     // A shared link opens with the map behind it, so Back always leads somewhere.
     initialRouteName: "Tabs",
@@ -46,6 +48,7 @@ export const linking = {
       Register: "register",
       ForgotPassword: "forgot-password",
       Privacy: "privacy",
+      NotFound: "*",
     },
   },
 };

@@ -3,6 +3,8 @@ import { showToast } from "../utils/toast";
 
 export const shareLink = async ({ title, path }) => {
   const url = `${SERVER_URL}${path}`;
+  // Over plain http a browser offers neither sharing nor its clipboard.
+  if (!window.isSecureContext) return window.prompt("Copy this link to share it", url);
   if (!navigator.share) {
     await navigator.clipboard.writeText(url);
     return showToast("Link copied", { icon: "link-outline" });

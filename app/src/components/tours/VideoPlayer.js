@@ -7,6 +7,9 @@ import { colours } from "../../constants/theme";
 import { mediaUrl } from "../../utils/mediaUrl";
 import Retryable from "../ui/Retryable";
 
+// Until its page has been touched, as on a direct link, a browser refuses to start any sound.
+const mayPlaySound = () => globalThis.navigator?.userActivation?.hasBeenActive ?? true;
+
 const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
   const player = useVideoPlayer(mediaUrl(url), (created) => {
     created.loop = isBackdrop;
@@ -26,7 +29,8 @@ const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
     return () => subscription.remove();
   }, [player, onFail]);
 
-  const isStill = useReducedMotion() && isBackdrop;
+  const isMotionReduced = useReducedMotion();
+  const isStill = isBackdrop ? isMotionReduced : !mayPlaySound();
   const shouldPlay = useIsFocused() && isActive && !isStill;
   useEffect(() => {
     // Not before it has loaded: a browser rejects play() on a video that then fails.
