@@ -1,5 +1,7 @@
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { softShadow } from "../../constants/theme";
+import { moveFocusTo } from "../../utils/keyboardFocus";
 import Chip from "../ui/Chip";
 import { filterMenus } from "./filterMenus";
 
@@ -19,6 +21,7 @@ const SiteFilters = ({
 }) => {
   const menus = filterMenus(plots, filters);
   const openMenu = menus.find((menu) => menu.name === openName);
+  const opener = useRef(null);
   return (
     <>
       <ScrollView
@@ -30,6 +33,7 @@ const SiteFilters = ({
         {menus.map(({ name, summary }) => (
           <Chip
             key={name}
+            ref={name === openName ? opener : undefined}
             role="button"
             label={summary ?? name}
             aria-label={summary ? `${name}: ${summary}` : name}
@@ -47,6 +51,7 @@ const SiteFilters = ({
             <View
               className="mb-1 max-w-full flex-row flex-wrap gap-x-2 rounded-picture bg-paper px-3 py-2"
               style={softShadow}
+              onKeyDown={({ key }) => key === "Escape" && moveFocusTo(opener.current)}
             >
               {openMenu.options.map(({ result, ...chip }) => (
                 <Chip key={chip.label} {...chip} onPress={() => onChange(result)} />

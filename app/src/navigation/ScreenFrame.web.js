@@ -1,0 +1,34 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import { moveFocusTo } from "../utils/keyboardFocus";
+
+/**
+ * Gives the keyboard the screen in front: at its top on arrival, and where it was left on return.
+ * A browser only lays one screen over another, so the ones behind are hidden from it.
+ */
+const ScreenFrame = ({ onEscape, children }) => {
+  const isInFront = useIsFocused();
+  const frame = useRef(null);
+  const lastFocused = useRef(null);
+
+  useEffect(() => {
+    if (!isInFront) return;
+    moveFocusTo(lastFocused.current);
+    if (!frame.current.contains(document.activeElement)) moveFocusTo(frame.current);
+  }, [isInFront]);
+
+  return (
+    <View
+      ref={frame}
+      tabIndex={-1}
+      className={`flex-1 outline-none ${isInFront ? "" : "invisible"}`}
+      onFocus={({ target }) => (lastFocused.current = target)}
+      onKeyDown={({ key }) => key === "Escape" && onEscape?.()}
+    >
+      {children}
+    </View>
+  );
+};
+
+export default ScreenFrame;

@@ -1,0 +1,2 @@
+// A phone's screen reader keeps its own place.
+export const moveFocusTo = () => {};

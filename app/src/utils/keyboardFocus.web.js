@@ -1,0 +1,4 @@
+/** Does nothing to an element that is hidden or gone. */
+export const moveFocusTo = (element) => {
+  element?.focus({ preventScroll: true });
+};
