@@ -1,4 +1,5 @@
 import { formatPrice } from "./money.js";
+import { PLOT_STATUS_LABELS } from "./plotStatus.js";
 
 /** The price that a buyer may know, sort by or filter on. */
 export const visiblePrice = (plot) => (plot.status === "sold" ? null : (plot.priceGbp ?? null));
@@ -25,3 +26,9 @@ export const comparePlotNumbers = (a, b) => {
 /** A change of over 20% is more often a slip than a decision, so editors confirm it. */
 export const isBigPriceChange = (fromGbp, toGbp) =>
   Boolean(fromGbp && toGbp) && Math.abs(toGbp - fromGbp) * 5 > fromGbp;
+
+/** What a screen reader says when a plot changes in front of it. */
+export const speakPlotChange = (plot) => {
+  const [status, price] = [PLOT_STATUS_LABELS[plot.status], plotPriceLabel(plot)];
+  return `Plot ${plot.plotNumber} is now ${price === status ? status : `${status}, ${price}`}`;
+};

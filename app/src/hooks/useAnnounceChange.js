@@ -3,8 +3,8 @@ import { useEffect, useRef } from "react";
 import { announce } from "../utils/announce";
 
 /** Reads `message` to screen readers whenever it changes while the screen is in front. */
-const useAnnounceChange = (message) => {
-  const isFocused = useIsFocused();
+const useAnnounceChange = (message, isShown = true) => {
+  const isFocused = useIsFocused() && isShown;
   const previous = useRef(message);
   useEffect(() => {
     if (isFocused && message !== previous.current) announce(message);

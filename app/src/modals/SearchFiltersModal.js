@@ -100,8 +100,8 @@ const SearchFiltersModal = ({ search, onDone }) => {
             {/* First, and raised on focus, so that the keyboard never covers it. */}
             <PriceRange prices={prices} onFocus={raise} />
             <ChoiceGroup title="Bedrooms" icon="bed-outline" {...group("bedrooms")} />
-            <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
             <ChoiceGroup title="Town" icon="location-outline" {...group("towns")} />
+            <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetFrame>

@@ -29,7 +29,7 @@ const CompareScreen = ({ navigation }) => {
           <CompareTable columns={columns} onRemove={remove} />
         ) : (
           <EmptyState
-            icon="git-compare-outline"
+            icon="swap-horizontal"
             title="Nothing to compare yet"
             message="Open a plot and add it with the compare button. You can add up to three."
             action={{

@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { Keyboard, View } from "react-native";
+import AboveCompareBar from "../components/compare/AboveCompareBar";
 import DevelopmentSkeleton from "../components/development/DevelopmentSkeleton";
 import DevelopmentTabs, { knownTab } from "../components/development/DevelopmentTabs";
 import OverviewTab from "../components/development/OverviewTab";
@@ -29,6 +31,7 @@ const DevelopmentScreen = ({ navigation, route }) => {
   const tab = knownTab(route.params.tab);
   const { development, error, isWithdrawn } = useDevelopment(developmentId);
   const live = useLiveRefresh();
+  const [hasChosenTab, setHasChosenTab] = useState(false);
   useScreenTitle(development?.name);
 
   if (!development || isWithdrawn) {
@@ -53,9 +56,10 @@ const DevelopmentScreen = ({ navigation, route }) => {
   const chooseTab = (name) => {
     // A hidden tab stays mounted, and on a phone its field would keep the keyboard.
     Keyboard.dismiss();
+    setHasChosenTab(true);
     navigation.setParams({ tab: name === "overview" ? undefined : name });
   };
-  const tabs = <DevelopmentTabs tab={tab} onChoose={chooseTab} />;
+  const tabs = <DevelopmentTabs tab={tab} takesFocus={hasChosenTab} onChoose={chooseTab} />;
   const share = (
     <ShareButton
       title={`${development.name}, ${development.town}`}
@@ -81,13 +85,13 @@ const DevelopmentScreen = ({ navigation, route }) => {
             <TopBar title={development.name}>{share}</TopBar>
           </View>
           {tabs}
-          <View className="flex-1">
+          <AboveCompareBar>
             {Object.entries(FULL_HEIGHT_TABS).map(([name, Tab]) => (
               <Pane key={name} isShown={tab === name}>
                 <Tab developmentId={developmentId} plotId={plotId} isActive={tab === name} />
               </Pane>
             ))}
-          </View>
+          </AboveCompareBar>
         </Page>
       </Pane>
     </View>

@@ -5,10 +5,12 @@ import { announce } from "../../utils/announce";
 import { showToast } from "../../utils/toast";
 import RoundButton from "../ui/RoundButton";
 
-const CompareButton = ({ plot }) => {
+/** `isInList` names the plot too, to tell one row's button from the next. */
+const CompareButton = ({ plot, isInList }) => {
   const navigation = useNavigation();
   const { plotIds, isFull, add, remove } = useCompare();
   const isCompared = plotIds.includes(plot.id);
+  const which = isInList ? ` plot ${plot.plotNumber}` : "";
 
   const toggle = () => {
     if (isCompared) {
@@ -26,9 +28,9 @@ const CompareButton = ({ plot }) => {
 
   return (
     <RoundButton
-      label={isCompared ? "Remove from compare" : "Add to compare"}
-      icon={isCompared ? "git-compare" : "git-compare-outline"}
-      tone={isCompared ? "leaf" : "ink"}
+      label={isCompared ? `Remove${which} from compare` : `Add${which} to compare`}
+      icon="swap-horizontal"
+      isFilled={isCompared}
       onPress={toggle}
     />
   );

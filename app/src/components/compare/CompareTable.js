@@ -7,16 +7,18 @@ import { COMPARED_FACTS } from "./comparedFacts";
 import FactCell from "./FactCell";
 import HeadingCell from "./HeadingCell";
 import PlanCell from "./PlanCell";
+import ViewingCell from "./ViewingCell";
 
 const TABLET_WIDTH = 600;
 const GUTTER = 8;
+const WIDEST_COLUMN = 320;
 
 /** Laid out row by row, so that the rows stay level however tall one plot's cell grows. */
 const CompareTable = ({ columns, onRemove }) => {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
   const shownCount = width >= TABLET_WIDTH ? 3 : 2;
-  const columnWidth = Math.floor((width - 2 * GUTTER) / shownCount);
+  const columnWidth = Math.min(Math.floor((width - 2 * GUTTER) / shownCount), WIDEST_COLUMN);
 
   const [chosenIndex, setChosenIndex] = useState(0);
   const mostFloors = columns
@@ -44,15 +46,20 @@ const CompareTable = ({ columns, onRemove }) => {
         />
       )}
       {columns.length > shownCount && (
-        <Text variant="caption" tone="slate" className="text-center">
+        <Text variant="caption" tone="slate" className="px-4 text-center">
           Swipe across for the third plot
+        </Text>
+      )}
+      {columns.length === 1 && (
+        <Text variant="caption" tone="slate" className="px-4 text-center">
+          Add another plot to see them side by side
         </Text>
       )}
       <ScrollView
         horizontal
         snapToInterval={columnWidth}
         decelerationRate="fast"
-        contentContainerStyle={{ paddingHorizontal: GUTTER }}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: "center", paddingHorizontal: GUTTER }}
       >
         <View>
           {row("heading", (column) => (
@@ -64,6 +71,9 @@ const CompareTable = ({ columns, onRemove }) => {
           {COMPARED_FACTS.map((fact) =>
             row(fact.name, (column) => <FactCell fact={fact} column={column} />),
           )}
+          {row("viewing", (column) => (
+            <ViewingCell column={column} />
+          ))}
         </View>
       </ScrollView>
     </>

@@ -13,20 +13,20 @@ const HeadingCell = ({ column, onRemove }) => {
   const navigation = useNavigation();
   const { plot, development } = column;
   return (
-    <View className="flex-row items-start pb-2">
+    <View className="min-h-11 pb-2">
       {plot ? (
         <Touchable
-          className="min-h-11 flex-1 pt-2.5"
+          className="min-h-11 pt-2.5"
           onPress={() => navigation.push("Plot", { plotId: plot.id })}
         >
-          <Text variant="heading">{`Plot ${plot.plotNumber}`}</Text>
+          <Text variant="heading" className="pr-[36px]">{`Plot ${plot.plotNumber}`}</Text>
           <Text variant="label">{plot.houseTypeName}</Text>
           <Text variant="caption" tone="slate">
             {development?.name}
           </Text>
         </Touchable>
       ) : (
-        <Text variant="strong" tone="slate" className="flex-1 pt-2.5">
+        <Text variant="strong" tone="slate" className="pr-[36px] pt-2.5">
           {absenceOf(column)}
         </Text>
       )}
@@ -35,7 +35,7 @@ const HeadingCell = ({ column, onRemove }) => {
         label={plot ? `Remove plot ${plot.plotNumber}` : "Remove this plot"}
         icon="close"
         tone="slate"
-        className="-mr-2"
+        className="absolute -right-2 top-0"
         onPress={onRemove}
       />
     </View>

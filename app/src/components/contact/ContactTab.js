@@ -31,8 +31,7 @@ const Suite = ({ development, hasDetail, detailError }) => {
   );
 };
 
-const Request = ({ development, plotId }) => {
-  const state = useViewingForm(development, plotId);
+const Request = ({ development, state }) => {
   if (state.outcome)
     return <ViewingOutcome outcome={state.outcome} onAnother={state.startAnother} />;
   return (
@@ -49,16 +48,25 @@ const Request = ({ development, plotId }) => {
   );
 };
 
-const ContactTab = ({ developmentId, plotId }) => {
-  const held = useDevelopment(developmentId);
-  if (!held.development) return null;
+/** Someone who came to ask about a plot, or has just asked, sees that before the sales suite. */
+const Contact = ({ held, plotId }) => {
+  const state = useViewingForm(held.development, plotId);
+  const isRequestFirst = Boolean(plotId || state.outcome);
+  const request = <Request development={held.development} state={state} />;
+  const suite = <Suite {...held} />;
   return (
-    <FormScroll>
-      <Suite {...held} />
+    // A new scroll view, so that the outcome starts in view.
+    <FormScroll key={state.outcome ? "outcome" : "form"}>
+      {isRequestFirst ? request : suite}
       <View className="my-1 border-t border-hairline" />
-      <Request key={developmentId} development={held.development} plotId={plotId} />
+      {isRequestFirst ? suite : request}
     </FormScroll>
   );
+};
+
+const ContactTab = ({ developmentId, plotId }) => {
+  const held = useDevelopment(developmentId);
+  return held.development ? <Contact key={developmentId} held={held} plotId={plotId} /> : null;
 };
 
 export default ContactTab;

@@ -64,7 +64,7 @@ const ViewingForm = ({ development, state }) => {
   const { title, intro } = development.availableCount === 0 ? INTEREST : VIEWING;
   const { control, setFocus } = state.form;
   return (
-    <View role="form" className="gap-4">
+    <View role="form" className="gap-4 pt-2">
       <View className="items-start gap-1.5">
         <Text variant="heading" role="heading" aria-level={2}>
           {title}

@@ -1,4 +1,5 @@
 import { countOf } from "@new-homes/domain/words";
+import { heroSlides } from "@new-homes/domain/pictures";
 import { sortForSearch } from "@new-homes/domain/plotFilters";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -20,6 +21,8 @@ import DevelopmentHeading from "./DevelopmentHeading";
 import FadingTopBar from "./FadingTopBar";
 import HeroCarousel from "./HeroCarousel";
 import ListingFacts from "./ListingFacts";
+
+const EMPTY_HERO_HEIGHT = 200;
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 const plotKey = (plot) => plot.id;
@@ -46,7 +49,8 @@ const OverviewTab = ({
   const { plots, isLoading, error } = useDevelopmentPlots(development.id);
   const ordered = useMemo(() => sortForSearch(plots), [plots]);
   const window = useWindowDimensions();
-  const heroHeight = Math.round(window.height * 0.44);
+  const heroHeight =
+    heroSlides(development).length > 0 ? Math.round(window.height * 0.44) : EMPTY_HERO_HEIGHT;
   const scrollY = useSharedValue(0);
   const hasAvailable = development.availableCount > 0;
 

@@ -3,6 +3,7 @@ import { dotted } from "@new-homes/domain/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
+import CompareButton from "../compare/CompareButton";
 import StatusPill from "../plot/StatusPill";
 import Picture from "../ui/Picture";
 import Pill from "../ui/Pill";
@@ -18,7 +19,7 @@ const FavouriteCard = ({ plot, place, change }) => {
       <Touchable onPress={() => navigation.push("Plot", { plotId: plot.id })}>
         <Picture url={plot.imageUrl} className="aspect-[7/4] w-full rounded-[26px]" />
         {change && (
-          <View className="absolute left-3 right-16 top-4 items-start">
+          <View className="absolute left-3 right-[104px] top-4 items-start">
             <Pill label={change} />
           </View>
         )}
@@ -35,7 +36,10 @@ const FavouriteCard = ({ plot, place, change }) => {
           {plot.status !== "sold" && <Text variant="price">{plotPriceLabel(plot)}</Text>}
         </View>
       </Touchable>
-      <HeartButton plot={plot} className="absolute right-4 top-2" />
+      <View className="absolute right-4 top-2 flex-row gap-1">
+        <CompareButton isInList plot={plot} />
+        <HeartButton plot={plot} />
+      </View>
     </View>
   );
 };

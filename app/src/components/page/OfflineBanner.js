@@ -8,7 +8,8 @@ import Text from "../ui/Text";
 const OfflineBanner = () => {
   const { isOffline, confirmedAt } = useConnection();
   const now = useNow();
-  if (!isOffline || !confirmedAt) return null;
+  if (!isOffline) return null;
+  const age = confirmedAt ? `as of ${formatMoment(confirmedAt, now)}` : "can’t be checked";
   return (
     <View className="w-full max-w-page self-center px-4 pt-2">
       <View
@@ -18,7 +19,7 @@ const OfflineBanner = () => {
       >
         <Icon name="cloud-offline-outline" size={16} tone="reserved" />
         <Text variant="caption" tone="reserved" className="shrink">
-          {`Offline – prices and availability as of ${formatMoment(confirmedAt, now)}`}
+          {`Offline – prices and availability ${age}`}
         </Text>
       </View>
     </View>

@@ -57,8 +57,8 @@ const FloorPlans = ({ plotId, floorPlans }) => {
           className="aspect-[9/8] max-h-[480px] w-full self-center"
           style={floor.imageUrl && { backgroundColor: "transparent" }}
         />
-        <View className="absolute bottom-3 right-3 rounded-full bg-paper p-2.5" style={softShadow}>
-          <Icon name="expand-outline" size={20} />
+        <View className="absolute bottom-2 right-2 rounded-full bg-paper p-2" style={softShadow}>
+          <Icon name="expand-outline" size={18} />
         </View>
       </Touchable>
       <RoomTable rooms={floor.rooms} />

@@ -1,4 +1,4 @@
-import { factsForPlot } from "@new-homes/domain/listingFacts";
+import { describeFacts, factsForPlot } from "@new-homes/domain/listingFacts";
 import { offerAppliesTo } from "@new-homes/domain/offers";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
@@ -29,6 +29,7 @@ const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
   const { id: plotId, developmentId } = plot;
   const facts = factsForPlot(plot, development ?? {});
   const houseType = development?.houseTypes?.find(({ id }) => id === plot.houseTypeId);
+  const hasMoreToTell = Boolean(plot.imageUrl) || describeFacts(facts).length > 0;
   return (
     <View className="gap-4 px-4 pb-6">
       <PlotHeading plot={plot} development={development} />
@@ -45,7 +46,7 @@ const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
           <OfferBanner key={offer.id} offer={offer} />
         ))}
       <View>
-        <SectionHeading>About this home</SectionHeading>
+        {hasMoreToTell && <SectionHeading>About this home</SectionHeading>}
         {plot.imageUrl && (
           <Picture
             url={plot.imageUrl}

@@ -1,6 +1,5 @@
 import { formatPrice } from "@new-homes/domain/money";
-import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { plotPriceLabel, plotTitle, speakPlotChange } from "@new-homes/domain/plots";
 import { formatDay, ukDay } from "@new-homes/domain/ukTime";
 import { View } from "react-native";
 import useAnnounceChange from "../../hooks/useAnnounceChange";
@@ -27,10 +26,7 @@ const LiveMark = () =>
 const PlotHeading = ({ plot, development }) => {
   const now = useNow();
   const price = plotPriceLabel(plot);
-  const status = PLOT_STATUS_LABELS[plot.status];
-  useAnnounceChange(
-    `Plot ${plot.plotNumber} is now ${price === status ? status : `${status}, ${price}`}`,
-  );
+  useAnnounceChange(speakPlotChange(plot));
   return (
     <View>
       <Text variant="title" role="heading" aria-level={1}>

@@ -1,4 +1,4 @@
-import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/plots";
 import { formatSquareFeet } from "@new-homes/domain/units";
 import { dotted } from "@new-homes/domain/words";
 import { useNavigation } from "@react-navigation/native";
@@ -8,7 +8,7 @@ import HeartButton from "../favourites/HeartButton";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import StatusPill from "./StatusPill";
+import PriceAndStatus from "./PriceAndStatus";
 
 /** A plot in any list. `place` names its development where the list spans several. */
 const PlotRow = ({ plot, place }) => {
@@ -34,14 +34,7 @@ const PlotRow = ({ plot, place }) => {
               formatSquareFeet(plot.areaM2),
             )}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            {plot.status !== "sold" && (
-              <Text variant="strong" className="shrink">
-                {plotPriceLabel(plot)}
-              </Text>
-            )}
-            <StatusPill status={plot.status} />
-          </View>
+          <PriceAndStatus plot={plot} />
         </View>
       </Touchable>
       <HeartButton plot={plot} isFlat />

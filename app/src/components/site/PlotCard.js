@@ -5,8 +5,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { softShadow } from "../../constants/theme";
+import HeartButton from "../favourites/HeartButton";
 import PriceAndStatus from "../plot/PriceAndStatus";
-import Icon from "../ui/Icon";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -15,9 +15,13 @@ import Touchable from "../ui/Touchable";
 const PlotCard = ({ plot }) => {
   const navigation = useNavigation();
   return (
-    <View testID="plot-card" className="max-w-md rounded-picture bg-paper" style={softShadow}>
+    <View
+      testID="plot-card"
+      className="max-w-md flex-row items-center rounded-picture bg-paper"
+      style={softShadow}
+    >
       <Touchable
-        className="flex-row items-center gap-3 p-3"
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3"
         onPress={() => navigation.push("Plot", { plotId: plot.id })}
       >
         <Picture
@@ -35,8 +39,8 @@ const PlotCard = ({ plot }) => {
           </Text>
           <PriceAndStatus plot={plot} variant="price" className="pt-1" />
         </View>
-        <Icon name="chevron-forward" size={18} />
       </Touchable>
+      <HeartButton plot={plot} isFlat className="mr-1" />
     </View>
   );
 };

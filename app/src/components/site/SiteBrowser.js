@@ -1,6 +1,8 @@
+import { speakPlotChange } from "@new-homes/domain/plots";
 import { countOf } from "@new-homes/domain/words";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import useAnnounceChange from "../../hooks/useAnnounceChange";
 import useOnReconnect from "../../hooks/useOnReconnect";
 import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
@@ -12,12 +14,17 @@ import SitePlan from "./SitePlan";
 import SitePlotList from "./SitePlotList";
 import useSiteFilters from "./useSiteFilters";
 
+const lastChanged = (plots) =>
+  plots.reduce((last, plot) => (plot.version > last.version ? plot : last));
+
 /** A development's plots under one set of filters: on its plan, or as a list. */
-const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) => {
+const SiteBrowser = ({ development, plots, plotId, isActive, onRefresh, isRefreshing }) => {
   const { filters, changeFilters, clearFilters, matches, matchingIds, matchLabel } =
     useSiteFilters(plots);
   const [openMenu, setOpenMenu] = useState(null);
   const closeMenu = useCallback(() => setOpenMenu(null), []);
+
+  useAnnounceChange(speakPlotChange(lastChanged(plots)), isActive);
 
   const [failedUrl, setFailedUrl] = useState(null);
   const retryPlan = () => setFailedUrl(null);
@@ -32,7 +39,7 @@ const SiteBrowser = ({ development, plots, plotId, onRefresh, isRefreshing }) =>
   const unplacedCount = matches.filter((plot) => !hasHotspot(plot)).length;
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onKeyDown={({ key }) => key === "Escape" && closeMenu()}>
       <View
         className={isList ? "w-full max-w-page self-center" : "absolute z-10 w-full"}
         pointerEvents="box-none"

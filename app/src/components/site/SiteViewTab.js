@@ -6,7 +6,7 @@ import LoadFailed from "../ui/LoadFailed";
 import Skeleton, { Bone } from "../ui/Skeleton";
 import SiteBrowser from "./SiteBrowser";
 
-const SiteViewTab = ({ developmentId, plotId }) => {
+const SiteViewTab = ({ developmentId, plotId, isActive }) => {
   const { development } = useDevelopment(developmentId);
   const { plots, isLoading, error } = useDevelopmentPlots(developmentId);
   const { refresh, isRefreshing } = useLiveRefresh();
@@ -34,6 +34,7 @@ const SiteViewTab = ({ developmentId, plotId }) => {
       development={development}
       plots={plots}
       plotId={plotId}
+      isActive={isActive}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     />
