@@ -89,6 +89,8 @@ export const sqliteDialect = (dataDir) => {
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   database.pragma("busy_timeout = 0");
+  // 4 MB in place of 16: buyers read from the mirror, and the system caches the file as well.
+  database.pragma("cache_size = -4000");
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new Driver(database),
     createAdapter: () => new Adapter(),

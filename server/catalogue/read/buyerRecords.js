@@ -1,8 +1,13 @@
+import { LRUCache } from "lru-cache";
 import { LISTING_FACT_FIELDS } from "../../../domain/listingFacts.js";
 import { isVideoUrl } from "../../../domain/pictures.js";
 import { plotNumberSortKey, visiblePrice } from "../../../domain/plots.js";
 import { lastReduction } from "../../../domain/reductions.js";
 import { toDevelopment, toOffer } from "../rows.js";
+
+// The database hands over a new copy of every word, and neighbouring plots mostly say the same.
+const recentTexts = new LRUCache({ max: 1000, memoMethod: (text) => text });
+const shared = (value) => (typeof value === "string" ? recentTexts.memo(value) : value);
 
 /** The only way that a plot reaches a buyer, and so the one place where a sold price is dropped. */
 export const toBuyerPlot = (row, houseType) => {
@@ -11,23 +16,24 @@ export const toBuyerPlot = (row, houseType) => {
     id: row.id,
     developmentId: houseType.developmentId,
     houseTypeId: houseType.id,
-    plotNumber: row.plotNumber,
-    status: row.status,
+    plotNumber: shared(row.plotNumber),
+    status: shared(row.status),
     priceGbp: visiblePrice(row),
     wasPriceGbp,
     reducedAt,
     hotspotX: row.hotspotX,
     hotspotY: row.hotspotY,
-    completionNote: row.completionNote,
+    completionNote: shared(row.completionNote),
     houseTypeName: houseType.name,
     bedrooms: houseType.bedrooms,
     bathrooms: houseType.bathrooms,
     areaM2: houseType.areaM2,
     imageUrl: houseType.imageUrl,
-    updatedAt: row.updatedAt,
+    updatedAt: shared(row.updatedAt),
     version: row.version,
   };
-  for (const field of LISTING_FACT_FIELDS) if (row[field] !== null) plot[field] = row[field];
+  for (const field of LISTING_FACT_FIELDS)
+    if (row[field] !== null) plot[field] = shared(row[field]);
   return plot;
 };
 
