@@ -19,7 +19,7 @@ const newPlotNumber = () => randomUUID().slice(0, 8);
 
 /** Fills the server, and gives a function that makes fresh records for one route to work on. */
 export const prepareRecords = async (server) => {
-  const { make, guest } = server;
+  const { make } = server;
   await fillEveryTable(server);
   return async (existing) => {
     const development = existing ?? (await make.development());
@@ -31,7 +31,7 @@ export const prepareRecords = async (server) => {
     const viewing = await editor.post("/viewing-requests", viewingRequest(development), {
       headers: fromAnywhere(),
     });
-    const { cursor } = (await guest.get("/plots")).body;
+    const { cursor } = (await server.app.catalogue.current()).position;
     const ids = {
       developments: development.id,
       "house-types": (await make.houseType(development, { name: "The Unused" })).id,
