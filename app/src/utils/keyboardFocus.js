@@ -1,2 +1,4 @@
 // A phone's screen reader keeps its own place.
 export const moveFocusTo = () => {};
+
+export const rowFocusProps = () => null;

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { createContext, use, useRef } from "react";
 import { View } from "react-native";
+import { rowFocusProps } from "../../utils/keyboardFocus";
 
 const RowCount = createContext(null);
 
@@ -9,7 +10,11 @@ const RowCount = createContext(null);
 const Cell = ({ onLayout, ...props }) => {
   const rowCount = use(RowCount);
   return (
-    <View {...props} onLayout={(event) => props.index < rowCount.current && onLayout(event)} />
+    <View
+      {...props}
+      {...rowFocusProps(props.index)}
+      onLayout={(event) => props.index < rowCount.current && onLayout(event)}
+    />
   );
 };
 
