@@ -3,6 +3,21 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { moveFocusTo } from "../utils/keyboardFocus";
 
+const scrollerAround = (element) => {
+  if (!element) return null;
+  const isScroller =
+    element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === "auto";
+  return isScroller ? element : scrollerAround(element.parentElement);
+};
+
+/** In a wide window the page is a centred column, and the wheel should work beside it too. */
+const scrollFromMargin = (event) => {
+  event.stopPropagation();
+  if (event.ctrlKey || scrollerAround(event.target)) return;
+  const column = scrollerAround(document.elementFromPoint(window.innerWidth / 2, event.clientY));
+  column?.scrollBy(0, event.deltaY);
+};
+
 /**
  * Gives the keyboard the screen in front: at its top on arrival, and where it was left on return.
  * A browser only lays one screen over another, so the ones behind are hidden from it.
@@ -24,6 +39,7 @@ const ScreenFrame = ({ onEscape, children }) => {
       tabIndex={-1}
       className={`flex-1 outline-none ${isInFront ? "" : "invisible"}`}
       onFocus={({ target }) => (lastFocused.current = target)}
+      onWheel={scrollFromMargin}
       onKeyDown={({ key }) => key === "Escape" && onEscape?.()}
     >
       {children}
