@@ -67,11 +67,12 @@ for (const [viewport, textSize] of [
 
 test("in a wide window the wheel scrolls the page from its margins too", async (t) => {
   const server = await startServer(t);
-  const { plots } = await server.make.development();
-  const page = await openApp(server, `/plots/${plots[0].id}`, { viewport: DESKTOP });
-  await see(page, "Living room");
+  await server.make.development({ plots: Array(20).fill({}) });
+  const page = await openApp(server, "/search", { viewport: DESKTOP });
+  await see(page, "Plot 1 · The Alder");
+  const top = async () => (await text(page, "Plot 3 · The Alder").boundingBox()).y;
+  const before = await top();
   await page.mouse.move(50, 400);
   await page.mouse.wheel(0, 100);
-  const details = page.getByTestId("plot-details");
-  await eventually(async () => assert.equal(await details.evaluate((box) => box.scrollTop), 100));
+  await eventually(async () => assert.equal(await top(), before - 100));
 });

@@ -104,6 +104,7 @@ test("with no cache and no server there is a message and Retry", async (t) => {
     prepare: (p) => p.clock.install(),
   });
   await see(page, "We couldn’t load this plot");
+  await see(page, "Offline – prices and availability can’t be checked");
   // The app's own retries are put off, so that only the button can bring the plot.
   await page.clock.pauseAt(Date.now() + 5000);
   mend();

@@ -91,7 +91,7 @@ test("filters highlight the matches, dim the rest, count them and carry over to 
 });
 
 for (const plotCount of [9, 200]) {
-  test(`among ${plotCount} plots, a live change redraws one hotspot alone`, async (t) => {
+  test(`among ${plotCount} plots, a live change redraws one hotspot alone, and is read out`, async (t) => {
     const { server, site, page } = await openSite(t, { plots: Array(plotCount).fill({}) });
     await restingBox(page);
     const plot = site.plots.find(({ plotNumber }) => plotNumber === "5");
@@ -100,6 +100,7 @@ for (const plotCount of [9, 200]) {
       await turnsReserved(page, 5);
     });
     assert.deepEqual(rendered, ["hotspot-5"]);
+    await page.locator("#announcements", { hasText: "Plot 5 is now Reserved, £450,000" }).waitFor();
   });
 }
 

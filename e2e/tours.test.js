@@ -67,3 +67,24 @@ test("a video that fails offers Retry, then plays until it is left", async (t) =
   await press(page, "Back");
   await page.waitForFunction((element) => element.paused && !element.ended, video);
 });
+
+test("a video opened by its link waits for a press, since a browser would refuse to play it", async (t) => {
+  const server = await startServer(t);
+  const development = await server.make.development();
+  const url = await saveVideo(server.settings.mediaDir, SAMPLE_CLIP);
+  const video = await server.make.media(development, { kind: "video", url });
+  // Asking the page anything counts as touching it, so it reports by itself.
+  let loaded;
+  const prepare = (opening) => {
+    loaded = opening.waitForEvent("console", (message) => message.text() === "loaded");
+    return opening.addInitScript(() =>
+      document.addEventListener("canplaythrough", () => console.info("loaded"), true),
+    );
+  };
+  const page = await openApp(server, `/developments/${development.id}/tours/${video.id}`, {
+    prepare,
+  });
+  await loaded;
+  await page.getByRole("progressbar").waitFor({ state: "detached" });
+  assert.ok(await page.locator("video").evaluate((element) => element.paused));
+});

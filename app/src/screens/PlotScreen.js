@@ -1,5 +1,5 @@
 import { plotTitle } from "@new-homes/domain/plots";
-import { RefreshControl, ScrollView } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 import CompareBar from "../components/compare/CompareBar";
 import CompareButton from "../components/compare/CompareButton";
 import HeartButton from "../components/favourites/HeartButton";
@@ -48,17 +48,20 @@ const PlotScreen = ({ navigation, route }) => {
       : { label: "Arrange a viewing", params: { developmentId, tab: "contact", plotId } };
 
   return (
-    <Page>
-      <TopBar>
-        <ShareButton
-          title={[plotTitle(plot), development?.name].filter(Boolean).join(", ")}
-          path={`/plots/${plotId}`}
-        />
-        <CompareButton plot={plot} />
-        <HeartButton plot={plot} />
-      </TopBar>
+    <Page isWide>
+      <View className="w-full max-w-page self-center">
+        <TopBar>
+          <ShareButton
+            title={[plotTitle(plot), development?.name].filter(Boolean).join(", ")}
+            path={`/plots/${plotId}`}
+          />
+          <CompareButton plot={plot} />
+          <HeartButton plot={plot} />
+        </TopBar>
+      </View>
       <ScrollView
         testID="plot-details"
+        contentContainerClassName="w-full max-w-page self-center"
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
       >
         <PlotDetails

@@ -38,7 +38,7 @@ const DevelopmentTabs = ({ tab, takesFocus, onChoose }) => {
               ref={takesFocus && name === tab ? moveFocusTo : undefined}
               role="tab"
               aria-selected={name === tab}
-              className={`min-h-11 grow items-center justify-center border-b-2 px-1 ${name === tab ? "border-ink" : "border-transparent"}`}
+              className={`min-h-11 grow items-center justify-center border-b-2 px-1 min-[390px]:px-2 ${name === tab ? "border-ink" : "border-transparent"}`}
               onPress={() => onChoose(name)}
             >
               <Text variant="label" tone={name === tab ? "ink" : "slate"}>

@@ -3,8 +3,8 @@ import TextField from "../form/TextField";
 import FilterSection from "./FilterSection";
 
 const BOUNDS = [
-  { bound: "minPriceGbp", label: "Minimum price", placeholder: "No minimum" },
-  { bound: "maxPriceGbp", label: "Maximum price", placeholder: "No maximum" },
+  { bound: "minPriceGbp", label: "Minimum price", placeholder: "Any" },
+  { bound: "maxPriceGbp", label: "Maximum price", placeholder: "Any" },
 ];
 
 const PriceRange = ({ prices, onFocus }) => (

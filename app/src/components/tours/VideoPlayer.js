@@ -30,7 +30,8 @@ const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
   }, [player, onFail]);
 
   const isMotionReduced = useReducedMotion();
-  const isStill = isBackdrop ? isMotionReduced : !mayPlaySound();
+  const [mayStart] = useState(mayPlaySound);
+  const isStill = isBackdrop ? isMotionReduced : !mayStart;
   const shouldPlay = useIsFocused() && isActive && !isStill;
   useEffect(() => {
     // Not before it has loaded: a browser rejects play() on a video that then fails.
