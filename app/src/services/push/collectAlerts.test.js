@@ -149,7 +149,7 @@ test("one buyer's alerts never reach the next to sign in", async () => {
   await beginSession((await server.make.buyer()).token);
   await server.make.development();
   await collectNow(app);
-  expect([titles(), (await inbox()).status]).toEqual([[], 401]);
+  expect([titles(), (await inbox()).body.alerts]).toEqual([[], []]);
 });
 
 test("a device that the server has forgotten registers again", async () => {
@@ -157,5 +157,20 @@ test("a device that the server has forgotten registers again", async () => {
   await server.guest.delete("/alerts/device", { headers });
   await collectNow(app);
   await server.make.development();
+  await waitFor(() => expect(titles()).toEqual([RELEASE]));
+});
+
+test("a phone misses nothing when its owner turns alerts on from another", async () => {
+  const server = await startServer();
+  const { buyer, device, titles } = await optedInPhone(server, { enabled: false });
+  const app = await launch(server, { device, signedInAs: buyer });
+  await collectNow(app);
+  await app.toBackground();
+
+  await server.make.development({ name: "Before opting in" });
+  await buyer.put("/alert-preferences", { enabled: true, developmentIds: [] });
+  await server.make.development();
+  await app.toForeground();
+
   await waitFor(() => expect(titles()).toEqual([RELEASE]));
 });

@@ -1,4 +1,3 @@
-import { wantsAnyAlerts } from "@new-homes/domain/alerts/audience";
 import {
   deviceForgotten,
   deviceRegistered,
@@ -28,16 +27,20 @@ const unregister = async () => {
   if (thisDevice().isLeaving) store.dispatch(deviceForgotten());
 };
 
-const registerIfWanted = async (userId) => {
-  if (!wantsAnyAlerts(await queryClient.fetchQuery(preferencesQuery(userId)))) return;
+const register = async (userId) => {
+  // So that Account can show the choices without a signal.
+  await queryClient.prefetchQuery(preferencesQuery(userId));
   const device = { pushToken: await getPushToken(), lastCursor: thisDevice().cursor };
   await client.put("/alerts/device", device, { signedInAs: userId });
   if (signedInId() === userId) store.dispatch(deviceRegistered(userId));
 };
 
-/** Tells the server of a sign-out, and joins the alerts of a buyer who has them on elsewhere. */
+/**
+ * Tells the server of a sign-out or a sign-in. A device registers even while alerts are off, so
+ * that it misses none when they are turned on from another.
+ */
 export const settleRegistration = async () => {
   if (thisDevice().isLeaving) await unregister();
   const userId = signedInId();
-  if (userId && thisDevice().ownerId !== userId) await registerIfWanted(userId);
+  if (userId && thisDevice().ownerId !== userId) await register(userId);
 };
