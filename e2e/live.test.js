@@ -47,7 +47,10 @@ test("acceptance check 2: a buyer viewing a plot sees it reserved, by the stream
 test("acceptance check 2: a buyer viewing a plot sees it reserved within 60 s, by the poll alone", async (t) => {
   const { page, edit } = await setUp(t, { hasStream: false });
   await edit({ status: "reserved" });
-  await page.clock.fastForward(60_000);
+  // The clock stops at the minute, so that a later poll cannot pass while the test waits.
+  const inAMinute = (await page.evaluate(() => Date.now())) + 60_000;
+  await Promise.all([page.waitForResponse(isSync), page.clock.pauseAt(inAMinute)]);
+  await page.clock.resume();
   await see(page, "Reserved");
   await seeNo(page, "Live");
 });

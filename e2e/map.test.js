@@ -39,7 +39,8 @@ const dragTo = async (page, grip, { x, y }) => {
 };
 
 test("acceptance check 1: one development has one pin, and a row with its From price", async (t) => {
-  const [server] = await serverWith(t, WINCHESTER, { ...POOLE, status: "draft" });
+  const plots = [{ priceGbp: 520_000 }, {}, { priceGbp: 300_000, status: "reserved" }];
+  const [server] = await serverWith(t, { ...WINCHESTER, plots }, { ...POOLE, status: "draft" });
   const page = await openApp(server);
 
   await see(pins(page, "Larkfield Rise"), "£450k");

@@ -34,6 +34,14 @@ test("acceptance check 7: in aeroplane mode, Development shows cached data with 
   await see(page, BANNER);
   await assertAccessible(page);
 
+  const regainSignal = await loseSignal(server, page);
+  await page.context().setOffline(false);
+  await page.reload();
+  await see(page, "From £450,000");
+  await see(page, BANNER);
+
+  await page.context().setOffline(true);
+  await regainSignal();
   await server.change.plot(plot.id, { priceGbp: 440_000 });
   await page.context().setOffline(false);
   await see(page, "From £440,000");
