@@ -11,7 +11,8 @@ const queryClient = new QueryClient({
       // Retries would stretch the 15 s timeout to a minute before anyone was told.
       retry: false,
     },
-    mutations: { networkMode: "always" },
+    // There are few, and the default five-minute timer would keep a finished test run alive.
+    mutations: { gcTime: Infinity, networkMode: "always" },
   },
 });
 
