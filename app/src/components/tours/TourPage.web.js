@@ -24,6 +24,7 @@ const TourPage = ({ url, title, isOurs, onFail }) => {
   return (
     <iframe
       ref={frame}
+      data-testid="tour-page"
       src={url}
       title={title}
       sandbox="allow-scripts allow-same-origin"
