@@ -16,6 +16,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // The app is always light; with the default, NativeWind refuses Expo's attempt to say so.
   darkMode: "class",
+  // Otherwise a browser sets 50 variables on every element each time it restyles one.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: colours,
