@@ -4,6 +4,7 @@ import { DAY_MS, fromNow } from "../server/test/catalogue.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";
+import { renderedDuring } from "./support/renders.js";
 import { openTab, press, see, seeNo, text } from "./support/see.js";
 
 test("a development shows its price, counts, offer and plots, and follows edits", async (t) => {
@@ -71,6 +72,23 @@ test("the overview keeps its place through a plot and back", async (t) => {
 
   await see(page, "Choose a plot");
   assert.equal((await row.boundingBox()).y, y);
+});
+
+test("opening a plot does not draw the overview behind it again", async (t) => {
+  const server = await startServer(t);
+  const { id } = await server.make.development();
+  const page = await openApp(server, `/developments/${id}`);
+  await press(page, /Plot 1 ·/);
+  await see(page, "13′9″ × 12′0″");
+  await press(page, "Back");
+  await see(page, "Choose a plot");
+
+  const rendered = await renderedDuring(page.getByTestId("overview"), async () => {
+    await press(page, /Plot 1 ·/);
+    await see(page, "Show on the site plan");
+  });
+
+  assert.deepEqual(rendered, []);
 });
 
 test("each tab has its own link, and Back from a link leads to the map", async (t) => {

@@ -1,15 +1,15 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { announce } from "../utils/announce";
 
 /** Reads `message` to screen readers whenever it changes while the screen is in front. */
 const useAnnounceChange = (message, isShown = true) => {
-  const isFocused = useIsFocused() && isShown;
+  const navigation = useNavigation();
   const previous = useRef(message);
   useEffect(() => {
-    if (isFocused && message !== previous.current) announce(message);
+    if (isShown && navigation.isFocused() && message !== previous.current) announce(message);
     previous.current = message;
-  }, [isFocused, message]);
+  }, [navigation, isShown, message]);
 };
 
 export default useAnnounceChange;

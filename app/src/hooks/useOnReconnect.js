@@ -1,14 +1,22 @@
 import { useEffect, useRef } from "react";
-import useConnection from "./useConnection";
+import { getConnection, subscribeToConnection } from "../services/api/connection";
 
-/** Calls `handler` each time the app goes from offline to online. */
+const isOffline = () => getConnection().failure !== null;
+
+/** Calls `handler` each time the app goes from offline to online. It causes no render itself. */
 const useOnReconnect = (handler) => {
-  const { isOffline } = useConnection();
-  const wasOffline = useRef(isOffline);
+  const latest = useRef(handler);
   useEffect(() => {
-    if (wasOffline.current && !isOffline) handler();
-    wasOffline.current = isOffline;
-  }, [isOffline, handler]);
+    latest.current = handler;
+  });
+  useEffect(() => {
+    let wasOffline = isOffline();
+    return subscribeToConnection(() => {
+      const hasReconnected = wasOffline && !isOffline();
+      wasOffline = isOffline();
+      if (hasReconnected) latest.current();
+    });
+  }, []);
 };
 
 export default useOnReconnect;

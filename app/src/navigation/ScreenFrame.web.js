@@ -20,7 +20,8 @@ const scrollFromMargin = (event) => {
 
 /**
  * Gives the keyboard the screen in front: at its top on arrival, and where it was left on return.
- * A browser only lays one screen over another, so the ones behind are hidden from it.
+ * A browser only lays one screen over another, so the ones behind are hidden from it. Unlike
+ * `visibility`, `content-visibility` does that without restyling everything in them.
  */
 const ScreenFrame = ({ onEscape, children }) => {
   const isInFront = useIsFocused();
@@ -37,7 +38,7 @@ const ScreenFrame = ({ onEscape, children }) => {
     <View
       ref={frame}
       tabIndex={-1}
-      className={`flex-1 outline-none ${isInFront ? "" : "invisible"}`}
+      className={`flex-1 outline-none ${isInFront ? "" : "[content-visibility:hidden]"}`}
       onFocus={({ target }) => (lastFocused.current = target)}
       onWheel={scrollFromMargin}
       onKeyDown={({ key }) => key === "Escape" && onEscape?.()}

@@ -1,11 +1,25 @@
 import { lazy } from "react";
+import AfterFirstFrame from "../components/ui/AfterFirstFrame";
 
 // The browser downloads these after the first price is on screen. Forms bring zod with them.
 
-export const AccountScreen = lazy(() => import("../screens/account/AccountScreen"));
-export const ForgotPasswordScreen = lazy(() => import("../screens/account/ForgotPasswordScreen"));
-export const PrivacyScreen = lazy(() => import("../screens/account/PrivacyScreen"));
-export const RegisterScreen = lazy(() => import("../screens/account/RegisterScreen"));
-export const SignInScreen = lazy(() => import("../screens/account/SignInScreen"));
-export const ContactTab = lazy(() => import("../components/contact/ContactTab"));
-export const EditorNavigator = lazy(() => import("./EditorNavigator"));
+/** Deferred, because React holds a Suspense fallback for 300 ms, even if the code is at hand. */
+const onDemand = (load) => {
+  const Screen = lazy(load);
+  const OnDemand = (props) => (
+    <AfterFirstFrame>
+      <Screen {...props} />
+    </AfterFirstFrame>
+  );
+  return OnDemand;
+};
+
+export const AccountScreen = onDemand(() => import("../screens/account/AccountScreen"));
+export const ForgotPasswordScreen = onDemand(
+  () => import("../screens/account/ForgotPasswordScreen"),
+);
+export const PrivacyScreen = onDemand(() => import("../screens/account/PrivacyScreen"));
+export const RegisterScreen = onDemand(() => import("../screens/account/RegisterScreen"));
+export const SignInScreen = onDemand(() => import("../screens/account/SignInScreen"));
+export const ContactTab = onDemand(() => import("../components/contact/ContactTab"));
+export const EditorNavigator = onDemand(() => import("./EditorNavigator"));

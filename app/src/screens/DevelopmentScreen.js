@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Keyboard, View } from "react-native";
 import AboveCompareBar from "../components/compare/AboveCompareBar";
 import DevelopmentSkeleton from "../components/development/DevelopmentSkeleton";
@@ -18,12 +18,12 @@ import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import useScreenTitle from "../hooks/useScreenTitle";
 import { ContactTab } from "../navigation/lazyScreens";
 
-/** Overview leads with the hero; these need the room, and get a compact header. */
+/** Overview leads with the hero; these need the room, and get a compact header. Hidden ones stay mounted. */
 const FULL_HEIGHT_TABS = {
-  site: SiteViewTab,
-  tours: ToursTab,
-  nearby: NearbyTab,
-  contact: ContactTab,
+  site: memo(SiteViewTab),
+  tours: memo(ToursTab),
+  nearby: memo(NearbyTab),
+  contact: memo(ContactTab),
 };
 
 const DevelopmentScreen = ({ navigation, route }) => {

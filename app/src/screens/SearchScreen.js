@@ -10,11 +10,13 @@ import Text from "../components/ui/Text";
 import usePlotSearch from "../hooks/search/usePlotSearch";
 import SearchFiltersModal from "../modals/SearchFiltersModal";
 
+/** Apart from the screen, whose list would otherwise be drawn again as a plot opens over it. */
+const WhileFocused = ({ children }) => useIsFocused() && children;
+
 const SearchScreen = () => {
   const search = usePlotSearch();
   const { plots, matches, filters, setFilters } = search;
   const [isChoosing, setChoosing] = useState(false);
-  const isFocused = useIsFocused();
 
   return (
     <Page>
@@ -37,14 +39,16 @@ const SearchScreen = () => {
         </Text>
       )}
       <SearchResults search={search} />
-      {isChoosing && isFocused && (
-        <SearchFiltersModal
-          search={search}
-          onDone={(chosen) => {
-            setFilters(chosen);
-            setChoosing(false);
-          }}
-        />
+      {isChoosing && (
+        <WhileFocused>
+          <SearchFiltersModal
+            search={search}
+            onDone={(chosen) => {
+              setFilters(chosen);
+              setChoosing(false);
+            }}
+          />
+        </WhileFocused>
       )}
     </Page>
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useEditorDevelopment, useHeldRecord } from "../../hooks/editor/useEditorData";
 import EmptyState from "../ui/EmptyState";
 import EditorPage from "./EditorPage";
@@ -11,6 +12,8 @@ export const NEW = "new";
  * the name of one of its lists, it also hands over the route's `record` from that list.
  */
 const withDevelopment = (Screen, list) => {
+  // The query renders again whenever another screen opens over this one.
+  const Memoised = memo(Screen);
   const WithDevelopment = ({ route, navigation }) => {
     const { developmentId, recordId } = route.params;
     const query = useEditorDevelopment(developmentId);
@@ -20,7 +23,7 @@ const withDevelopment = (Screen, list) => {
 
     if (development && !isMissing) {
       return (
-        <Screen key={`${developmentId} ${recordId}`} {...{ development, record, navigation }} />
+        <Memoised key={`${developmentId} ${recordId}`} {...{ development, record, navigation }} />
       );
     }
     return (

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import AlertPrompt from "../alerts/AlertPrompt";
 import ListingFacts from "../development/ListingFacts";
 import OfferBanner from "../development/OfferBanner";
+import AfterFirstFrame from "../ui/AfterFirstFrame";
 import LoadFailed from "../ui/LoadFailed";
 import MenuRow from "../ui/MenuRow";
 import Picture from "../ui/Picture";
@@ -40,39 +41,41 @@ const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
       ) : (
         <PlansPending isUnreachable={isUnreachable} onRetry={onRetry} />
       )}
-      {development?.offers
-        .filter((offer) => offerAppliesTo(offer, plot))
-        .map((offer) => (
-          <OfferBanner key={offer.id} offer={offer} />
-        ))}
-      <View>
-        {hasMoreToTell && <SectionHeading>About this home</SectionHeading>}
-        {plot.imageUrl && (
-          <Picture
-            url={plot.imageUrl}
-            size="screen"
-            label={plot.houseTypeName}
-            className="my-2 aspect-[3/2] rounded-picture"
-          />
-        )}
-        <ListingFacts facts={facts} />
-      </View>
-      <View>
-        {plot.hotspotX !== null && (
-          <MenuRow
-            icon="location-outline"
-            label="Show on the site plan"
-            onPress={() => navigation.push("Development", { developmentId, tab: "site", plotId })}
-          />
-        )}
-        {development && (
-          <MenuRow
-            icon="home-outline"
-            label={`More about ${development.name}`}
-            onPress={() => navigation.push("Development", { developmentId })}
-          />
-        )}
-      </View>
+      <AfterFirstFrame>
+        {development?.offers
+          .filter((offer) => offerAppliesTo(offer, plot))
+          .map((offer) => (
+            <OfferBanner key={offer.id} offer={offer} />
+          ))}
+        <View>
+          {hasMoreToTell && <SectionHeading>About this home</SectionHeading>}
+          {plot.imageUrl && (
+            <Picture
+              url={plot.imageUrl}
+              size="screen"
+              label={plot.houseTypeName}
+              className="my-2 aspect-[3/2] rounded-picture"
+            />
+          )}
+          <ListingFacts facts={facts} />
+        </View>
+        <View>
+          {plot.hotspotX !== null && (
+            <MenuRow
+              icon="location-outline"
+              label="Show on the site plan"
+              onPress={() => navigation.push("Development", { developmentId, tab: "site", plotId })}
+            />
+          )}
+          {development && (
+            <MenuRow
+              icon="home-outline"
+              label={`More about ${development.name}`}
+              onPress={() => navigation.push("Development", { developmentId })}
+            />
+          )}
+        </View>
+      </AfterFirstFrame>
     </View>
   );
 };

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useMemo, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
 import { useDispatch, useStore } from "react-redux";
 import { releasesSeen, selectNewestSeenRelease } from "../../redux/slices/seenReleasesSlice";
@@ -11,14 +11,15 @@ import { releasesSeen, selectNewestSeenRelease } from "../../redux/slices/seenRe
 const useUnseenReleases = (developments, hasLoaded) => {
   const store = useStore();
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const [seenBefore, setSeenBefore] = useState(() => selectNewestSeenRelease(store.getState()));
 
-  useEffect(() => {
-    if (!isFocused || !hasLoaded) return;
-    dispatch(releasesSeen(developments.map(({ releasedAt }) => releasedAt)));
-    setSeenBefore((before) => before ?? selectNewestSeenRelease(store.getState()));
-  }, [developments, hasLoaded, isFocused, dispatch, store]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasLoaded) return;
+      dispatch(releasesSeen(developments.map(({ releasedAt }) => releasedAt)));
+      setSeenBefore((before) => before ?? selectNewestSeenRelease(store.getState()));
+    }, [developments, hasLoaded, dispatch, store]),
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
