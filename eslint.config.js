@@ -56,6 +56,12 @@ export default [
   },
   { files: ["app/src/constants/theme.js"], languageOptions: { sourceType: "commonjs" } },
   { files: ["app/public/service-worker.js"], languageOptions: { globals: globals.serviceworker } },
+  {
+    files: ["app/src/**/*.js"],
+    ignores: ["**/*.web.js", "**/*.test.js"],
+    // Node and browsers have these; Hermes lacks them, or differs by system.
+    rules: { "no-restricted-globals": ["error", "crypto", "Intl", "localStorage", "navigator"] },
+  },
   // Only a browser twin may touch the DOM: elsewhere it would fail on a phone.
   { files: ["**/*.web.js"], languageOptions: { globals: globals.browser } },
   {

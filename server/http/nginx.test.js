@@ -9,7 +9,9 @@ import { fileForm } from "../test/uploads.js";
 
 const VIDEO = new URL("../../demo/videos/larkfield-rise.mp4", import.meta.url);
 
-test("behind the manual's nginx", { skip: !NGINX && "nginx is not installed" }, async (t) => {
+const skip = !NGINX && !process.env.CI && "nginx is not installed";
+
+test("behind the manual's nginx", { skip }, async (t) => {
   const env = { TRUST_PROXY: "127.0.0.1" };
   const server = await startServer(t, { env, plugins: [echoNetwork] });
   const proxy = await startNginx(t, server);
