@@ -46,8 +46,8 @@ test("choices come from the data, count as they are made, and survive a restart"
   await press(page, "Filters");
   assert.deepEqual(await page.getByRole("checkbox").allInnerTexts(), [
     ...["3 beds", "4 beds"],
-    ...["Available", "Reserved", "Sold"],
     ...["Romsey", "Winchester"],
+    ...["Available", "Reserved", "Sold"],
   ]);
   await press(page, "3 beds", "checkbox");
   await see(page, "Show 4 plots");
