@@ -15,7 +15,7 @@ const VARIANTS = {
 /** All text in the app. `variant` sets size and weight; `tone` is a colour token. */
 const Text = ({ variant = "body", tone = "ink", className = "", style, ...props }) => (
   <NativeText
-    className={`font-inter web:min-w-0 ${VARIANTS[variant]} ${className}`}
+    className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
     style={[{ color: colours[tone] }, style]}
     {...props}
   />
