@@ -39,3 +39,17 @@ test("a first visit downloads one icon font, and no editor code or panorama view
     [],
   );
 });
+
+test("the code needed for the first price stays under 750 KB", async (t) => {
+  const server = await startServer(t);
+  const page = await openApp(server, "/");
+
+  const sizes = await page.evaluate(() =>
+    [...document.querySelectorAll("script[defer]")].map(
+      ({ src }) => performance.getEntriesByName(src)[0].encodedBodySize,
+    ),
+  );
+
+  const bytes = sizes.reduce((sum, size) => sum + size, 0);
+  assert.ok(bytes > 0 && bytes < 750_000, `${bytes} bytes`);
+});

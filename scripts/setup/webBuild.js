@@ -27,8 +27,7 @@ const sources = () =>
 /** The server sends these copies as they are, so no visitor waits for compression. */
 const precompress = async (file) => {
   const bytes = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 };
 
