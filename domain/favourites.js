@@ -1,6 +1,6 @@
-import { formatPrice } from "./money.js";
-import { visiblePrice } from "./plots.js";
-import { dotted } from "./words.js";
+import { formatPrice } from "./formats/money.js";
+import { visiblePrice } from "./catalogue/plots.js";
+import { dotted } from "./formats/words.js";
 
 export const MOST_FAVOURITES = 2000;
 

@@ -1,4 +1,4 @@
-import { distanceBetween } from "./distance.js";
+import { distanceBetween } from "./formats/distance.js";
 
 export const NEARBY_RADIUS_M = 2000;
 export const NEARBY_CACHE_MS = 30 * 24 * 60 * 60 * 1000;

@@ -2,7 +2,7 @@
 import { addDays } from "date-fns/addDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import { ukDay } from "./ukTime.js";
+import { ukDay } from "./formats/ukTime.js";
 
 export const VIEWING_STATES = ["new", "contacted", "closed"];
 export const MESSAGE_LIMIT = 500;

@@ -1,6 +1,6 @@
 import { test } from "node:test";
-import { formatMoment } from "../domain/ukTime.js";
-import { DAY_MS, fromNow } from "../server/test/catalogue.js";
+import { formatMoment } from "../domain/formats/ukTime.js";
+import { DAY_MS, fromNow } from "../server/test/builders/catalogue.js";
 import { startServer } from "../server/test/server.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { openApp } from "./support/app.js";

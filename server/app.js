@@ -9,11 +9,11 @@ import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js
 import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
-import { trustedProxies } from "./http/proxies.js";
+import { trustedProxies } from "./http/connections/proxies.js";
 import { addSecurityHeaders } from "./http/securityHeaders.js";
-import { closeConnectionsOnShutdown } from "./http/shutdown.js";
-import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/slowClients.js";
-import { readCertificate } from "./http/tls.js";
+import { closeConnectionsOnShutdown } from "./http/connections/shutdown.js";
+import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/connections/slowClients.js";
+import { readCertificate } from "./http/connections/tls.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { z } from "zod";
-import { isProxyList } from "./http/proxies.js";
+import { isProxyList } from "./http/connections/proxies.js";
 import { OperatorError } from "./OperatorError.js";
 
 const WEB_BUILD_DIR = fileURLToPath(new URL("../app/dist", import.meta.url));

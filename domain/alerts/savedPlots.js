@@ -1,4 +1,4 @@
-import { visiblePrice } from "../plots.js";
+import { visiblePrice } from "../catalogue/plots.js";
 
 const isCheaper = (priceGbp, thanGbp) => priceGbp !== null && thanGbp != null && priceGbp < thanGbp;
 

@@ -1,7 +1,7 @@
-import { formatPrice } from "../money.js";
-import { plotPriceLabel } from "../plots.js";
-import { formatDay, ukDay } from "../ukTime.js";
-import { countOf, dotted } from "../words.js";
+import { formatPrice } from "../formats/money.js";
+import { plotPriceLabel } from "../catalogue/plots.js";
+import { formatDay, ukDay } from "../formats/ukTime.js";
+import { countOf, dotted } from "../formats/words.js";
 
 const MOST_NAMED = 3;
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../listingFacts.js";
-import { formatNumber } from "../money.js";
-import { PLOT_STATUSES } from "../plotStatus.js";
-import { toUkE164 } from "../ukPhone.js";
+import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../catalogue/listingFacts.js";
+import { formatNumber } from "../formats/money.js";
+import { PLOT_STATUSES } from "../catalogue/plotStatus.js";
+import { toUkE164 } from "../formats/ukPhone.js";
 import { id, optionalText, text } from "./text.js";
 
 export const MEDIA_KINDS = ["tour_panorama", "tour_web", "video", "image"];

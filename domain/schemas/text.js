@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatNumber } from "../money.js";
+import { formatNumber } from "../formats/money.js";
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair is not text in any encoding.
 // eslint-disable-next-line no-control-regex

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { toUkE164 } from "../ukPhone.js";
+import { toUkE164 } from "../formats/ukPhone.js";
 import { DAYS_AHEAD, MESSAGE_LIMIT, VIEWING_STATES, viewingDays } from "../viewings.js";
 import { id, optionalText, text } from "./text.js";
 

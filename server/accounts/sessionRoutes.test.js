@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS } from "../test/catalogue.js";
+import { DAY_MS } from "../test/builders/catalogue.js";
 import { createClient } from "../test/client.js";
 import { startServer } from "../test/server.js";
-import { viewingRequest } from "../test/viewings.js";
+import { viewingRequest } from "../test/builders/viewings.js";
 
 const SAM = { email: "sam@example.com", password: "correct horse battery" };
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { alertDevice, optIn } from "../test/alerts.js";
+import { alertDevice, optIn } from "../test/builders/alerts.js";
 import { startServer } from "../test/server.js";
 
 const RELEASE = "New development: Larkfield Rise";

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { wasListening } from "../../domain/alerts/audience.js";
 import { offerText, releaseText } from "../../domain/alerts/wording.js";
-import { VISIBLE_STATUSES } from "../../domain/developments.js";
+import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
 import { toCursor } from "../catalogue/cursor.js";
 import { NEVER_SET, toPreferences } from "./preferences.js";
 import { readSavedPlotAlerts } from "./savedPlotAlerts.js";

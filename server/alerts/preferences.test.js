@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { ALL_DEVELOPMENTS, optIn } from "../test/alerts.js";
+import { ALL_DEVELOPMENTS, optIn } from "../test/builders/alerts.js";
 import { startServer } from "../test/server.js";
 
 test("alerts are off until turned on, and the time of consent is kept", async (t) => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { optIn } from "../test/alerts.js";
-import { fromNow } from "../test/catalogue.js";
+import { optIn } from "../test/builders/alerts.js";
+import { fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 

@@ -1,7 +1,7 @@
 import { isStillTrue } from "../../domain/alerts/savedPlots.js";
 import { savedPlotsText } from "../../domain/alerts/wording.js";
-import { VISIBLE_STATUSES } from "../../domain/developments.js";
-import { comparePlotNumbers } from "../../domain/plots.js";
+import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
+import { comparePlotNumbers } from "../../domain/catalogue/plots.js";
 
 const selectNews = (db, { userId, cursor, version }) =>
   db

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { updatePlots } from "../catalogue/write/index.js";
-import { optIn } from "../test/alerts.js";
+import { optIn } from "../test/builders/alerts.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { fromUkClock } from "../../domain/ukTime.js";
-import { alertDevice, optIn } from "../test/alerts.js";
-import { DAY_MS, fromNow } from "../test/catalogue.js";
+import { fromUkClock } from "../../domain/formats/ukTime.js";
+import { alertDevice, optIn } from "../test/builders/alerts.js";
+import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 

@@ -6,7 +6,7 @@ import { test } from "node:test";
 import Database from "better-sqlite3";
 import { openDatabase } from "../db/index.js";
 import { SQLITE_FILE } from "../db/sqlite.js";
-import { alertDevice } from "../test/alerts.js";
+import { alertDevice } from "../test/builders/alerts.js";
 import { temporaryFolder } from "../test/folders.js";
 import { BUYER, EDITOR, PUSH_TOKEN, RELEASE_FIXTURES, signIn } from "../test/installation.js";
 import { startServer } from "../test/server.js";

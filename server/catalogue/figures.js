@@ -1,4 +1,4 @@
-import { summarisePlots } from "../../domain/developments.js";
+import { summarisePlots } from "../../domain/catalogue/developments.js";
 
 /** What a development's summary says of its plots. Each needs status, priceGbp and bedrooms. */
 export const figuresOf = (plots) => {

@@ -3,11 +3,11 @@ import { test } from "node:test";
 import { createClient } from "../test/client.js";
 import { spawnServer } from "../test/command.js";
 import { BUYER, PASSWORD, signIn } from "../test/installation.js";
-import { blankPicture } from "../test/pictures.js";
-import { DARTMOOR, loadPlaces, placeAt } from "../test/places.js";
+import { blankPicture } from "../test/builders/pictures.js";
+import { DARTMOOR, loadPlaces, placeAt } from "../test/builders/places.js";
 import { startServer } from "../test/server.js";
 import { createStorage } from "../test/storage.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 test("instances that start together on empty data migrate once, and share one secret", async (t) => {
   const { env, remove } = await createStorage();

@@ -1,6 +1,6 @@
 import { setFlagsFromString } from "node:v8";
 import { buildApp } from "../app.js";
-import { readCertificate } from "../http/tls.js";
+import { readCertificate } from "../http/connections/tls.js";
 import { OperatorError } from "../OperatorError.js";
 
 const explainListenFailure = ({ code }, { host, port }) =>

@@ -5,8 +5,8 @@ import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import fc from "fast-check";
 import { inBatches } from "../db/queries.js";
-import { blankPicture } from "../test/pictures.js";
-import { encodeJunk, junkHeader, junkText, junkValue } from "../test/junk.js";
+import { blankPicture } from "../test/builders/pictures.js";
+import { encodeJunk, junkHeader, junkText, junkValue } from "../test/mishaps/junk.js";
 import {
   exampleRequest,
   listRoutes,

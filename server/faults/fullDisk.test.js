@@ -6,13 +6,13 @@ import path from "node:path";
 import { test } from "node:test";
 import { createClient } from "../test/client.js";
 import { MAIN, runCommand } from "../test/command.js";
-import { blankPicture } from "../test/pictures.js";
+import { blankPicture } from "../test/builders/pictures.js";
 import { freePort, startPostgres } from "../test/postgres.js";
 import { startServer } from "../test/server.js";
-import { mountSmallDisk } from "../test/smallDisk.js";
+import { mountSmallDisk } from "../test/mishaps/smallDisk.js";
 import { until } from "../test/until.js";
-import { fileForm } from "../test/uploads.js";
-import { prepareWriters } from "../test/writers.js";
+import { fileForm } from "../test/builders/uploads.js";
+import { prepareWriters } from "../test/mishaps/writers.js";
 
 /** As `new-homes serve > log`, since the log is usually on the disk that fills. */
 const serveWithLog = async (env, logFile) => {

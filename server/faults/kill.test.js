@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import { spawnServer } from "../test/command.js";
 import { startServer } from "../test/server.js";
-import { prepareWriters } from "../test/writers.js";
+import { prepareWriters } from "../test/mishaps/writers.js";
 
 // PostgreSQL outlives the kill, so fewer rounds tell as much there.
 const KILLS = Number(process.env.KILLS ?? (process.env.TEST_DATABASE_URL ? 10 : 50));

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { createClient } from "../test/client.js";
 import { spawnServer } from "../test/command.js";
 import { startServer } from "../test/server.js";
-import { beginRequest } from "../test/sockets.js";
+import { beginRequest } from "../test/mishaps/sockets.js";
 import { openStream } from "../test/stream.js";
 
 const MB = 2 ** 20;

@@ -7,7 +7,7 @@ import { startPostgres } from "../test/postgres.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 import { until } from "../test/until.js";
-import { prepareWriters } from "../test/writers.js";
+import { prepareWriters } from "../test/mishaps/writers.js";
 
 const restartUnderLoad = async (t) => {
   const cluster = await startPostgres();

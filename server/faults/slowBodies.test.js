@@ -3,9 +3,9 @@ import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { startServer } from "../test/server.js";
-import { beginRequest } from "../test/sockets.js";
+import { beginRequest } from "../test/mishaps/sockets.js";
 import { until } from "../test/until.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 const VIDEO = new URL("../../demo/videos/larkfield-rise.mp4", import.meta.url);
 const HALF_A_MINUTE = 30_000;

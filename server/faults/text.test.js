@@ -6,7 +6,7 @@ import { createClient } from "../test/client.js";
 import { runCommand } from "../test/command.js";
 import { temporaryFolder } from "../test/folders.js";
 import { snapshot } from "../test/installation.js";
-import { DARTMOOR } from "../test/places.js";
+import { DARTMOOR } from "../test/builders/places.js";
 import {
   exampleRequest,
   listRoutes,
@@ -17,7 +17,7 @@ import {
 } from "../test/routes.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 // Each fits the shortest field, a plot number.
 const KEPT = ["<b onload=x>&amp;", `'"; drop table--\\`, "🏡👩‍👩‍👧 Siân 家", "$1 ? %s_ {{a}} =1+1"];

@@ -1,4 +1,4 @@
-import { VISIBLE_STATUSES } from "../../domain/developments.js";
+import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
 import { inBatches } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
 

@@ -5,7 +5,7 @@ import { echoNetwork, secureRequest } from "../test/https.js";
 import { NGINX, startNginx } from "../test/nginx.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 const VIDEO = new URL("../../demo/videos/larkfield-rise.mp4", import.meta.url);
 

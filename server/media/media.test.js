@@ -10,7 +10,7 @@ import sharp from "sharp";
 import { pictureAtSize } from "../../domain/pictures.js";
 import { MAX_PICTURE_BYTES } from "../../domain/uploads.js";
 import { startServer } from "../test/server.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 const picture = (width, height, background = "green") =>
   sharp({ create: { width, height, channels: 4, background } });

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pictureAtSize } from "../../domain/pictures.js";
-import { makePicture } from "../test/pictures.js";
+import { makePicture } from "../test/builders/pictures.js";
 import { startServer } from "../test/server.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 const POSITION = "+51.0632-001.3080/";
 

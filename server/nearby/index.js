@@ -1,4 +1,4 @@
-import { isVisibleToBuyers } from "../../domain/developments.js";
+import { isVisibleToBuyers } from "../../domain/catalogue/developments.js";
 import { findById } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
 import { idParams } from "../http/params.js";

@@ -1,4 +1,4 @@
-import { distanceBetween } from "../../domain/distance.js";
+import { distanceBetween } from "../../domain/formats/distance.js";
 import { placesAround, STATION_KINDS } from "../../domain/nearby.js";
 import { wordKey } from "../tables/readTable.js";
 

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import fc from "fast-check";
 import { placesAround } from "../../domain/nearby.js";
-import { DAY_MS, fromNow } from "../test/catalogue.js";
-import { DARTMOOR, loadPlaces, placeAt } from "../test/places.js";
+import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
+import { DARTMOOR, loadPlaces, placeAt } from "../test/builders/places.js";
 import { startServer } from "../test/server.js";
 import { placesInReach, replaceLists } from "./placeStore.js";
 

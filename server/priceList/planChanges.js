@@ -1,8 +1,8 @@
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { formatPrice } from "../../domain/money.js";
-import { isBigPriceChange, plotNumberKey } from "../../domain/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/plotStatus.js";
+import { formatPrice } from "../../domain/formats/money.js";
+import { isBigPriceChange, plotNumberKey } from "../../domain/catalogue/plots.js";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
 import { plotSchema } from "../../domain/schemas/catalogue.js";
 import { wordKey } from "../tables/readTable.js";
 

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
-import { fileForm } from "../test/uploads.js";
+import { fileForm } from "../test/builders/uploads.js";
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 const houseTypes = ["The Alder", "The Rowan", "The Hazel"].map((name) => ({ name }));

@@ -1,5 +1,5 @@
-import { formatNumber, parsePrice } from "../../domain/money.js";
-import { PLOT_STATUS_LABELS } from "../../domain/plotStatus.js";
+import { formatNumber, parsePrice } from "../../domain/formats/money.js";
+import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
 import { readTable, wordKey } from "../tables/readTable.js";
 import { UnreadableFileError } from "../tables/UnreadableFileError.js";

@@ -3,8 +3,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import writeExcelFile from "write-excel-file/node";
-import { formatPrice } from "../../domain/money.js";
-import { PLOT_STATUS_LABELS, PLOT_STATUSES } from "../../domain/plotStatus.js";
+import { formatPrice } from "../../domain/formats/money.js";
+import { PLOT_STATUS_LABELS, PLOT_STATUSES } from "../../domain/catalogue/plotStatus.js";
 import { UnreadableFileError } from "../tables/UnreadableFileError.js";
 import { readPriceList } from "./readPriceList.js";
 

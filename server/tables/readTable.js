@@ -1,5 +1,5 @@
 import { fileTypeFromBuffer } from "file-type";
-import { formatNumber } from "../../domain/money.js";
+import { formatNumber } from "../../domain/formats/money.js";
 import { csvSheets } from "./csv.js";
 import { UnreadableFileError } from "./UnreadableFileError.js";
 import { workbookSheets } from "./workbook.js";

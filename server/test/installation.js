@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { fileURLToPath } from "node:url";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
-import { optIn } from "./alerts.js";
+import { optIn } from "./builders/alerts.js";
 import { createClient } from "./client.js";
-import { makePicture } from "./pictures.js";
-import { DARTMOOR, loadPlaces } from "./places.js";
-import { viewingRequest } from "./viewings.js";
+import { makePicture } from "./builders/pictures.js";
+import { DARTMOOR, loadPlaces } from "./builders/places.js";
+import { viewingRequest } from "./builders/viewings.js";
 
 export const RELEASE_FIXTURES = fileURLToPath(new URL("./fixtures", import.meta.url));
 

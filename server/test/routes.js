@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { fromNow } from "./catalogue.js";
+import { fromNow } from "./builders/catalogue.js";
 import { fillEveryTable } from "./installation.js";
-import { dayFromToday, viewingRequest } from "./viewings.js";
+import { dayFromToday, viewingRequest } from "./builders/viewings.js";
 
 /** Every operation in the server's own OpenAPI, so that a new route is tested without being listed. */
 export const listRoutes = (server) =>

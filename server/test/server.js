@@ -1,11 +1,11 @@
 import { buildApp } from "../app.js";
 import { openDatabase } from "../db/index.js";
 import { readSettings } from "../settings.js";
-import { catalogueBuilders } from "./catalogue.js";
+import { catalogueBuilders } from "./builders/catalogue.js";
 import { createClient } from "./client.js";
-import { createFaults } from "./faults.js";
+import { createFaults } from "./mishaps/faults.js";
 import { createStorage } from "./storage.js";
-import { userBuilders } from "./users.js";
+import { userBuilders } from "./builders/users.js";
 
 /**
  * The real server on a free loopback port, with empty data. Given a test's context `t` it closes

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { startServer } from "../test/server.js";
-import { viewingRequest } from "../test/viewings.js";
+import { viewingRequest } from "../test/builders/viewings.js";
 
 const INBOX = "/editor/viewing-requests";
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { isVisibleToBuyers } from "../../domain/developments.js";
+import { isVisibleToBuyers } from "../../domain/catalogue/developments.js";
 import { viewingRequestSchema } from "../../domain/schemas/viewings.js";
 import { RESEND_GAP_MS } from "../../domain/viewings.js";
 import { optionalUser } from "../accounts/guards.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { DAY_MS, fromNow } from "../test/catalogue.js";
+import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
-import { dayFromToday, viewingRequest } from "../test/viewings.js";
+import { dayFromToday, viewingRequest } from "../test/builders/viewings.js";
 
 const setUp = async (t) => {
   const server = await startServer(t);

@@ -1,7 +1,7 @@
 import { Component } from "react";
 import { View } from "react-native";
 import { reportError } from "../services/crashReports";
-import EmptyState from "./ui/EmptyState";
+import EmptyState from "./states/EmptyState";
 
 /** Offers a way back instead of a blank screen. `onLeave` runs before the content is drawn again. */
 export default class ErrorBoundary extends Component {

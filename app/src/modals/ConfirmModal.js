@@ -1,6 +1,6 @@
 import { ScrollView, View } from "react-native";
 import Button from "../components/ui/Button";
-import SystemModal from "../components/ui/SystemModal";
+import SystemModal from "../components/sheets/SystemModal";
 import Text from "../components/ui/Text";
 
 // Our own dialog, because Alert.alert does nothing in a browser.

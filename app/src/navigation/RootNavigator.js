@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import AlertListener from "../components/alerts/AlertListener";
 import { colours } from "../constants/theme";
-import useSession from "../hooks/useSession";
+import useSession from "../hooks/account/useSession";
 import CompareScreen from "../screens/CompareScreen";
 import DevelopmentScreen from "../screens/DevelopmentScreen";
 import FloorPlanScreen from "../screens/FloorPlanScreen";

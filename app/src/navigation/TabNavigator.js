@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import useNewRequestCount from "../hooks/editor/useNewRequestCount";
 import useChangedCount from "../hooks/favourites/useChangedCount";
-import useSession from "../hooks/useSession";
+import useSession from "../hooks/account/useSession";
 import EditorTabScreen from "../screens/EditorTabScreen";
 import FavouritesScreen from "../screens/FavouritesScreen";
 import MapScreen from "../screens/MapScreen";

@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CompareTable from "../components/compare/CompareTable";
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
-import EmptyState from "../components/ui/EmptyState";
+import EmptyState from "../components/states/EmptyState";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import useCompare from "../hooks/useCompare";
-import usePlotWithPlans from "../hooks/usePlotWithPlans";
+import usePlotWithPlans from "../hooks/catalogue/usePlotWithPlans";
 
 const CompareScreen = ({ navigation }) => {
   const { bottom } = useSafeAreaInsets();

@@ -12,7 +12,7 @@ import ShareButton from "../components/page/ShareButton";
 import TopBar from "../components/page/TopBar";
 import SiteViewTab from "../components/site/SiteViewTab";
 import ToursTab from "../components/tours/ToursTab";
-import LoadFailed from "../components/ui/LoadFailed";
+import LoadFailed from "../components/states/LoadFailed";
 import useDevelopment from "../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import useScreenTitle from "../hooks/useScreenTitle";

@@ -1,6 +1,6 @@
 import Page from "../components/page/Page";
-import EmptyState from "../components/ui/EmptyState";
-import useSession from "../hooks/useSession";
+import EmptyState from "../components/states/EmptyState";
+import useSession from "../hooks/account/useSession";
 import { EditorNavigator } from "../navigation/lazyScreens";
 
 /** Anyone may follow a link to the Editor, but only an editor downloads it. */

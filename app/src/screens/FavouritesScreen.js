@@ -1,16 +1,16 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { RefreshControl, ScrollView, View } from "react-native";
 import FavouritesList from "../components/favourites/FavouritesList";
 import Page from "../components/page/Page";
 import PageTitle from "../components/page/PageTitle";
 import Button from "../components/ui/Button";
-import EmptyState from "../components/ui/EmptyState";
-import LoadFailed from "../components/ui/LoadFailed";
-import Skeleton, { Bone } from "../components/ui/Skeleton";
+import EmptyState from "../components/states/EmptyState";
+import LoadFailed from "../components/states/LoadFailed";
+import Skeleton, { Bone } from "../components/states/Skeleton";
 import Text from "../components/ui/Text";
 import useSavedPlots from "../hooks/favourites/useSavedPlots";
 import useAnnounceChange from "../hooks/useAnnounceChange";
-import useSession from "../hooks/useSession";
+import useSession from "../hooks/account/useSession";
 
 const Loading = () => (
   <Skeleton className="gap-6 px-4">

@@ -1,16 +1,16 @@
-import { plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { useState } from "react";
 import BottomBar from "../components/page/BottomBar";
 import NoLongerListed from "../components/page/NoLongerListed";
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
 import FloorSwitch from "../components/plot/FloorSwitch";
-import EmptyState from "../components/ui/EmptyState";
-import LoadFailed from "../components/ui/LoadFailed";
-import Skeleton, { Bone } from "../components/ui/Skeleton";
+import EmptyState from "../components/states/EmptyState";
+import LoadFailed from "../components/states/LoadFailed";
+import Skeleton, { Bone } from "../components/states/Skeleton";
 import ZoomablePicture from "../components/zoom/ZoomablePicture";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
-import usePlotWithPlans from "../hooks/usePlotWithPlans";
+import usePlotWithPlans from "../hooks/catalogue/usePlotWithPlans";
 
 // A plan is read, not explored: any larger and one room would overflow the screen.
 const MAX_SIDE = 1300;

@@ -1,6 +1,6 @@
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
-import EmptyState from "../components/ui/EmptyState";
+import EmptyState from "../components/states/EmptyState";
 
 const NotFoundScreen = ({ navigation }) => (
   <Page hasBanner={false}>

@@ -1,4 +1,4 @@
-import { plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { RefreshControl, ScrollView, View } from "react-native";
 import CompareBar from "../components/compare/CompareBar";
 import CompareButton from "../components/compare/CompareButton";
@@ -11,7 +11,7 @@ import TopBar from "../components/page/TopBar";
 import PlotDetails from "../components/plot/PlotDetails";
 import PlotSkeleton from "../components/plot/PlotSkeleton";
 import Button from "../components/ui/Button";
-import LoadFailed from "../components/ui/LoadFailed";
+import LoadFailed from "../components/states/LoadFailed";
 import useDevelopment from "../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import usePlot from "../hooks/catalogue/usePlot";

@@ -1,4 +1,4 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import Page from "../components/page/Page";

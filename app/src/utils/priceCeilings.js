@@ -1,4 +1,4 @@
-import { visiblePrice } from "@new-homes/domain/plots";
+import { visiblePrice } from "@new-homes/domain/catalogue/plots";
 
 const ROUND_STEPS = [10_000, 25_000, 50_000, 100_000, 250_000, 500_000, 1_000_000, 10_000_000];
 const MOST_CHOICES = 6;

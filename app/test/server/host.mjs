@@ -1,5 +1,5 @@
 // Runs the real server for a Jest test, which cannot load its ES modules, and makes calls for it.
-import { makePicture } from "../../../server/test/pictures.js";
+import { makePicture } from "../../../server/test/builders/pictures.js";
 import { startServer } from "../../../server/test/server.js";
 
 const start = async (options) => {

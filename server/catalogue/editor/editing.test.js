@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, DEVELOPMENT, fromNow, HOUSE_TYPE, SALES_SUITE } from "../../test/catalogue.js";
+import {
+  DAY_MS,
+  DEVELOPMENT,
+  fromNow,
+  HOUSE_TYPE,
+  SALES_SUITE,
+} from "../../test/builders/catalogue.js";
 import { startServer } from "../../test/server.js";
 
 const setUp = async (t, fields) => {

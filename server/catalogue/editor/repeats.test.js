@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { DAY_MS, DEVELOPMENT, fromNow, HOUSE_TYPE } from "../../test/catalogue.js";
+import { DAY_MS, DEVELOPMENT, fromNow, HOUSE_TYPE } from "../../test/builders/catalogue.js";
 import { startServer } from "../../test/server.js";
 
 const OFFER = { title: "Carpets", body: "Free.", startsAt: fromNow(0), endsAt: fromNow(DAY_MS) };

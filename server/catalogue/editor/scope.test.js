@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, DEVELOPMENT, fromNow } from "../../test/catalogue.js";
+import { DAY_MS, DEVELOPMENT, fromNow } from "../../test/builders/catalogue.js";
 import { startServer } from "../../test/server.js";
-import { viewingRequest } from "../../test/viewings.js";
+import { viewingRequest } from "../../test/builders/viewings.js";
 
 /** Every editor route that the OpenAPI document lists, as `[method, path]`. */
 const editorRoutes = async (guest) =>

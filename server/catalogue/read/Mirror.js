@@ -1,5 +1,5 @@
 import { LRUCache } from "lru-cache";
-import { isVisibleToBuyers } from "../../../domain/developments.js";
+import { isVisibleToBuyers } from "../../../domain/catalogue/developments.js";
 import { inBatches } from "../../db/queries.js";
 import { ReadyAnswer } from "../../http/ReadyAnswer.js";
 import { readCursor, toCursor } from "../cursor.js";

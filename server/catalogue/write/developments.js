@@ -1,4 +1,4 @@
-import { isVisibleToBuyers } from "../../../domain/developments.js";
+import { isVisibleToBuyers } from "../../../domain/catalogue/developments.js";
 import { invalid } from "../../http/errors.js";
 import { figuresOf } from "../figures.js";
 import { insertRecord, mustFind, touchDetail, updateRecord } from "./records.js";

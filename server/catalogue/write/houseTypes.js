@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { countOf } from "../../../domain/words.js";
+import { countOf } from "../../../domain/formats/words.js";
 import { deleteById, insertAll } from "../../db/queries.js";
 import { conflict } from "../../http/errors.js";
 import { insertRecord, mustFind, resendPlots, touchDetail, updateRecord } from "./records.js";

@@ -1,4 +1,4 @@
-import { isOfferActive } from "../../../domain/offers.js";
+import { isOfferActive } from "../../../domain/catalogue/offers.js";
 import { findOfferProblem } from "../../../domain/schemas/catalogue.js";
 import { deleteById, updateById } from "../../db/queries.js";
 import { conflict, invalid } from "../../http/errors.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fastifyPlugin from "fastify-plugin";
-import { DAY_MS, fromNow } from "../../test/catalogue.js";
+import { DAY_MS, fromNow } from "../../test/builders/catalogue.js";
 import { startServer } from "../../test/server.js";
 import { openStream } from "../../test/stream.js";
 

@@ -1,4 +1,4 @@
-import { isVisibleToBuyers, settleStatus } from "../../../domain/developments.js";
+import { isVisibleToBuyers, settleStatus } from "../../../domain/catalogue/developments.js";
 import { updateById } from "../../db/queries.js";
 import { readCursor } from "../cursor.js";
 import { figuresOf } from "../figures.js";

@@ -1,5 +1,5 @@
 import { emailAddress, newPassword } from "../../../domain/schemas/accounts.js";
-import { countOf } from "../../../domain/words.js";
+import { countOf } from "../../../domain/formats/words.js";
 import {
   changePassword,
   findUserByEmail,

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { countOf } from "../../../domain/words.js";
+import { countOf } from "../../../domain/formats/words.js";
 import { backUp } from "../../backup/backUp.js";
 import { restore } from "../../backup/restore.js";
 import { withDatabase } from "../withDatabase.js";

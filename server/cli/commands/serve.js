@@ -1,4 +1,4 @@
-import { assertNoPlainPublicHttp } from "../../http/tls.js";
+import { assertNoPlainPublicHttp } from "../../http/connections/tls.js";
 import { readSettings } from "../../settings.js";
 import { withDatabase } from "../withDatabase.js";
 

@@ -1,8 +1,8 @@
 import { readFile, stat } from "node:fs/promises";
 import { basename } from "node:path";
-import { formatNumber } from "../../../domain/money.js";
+import { formatNumber } from "../../../domain/formats/money.js";
 import { formatMegabytes } from "../../../domain/uploads.js";
-import { countOf } from "../../../domain/words.js";
+import { countOf } from "../../../domain/formats/words.js";
 import { OperatorError } from "../../OperatorError.js";
 import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
 import { replaceLists } from "../placeStore.js";

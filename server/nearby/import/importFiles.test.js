@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
-import { DARTMOOR } from "../../test/places.js";
+import { DARTMOOR } from "../../test/builders/places.js";
 import { startServer } from "../../test/server.js";
 
 const CLI = fileURLToPath(new URL("../../cli/main.js", import.meta.url));

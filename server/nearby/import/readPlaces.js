@@ -1,4 +1,4 @@
-import { formatNumber } from "../../../domain/money.js";
+import { formatNumber } from "../../../domain/formats/money.js";
 import { readTable, wordKey } from "../../tables/readTable.js";
 import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
 import { FORMATS } from "./formats.js";

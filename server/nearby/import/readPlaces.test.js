@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { distanceBetween } from "../../../domain/distance.js";
+import { distanceBetween } from "../../../domain/formats/distance.js";
 import { describeSkipped, readPlaces } from "./readPlaces.js";
 
 const read = (lines, encoding = "utf8") =>

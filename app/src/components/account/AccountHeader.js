@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import useSession from "../../hooks/useSession";
+import useSession from "../../hooks/account/useSession";
 import { selectHasExpired } from "../../redux/slices/sessionSlice";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";

@@ -1,6 +1,6 @@
 import useAlertPermission from "../../hooks/alerts/useAlertPermission";
 import Button from "../ui/Button";
-import Notice from "../ui/Notice";
+import Notice from "../states/Notice";
 
 const ONLY_IN_APP = "You will see alerts only while the app is open.";
 

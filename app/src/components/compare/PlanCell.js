@@ -1,4 +1,4 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { colours } from "../../constants/theme";

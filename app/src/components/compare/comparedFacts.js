@@ -1,7 +1,12 @@
-import { plotPriceLabel } from "@new-homes/domain/plots";
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
-import { formatRoomFeet, formatRoomMetres, largestRoom, speakRoom } from "@new-homes/domain/rooms";
-import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/units";
+import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import {
+  formatRoomFeet,
+  formatRoomMetres,
+  largestRoom,
+  speakRoom,
+} from "@new-homes/domain/catalogue/rooms";
+import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/formats/units";
 import { statusTones } from "../../constants/theme";
 
 const describeLargestRoom = ({ floorPlans }) => {

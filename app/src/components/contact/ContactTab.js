@@ -2,7 +2,7 @@ import { View } from "react-native";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useViewingForm from "../../hooks/viewings/useViewingForm";
 import FormScroll from "../form/FormScroll";
-import Skeleton, { Bone } from "../ui/Skeleton";
+import Skeleton, { Bone } from "../states/Skeleton";
 import Text from "../ui/Text";
 import SalesSuite from "./SalesSuite";
 import UnsentRequests from "./UnsentRequests";

@@ -1,4 +1,4 @@
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { openURL } from "expo-linking";
 import { View } from "react-native";
 import { showToast } from "../../utils/toast";

@@ -1,11 +1,11 @@
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
-import { formatDay } from "@new-homes/domain/ukTime";
-import { dotted } from "@new-homes/domain/words";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { formatDay } from "@new-homes/domain/formats/ukTime";
+import { dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import useDevelopments from "../../hooks/catalogue/useDevelopments";
 import useUnsentRequests from "../../hooks/viewings/useUnsentRequests";
 import Button from "../ui/Button";
-import Notice from "../ui/Notice";
+import Notice from "../states/Notice";
 import Text from "../ui/Text";
 
 const Refused = ({ refusal, onEdit, onDismiss }) => {

@@ -1,6 +1,6 @@
-import { plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { MESSAGE_LIMIT, viewingDays } from "@new-homes/domain/viewings";
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";

@@ -1,8 +1,8 @@
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
-import { formatDay } from "@new-homes/domain/ukTime";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { formatDay } from "@new-homes/domain/formats/ukTime";
 import { useEffect } from "react";
 import { announce } from "../../utils/announce";
-import EmptyState from "../ui/EmptyState";
+import EmptyState from "../states/EmptyState";
 
 const WAITING = {
   icon: "time-outline",

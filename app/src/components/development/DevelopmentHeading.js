@@ -1,4 +1,8 @@
-import { availabilityLabel, fromPriceLabel, isNewRelease } from "@new-homes/domain/developments";
+import {
+  availabilityLabel,
+  fromPriceLabel,
+  isNewRelease,
+} from "@new-homes/domain/catalogue/developments";
 import { View } from "react-native";
 import useAnnounceChange from "../../hooks/useAnnounceChange";
 import useNow from "../../hooks/useNow";

@@ -1,6 +1,6 @@
-import { describeFacts } from "@new-homes/domain/listingFacts";
+import { describeFacts } from "@new-homes/domain/catalogue/listingFacts";
 import { View } from "react-native";
-import ValueRow from "../ui/ValueRow";
+import ValueRow from "../lists/ValueRow";
 
 const ListingFacts = ({ facts }) => (
   <View>

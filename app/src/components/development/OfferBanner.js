@@ -1,4 +1,4 @@
-import { formatDay, ukDay } from "@new-homes/domain/ukTime";
+import { formatDay, ukDay } from "@new-homes/domain/formats/ukTime";
 import { useState } from "react";
 import { View } from "react-native";
 import useNow from "../../hooks/useNow";

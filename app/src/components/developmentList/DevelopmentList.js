@@ -1,13 +1,13 @@
-import { isNewRelease } from "@new-homes/domain/developments";
-import { formatMiles } from "@new-homes/domain/distance";
+import { isNewRelease } from "@new-homes/domain/catalogue/developments";
+import { formatMiles } from "@new-homes/domain/formats/distance";
 import { useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import useNow from "../../hooks/useNow";
 import AlertPrompt from "../alerts/AlertPrompt";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
-import EmptyState from "../ui/EmptyState";
-import List from "../ui/List";
-import LoadFailed from "../ui/LoadFailed";
+import EmptyState from "../states/EmptyState";
+import List from "../lists/List";
+import LoadFailed from "../states/LoadFailed";
 import DevelopmentRow from "./DevelopmentRow";
 import ListHeading from "./ListHeading";
 import { nearestFirst } from "./nearest";

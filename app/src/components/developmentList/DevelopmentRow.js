@@ -1,5 +1,5 @@
-import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/developments";
-import { dotted } from "@new-homes/domain/words";
+import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/catalogue/developments";
+import { dotted } from "@new-homes/domain/formats/words";
 import { memo } from "react";
 import { View } from "react-native";
 import Icon from "../ui/Icon";

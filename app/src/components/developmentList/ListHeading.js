@@ -1,4 +1,4 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import useAbout from "../../hooks/useAbout";
 import Pill from "../ui/Pill";

@@ -4,9 +4,9 @@ import { createContext, use, useCallback, useMemo, useRef, useState } from "reac
 import { BackHandler, Platform, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import Grabber from "../ui/Grabber";
-import plainSheet from "../ui/plainSheet";
-import SheetFrame from "../ui/SheetFrame";
+import Grabber from "../sheets/Grabber";
+import plainSheet from "../sheets/plainSheet";
+import SheetFrame from "../sheets/SheetFrame";
 import Touchable from "../ui/Touchable";
 import DevelopmentList from "../developmentList/DevelopmentList";
 

@@ -1,4 +1,4 @@
-import { distanceBetween } from "@new-homes/domain/distance";
+import { distanceBetween } from "@new-homes/domain/formats/distance";
 import { project, unproject } from "../map/camera";
 
 /** Each development with its distance in `metres` from `centre`. */

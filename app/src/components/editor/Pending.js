@@ -1,6 +1,6 @@
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
-import EmptyState from "../ui/EmptyState";
-import LoadFailed from "../ui/LoadFailed";
+import EmptyState from "../states/EmptyState";
+import LoadFailed from "../states/LoadFailed";
 
 /** Stands in for a query's data: it is loading, it failed, or the server refused it. */
 const Pending = ({ query: { error, refetch, isFetching }, what }) => {

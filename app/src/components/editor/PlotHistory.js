@@ -1,11 +1,11 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
-import { formatMoment } from "@new-homes/domain/ukTime";
-import { dotted } from "@new-homes/domain/words";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
+import { dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import { usePlotHistory } from "../../hooks/editor/useEditorData";
 import useNow from "../../hooks/useNow";
 import { editorPriceLabel } from "../../utils/editor/labels";
-import ValueRow from "../ui/ValueRow";
+import ValueRow from "../lists/ValueRow";
 import Pending from "./Pending";
 
 const PlotHistory = ({ plotId }) => {

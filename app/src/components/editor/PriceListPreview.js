@@ -1,9 +1,9 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
-import { countOf, dotted } from "@new-homes/domain/words";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { countOf, dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import { editorPriceLabel } from "../../utils/editor/labels";
-import List from "../ui/List";
-import SectionHeading from "../ui/SectionHeading";
+import List from "../lists/List";
+import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 
 const FACTS = [

@@ -1,5 +1,5 @@
-import EmptyState from "../ui/EmptyState";
-import List from "../ui/List";
+import EmptyState from "../states/EmptyState";
+import List from "../lists/List";
 import EditorPage from "./EditorPage";
 
 /** One of a development's lists. `add` is `{label, onPress}`, and `empty` is for EmptyState. */

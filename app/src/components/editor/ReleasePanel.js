@@ -1,12 +1,12 @@
-import { isVisibleToBuyers } from "@new-homes/domain/developments";
-import { gapsBeforeRelease } from "@new-homes/domain/release";
-import { formatMoment } from "@new-homes/domain/ukTime";
+import { isVisibleToBuyers } from "@new-homes/domain/catalogue/developments";
+import { gapsBeforeRelease } from "@new-homes/domain/catalogue/release";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { View } from "react-native";
 import { useRelease } from "../../hooks/editor/useRelease";
 import useNow from "../../hooks/useNow";
 import Button from "../ui/Button";
-import MenuRow from "../ui/MenuRow";
-import SectionHeading from "../ui/SectionHeading";
+import MenuRow from "../lists/MenuRow";
+import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 
 const describeState = (development, now) => {

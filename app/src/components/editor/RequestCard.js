@@ -1,6 +1,6 @@
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
-import { formatDay, formatMoment } from "@new-homes/domain/ukTime";
-import { dotted } from "@new-homes/domain/words";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { formatDay, formatMoment } from "@new-homes/domain/formats/ukTime";
+import { dotted } from "@new-homes/domain/formats/words";
 import { openURL } from "expo-linking";
 import { memo } from "react";
 import { View } from "react-native";

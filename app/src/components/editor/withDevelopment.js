@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useEditorDevelopment, useHeldRecord } from "../../hooks/editor/useEditorData";
-import EmptyState from "../ui/EmptyState";
+import EmptyState from "../states/EmptyState";
 import EditorPage from "./EditorPage";
 import Pending from "./Pending";
 

@@ -1,5 +1,5 @@
-import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots";
-import { dotted } from "@new-homes/domain/words";
+import { plotPriceLabel, plotTitle } from "@new-homes/domain/catalogue/plots";
+import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef } from "react";
 import { useWindowDimensions } from "react-native";
-import List from "../ui/List";
+import List from "../lists/List";
 import FavouriteCard from "./FavouriteCard";
 import WithdrawnCard from "./WithdrawnCard";
 

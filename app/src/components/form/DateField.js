@@ -1,4 +1,4 @@
-import { formatDay, toUkClock } from "@new-homes/domain/ukTime";
+import { formatDay, toUkClock } from "@new-homes/domain/formats/ukTime";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";

@@ -1,4 +1,4 @@
-import { formatDay } from "@new-homes/domain/ukTime";
+import { formatDay } from "@new-homes/domain/formats/ukTime";
 import Field, { inputBox } from "./Field";
 
 // Without a `max`, browsers let a year run to six digits.

@@ -1,4 +1,4 @@
-import { ukPhoneMask } from "@new-homes/domain/phoneMask";
+import { ukPhoneMask } from "@new-homes/domain/formats/phoneMask";
 import { useMaskedInputProps } from "react-native-mask-input";
 import TextField from "./TextField";
 

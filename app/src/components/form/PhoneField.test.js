@@ -1,5 +1,5 @@
-import { ukPhoneMask } from "@new-homes/domain/phoneMask";
-import { toUkE164 } from "@new-homes/domain/ukPhone";
+import { ukPhoneMask } from "@new-homes/domain/formats/phoneMask";
+import { toUkE164 } from "@new-homes/domain/formats/ukPhone";
 import { render, screen, userEvent } from "@testing-library/react-native";
 import fc from "fast-check";
 import { useState } from "react";

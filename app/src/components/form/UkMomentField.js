@@ -1,4 +1,4 @@
-import { fromUkClock, toUkClock } from "@new-homes/domain/ukTime";
+import { fromUkClock, toUkClock } from "@new-homes/domain/formats/ukTime";
 import { useState } from "react";
 import { View } from "react-native";
 import DateField from "./DateField";

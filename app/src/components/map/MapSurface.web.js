@@ -1,7 +1,7 @@
 import { use, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { reportError } from "../../services/crashReports";
-import LoadFailed from "../ui/LoadFailed";
+import LoadFailed from "../states/LoadFailed";
 import LeafletContext from "./leaflet/LeafletContext";
 import MapControls from "./leaflet/MapControls";
 import MAP_COLOURS from "./mapColours";

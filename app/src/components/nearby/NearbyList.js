@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../ui/Button";
-import SectionHeading from "../ui/SectionHeading";
+import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 import PlaceRow from "./PlaceRow";
 

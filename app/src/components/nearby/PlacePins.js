@@ -1,4 +1,4 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useMemo } from "react";
 import { View } from "react-native";
 import ClusteredPins from "../map/ClusteredPins";

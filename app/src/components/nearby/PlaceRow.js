@@ -1,4 +1,4 @@
-import { formatMetres } from "@new-homes/domain/distance";
+import { formatMetres } from "@new-homes/domain/formats/distance";
 import { PLACE_KIND_LABELS } from "@new-homes/domain/nearby";
 import { memo } from "react";
 import { View } from "react-native";

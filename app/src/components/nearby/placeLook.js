@@ -1,4 +1,4 @@
-import { formatNumber } from "@new-homes/domain/money";
+import { formatNumber } from "@new-homes/domain/formats/money";
 import { PLACE_KIND_LABELS } from "@new-homes/domain/nearby";
 
 const CATEGORY_LOOKS = {

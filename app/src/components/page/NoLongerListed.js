@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import EmptyState from "../ui/EmptyState";
+import EmptyState from "../states/EmptyState";
 
 /** Stands in for a withdrawn plot or development, so that its old price is never shown. */
 const NoLongerListed = ({ what }) => {

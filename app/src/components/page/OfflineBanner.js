@@ -1,4 +1,4 @@
-import { formatMoment } from "@new-homes/domain/ukTime";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { View } from "react-native";
 import useConnection from "../../hooks/useConnection";
 import useNow from "../../hooks/useNow";

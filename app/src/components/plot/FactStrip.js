@@ -1,5 +1,5 @@
-import { TENURE_LABELS } from "@new-homes/domain/listingFacts";
-import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/units";
+import { TENURE_LABELS } from "@new-homes/domain/catalogue/listingFacts";
+import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/formats/units";
 import { View } from "react-native";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";

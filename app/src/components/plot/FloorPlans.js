@@ -1,4 +1,4 @@
-import { formatRoomFeet, formatRoomMetres, speakRoom } from "@new-homes/domain/rooms";
+import { formatRoomFeet, formatRoomMetres, speakRoom } from "@new-homes/domain/catalogue/rooms";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
@@ -7,7 +7,7 @@ import Icon from "../ui/Icon";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import ValueRow from "../ui/ValueRow";
+import ValueRow from "../lists/ValueRow";
 import FloorSwitch from "./FloorSwitch";
 
 const RoomTable = ({ rooms }) => (

@@ -1,6 +1,6 @@
-import { formatPrice } from "@new-homes/domain/money";
-import { plotPriceLabel, plotTitle, speakPlotChange } from "@new-homes/domain/plots";
-import { formatDay, ukDay } from "@new-homes/domain/ukTime";
+import { formatPrice } from "@new-homes/domain/formats/money";
+import { plotPriceLabel, plotTitle, speakPlotChange } from "@new-homes/domain/catalogue/plots";
+import { formatDay, ukDay } from "@new-homes/domain/formats/ukTime";
 import { View } from "react-native";
 import useAnnounceChange from "../../hooks/useAnnounceChange";
 import useConnection from "../../hooks/useConnection";

@@ -1,6 +1,6 @@
-import { plotTitle } from "@new-homes/domain/plots";
-import { formatSquareFeet } from "@new-homes/domain/units";
-import { dotted } from "@new-homes/domain/words";
+import { plotTitle } from "@new-homes/domain/catalogue/plots";
+import { formatSquareFeet } from "@new-homes/domain/formats/units";
+import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";

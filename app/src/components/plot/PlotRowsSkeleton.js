@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Skeleton, { Bone } from "../ui/Skeleton";
+import Skeleton, { Bone } from "../states/Skeleton";
 
 const PlotRowsSkeleton = ({ count = 4 }) => (
   <Skeleton className="px-4">

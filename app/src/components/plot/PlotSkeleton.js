@@ -1,4 +1,4 @@
-import Skeleton, { Bone } from "../ui/Skeleton";
+import Skeleton, { Bone } from "../states/Skeleton";
 
 const PlotSkeleton = () => (
   <Skeleton className="gap-3 px-4">

@@ -1,4 +1,4 @@
-import { formatShortPrice } from "@new-homes/domain/money";
+import { formatShortPrice } from "@new-homes/domain/formats/money";
 import { bubbleSize } from "../map/PinBubble";
 
 /** The `text` and `tone` of the pin for one development, or for the best on offer in a cluster. */

@@ -1,4 +1,4 @@
-import { CHOICE_LABELS } from "@new-homes/domain/plotFilters";
+import { CHOICE_LABELS } from "@new-homes/domain/catalogue/plotFilters";
 import { memo } from "react";
 import { View } from "react-native";
 import Chip from "../ui/Chip";

@@ -1,12 +1,12 @@
-import { NO_FILTERS } from "@new-homes/domain/plotFilters";
+import { NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
 import { useScrollToTop } from "@react-navigation/native";
 import { useLayoutEffect, useRef } from "react";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import PlotRow from "../plot/PlotRow";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
-import EmptyState from "../ui/EmptyState";
-import List from "../ui/List";
-import LoadFailed from "../ui/LoadFailed";
+import EmptyState from "../states/EmptyState";
+import List from "../lists/List";
+import LoadFailed from "../states/LoadFailed";
 
 // A change of filter redraws every row that the list holds, so it holds few beyond those in view.
 const DRAW_AHEAD = 150;

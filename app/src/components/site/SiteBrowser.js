@@ -1,5 +1,5 @@
-import { speakPlotChange } from "@new-homes/domain/plots";
-import { countOf } from "@new-homes/domain/words";
+import { speakPlotChange } from "@new-homes/domain/catalogue/plots";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import useAnnounceChange from "../../hooks/useAnnounceChange";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasHotspot, hotspotPoint, plotAtTap } from "../../utils/hotspots";
 import ZoomablePicture from "../zoom/ZoomablePicture";
-import Hotspots from "./Hotspots";
-import Legend from "./Legend";
+import Hotspots from "./hotspots/Hotspots";
+import Legend from "./hotspots/Legend";
 import PlotCard from "./PlotCard";
 
 const CONTROLS_HEIGHT = 104;

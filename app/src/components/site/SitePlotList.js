@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PlotRow from "../plot/PlotRow";
-import EmptyState from "../ui/EmptyState";
-import List from "../ui/List";
+import EmptyState from "../states/EmptyState";
+import List from "../lists/List";
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 

@@ -1,9 +1,9 @@
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useDevelopmentPlots from "../../hooks/catalogue/useDevelopmentPlots";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
-import EmptyState from "../ui/EmptyState";
-import LoadFailed from "../ui/LoadFailed";
-import Skeleton, { Bone } from "../ui/Skeleton";
+import EmptyState from "../states/EmptyState";
+import LoadFailed from "../states/LoadFailed";
+import Skeleton, { Bone } from "../states/Skeleton";
 import SiteBrowser from "./SiteBrowser";
 
 const SiteViewTab = ({ developmentId, plotId, isActive }) => {

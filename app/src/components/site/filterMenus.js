@@ -1,5 +1,9 @@
-import { formatShortPrice } from "@new-homes/domain/money";
-import { CHOICE_LABELS, filterChoices, toggleChoice } from "@new-homes/domain/plotFilters";
+import { formatShortPrice } from "@new-homes/domain/formats/money";
+import {
+  CHOICE_LABELS,
+  filterChoices,
+  toggleChoice,
+} from "@new-homes/domain/catalogue/plotFilters";
 import { priceCeilings } from "../../utils/priceCeilings";
 
 const listOptions = (filters, list, values) =>

@@ -1,5 +1,5 @@
-import { activeFilters, matchesFilters, NO_FILTERS } from "@new-homes/domain/plotFilters";
-import { countOf } from "@new-homes/domain/words";
+import { activeFilters, matchesFilters, NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useMemo, useState } from "react";
 import { announce } from "../../utils/announce";
 

@@ -1,4 +1,4 @@
-import { dotted } from "@new-homes/domain/words";
+import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { softShadow } from "../../constants/theme";

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { SERVER_URL } from "../../constants/api";
 import { mediaUrl } from "../../utils/mediaUrl";
-import Retryable from "../ui/Retryable";
+import Retryable from "../states/Retryable";
 import TourPage from "./TourPage";
 import VideoPlayer from "./VideoPlayer";
 

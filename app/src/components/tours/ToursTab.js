@@ -1,10 +1,10 @@
 import { ScrollView, View } from "react-native";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
-import EmptyState from "../ui/EmptyState";
-import LoadFailed from "../ui/LoadFailed";
-import SectionHeading from "../ui/SectionHeading";
-import Skeleton, { Bone } from "../ui/Skeleton";
+import EmptyState from "../states/EmptyState";
+import LoadFailed from "../states/LoadFailed";
+import SectionHeading from "../lists/SectionHeading";
+import Skeleton, { Bone } from "../states/Skeleton";
 import TourCard from "./TourCard";
 import { TOUR_KINDS, toursOf } from "./tourKinds";
 

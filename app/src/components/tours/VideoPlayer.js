@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { colours } from "../../constants/theme";
 import { mediaUrl } from "../../utils/mediaUrl";
-import Retryable from "../ui/Retryable";
+import Retryable from "../states/Retryable";
 
 // Until its page has been touched, as on a direct link, a browser refuses to start any sound.
 const mayPlaySound = () => globalThis.navigator?.userActivation?.hasBeenActive ?? true;

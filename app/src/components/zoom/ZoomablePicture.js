@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colours } from "../../constants/theme";
 import { mediaUrl } from "../../utils/mediaUrl";
 import { frameOf } from "../../utils/zoomGeometry";
-import Retryable from "../ui/Retryable";
+import Retryable from "../states/Retryable";
 import ZoomStage from "./ZoomStage";
 
 const NO_INSETS = { top: 0, bottom: 0 };

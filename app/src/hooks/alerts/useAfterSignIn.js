@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
-import useSession from "../useSession";
+import useSession from "../account/useSession";
 
 /** Wraps `action` so that a guest is led through sign-in first, and it runs on their return. */
 const useAfterSignIn = (action) => {

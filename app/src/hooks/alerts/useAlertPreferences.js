@@ -3,7 +3,7 @@ import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
 import { preferencesQuery, savePreferences } from "../../services/push/preferences";
 import pushService from "../../services/push/pushService";
 import { showToast } from "../../utils/toast";
-import useSession from "../useSession";
+import useSession from "../account/useSession";
 import useAfterSignIn from "./useAfterSignIn";
 import useAlertPermission from "./useAlertPermission";
 

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { newCountQuery } from "../../services/editor/inbox";
-import useSession from "../useSession";
+import useSession from "../account/useSession";
 
 const POLL_MS = 30_000;
 

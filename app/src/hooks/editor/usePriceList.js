@@ -1,11 +1,11 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { useState } from "react";
 import { useConfirm } from "../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../services/editor/conflicts";
 import { pickPriceList } from "../../services/editor/pickFile";
 import { applyPriceList, previewPriceList } from "../../services/editor/uploads";
 import { showToast } from "../../utils/toast";
-import useLeaveGuard from "./useLeaveGuard";
+import useLeaveGuard from "./forms/useLeaveGuard";
 
 const questionFor = ({ changes, warnings }) => {
   const sold = changes.filter(

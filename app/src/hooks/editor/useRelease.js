@@ -1,11 +1,11 @@
-import { gapsBeforeRelease } from "@new-homes/domain/release";
+import { gapsBeforeRelease } from "@new-homes/domain/catalogue/release";
 import { releaseTimeSchema } from "@new-homes/domain/schemas/catalogue";
-import { formatMoment } from "@new-homes/domain/ukTime";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { changeDevelopment } from "../../services/editor/developments";
 import { alertNotice } from "../../utils/editor/questions";
 import { releaseFields } from "../../utils/editor/recordFields";
 import useAction from "./useAction";
-import useRecordForm from "./useRecordForm";
+import useRecordForm from "./forms/useRecordForm";
 
 const beforeRelease = (development) => {
   const gaps = gapsBeforeRelease(development).map(({ message }) => `• ${message}`);

@@ -1,5 +1,5 @@
 import { MOST_FAVOURITES } from "@new-homes/domain/favourites";
-import { formatNumber } from "@new-homes/domain/money";
+import { formatNumber } from "@new-homes/domain/formats/money";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useSyncExternalStore } from "react";
 import { reportError } from "../../services/crashReports";

@@ -8,7 +8,7 @@ import { getSavedPlots, subscribeToSavedPlots } from "../../services/favourites/
 import useCatalogue from "../catalogue/useCatalogue";
 import useLiveRefresh from "../catalogue/useLiveRefresh";
 import useWaiting from "../catalogue/useWaiting";
-import useSession from "../useSession";
+import useSession from "../account/useSession";
 
 /** The Favourites list, kept current while it is on show. */
 const useSavedPlots = () => {

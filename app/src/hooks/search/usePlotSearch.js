@@ -1,4 +1,4 @@
-import { matchesFilters, sortForSearch } from "@new-homes/domain/plotFilters";
+import { matchesFilters, sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
 import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";

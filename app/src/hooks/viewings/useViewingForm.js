@@ -1,5 +1,5 @@
 import { viewingFormSchema } from "@new-homes/domain/schemas/viewings";
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { useEffect, useRef, useState } from "react";
 import { requestViewing } from "../../services/viewings";
 import useServerForm from "../useServerForm";

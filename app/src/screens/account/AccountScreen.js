@@ -1,4 +1,4 @@
-import { formatMoment } from "@new-homes/domain/ukTime";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { ScrollView, View } from "react-native";
 import AccountHeader from "../../components/account/AccountHeader";
 import InfoRow from "../../components/account/InfoRow";
@@ -6,13 +6,13 @@ import AlertSettings from "../../components/alerts/AlertSettings";
 import UnsentRequests from "../../components/contact/UnsentRequests";
 import Page from "../../components/page/Page";
 import PageTitle from "../../components/page/PageTitle";
-import MenuRow from "../../components/ui/MenuRow";
-import SectionHeading from "../../components/ui/SectionHeading";
+import MenuRow from "../../components/lists/MenuRow";
+import SectionHeading from "../../components/lists/SectionHeading";
 import useAccountActions from "../../hooks/account/useAccountActions";
 import useAbout from "../../hooks/useAbout";
 import useConnection from "../../hooks/useConnection";
 import useNow from "../../hooks/useNow";
-import useSession from "../../hooks/useSession";
+import useSession from "../../hooks/account/useSession";
 
 const LastSynced = () => {
   const { confirmedAt } = useConnection();

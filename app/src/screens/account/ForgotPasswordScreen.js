@@ -9,7 +9,7 @@ import {
 import Page from "../../components/page/Page";
 import TopBar from "../../components/page/TopBar";
 import Button from "../../components/ui/Button";
-import EmptyState from "../../components/ui/EmptyState";
+import EmptyState from "../../components/states/EmptyState";
 import { useResetForm, useResetRequestForm } from "../../hooks/account/useAccountForms";
 import useAbout from "../../hooks/useAbout";
 

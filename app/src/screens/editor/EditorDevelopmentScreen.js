@@ -1,14 +1,14 @@
-import { fromPriceLabel, isVisibleToBuyers } from "@new-homes/domain/developments";
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
-import { countOf, dotted } from "@new-homes/domain/words";
+import { fromPriceLabel, isVisibleToBuyers } from "@new-homes/domain/catalogue/developments";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { countOf, dotted } from "@new-homes/domain/formats/words";
 import { ScrollView, View } from "react-native";
 import EditorPage from "../../components/editor/EditorPage";
 import ReleasePanel from "../../components/editor/ReleasePanel";
 import Thumbnail from "../../components/editor/Thumbnail";
 import withDevelopment from "../../components/editor/withDevelopment";
-import MenuRow from "../../components/ui/MenuRow";
+import MenuRow from "../../components/lists/MenuRow";
 import Pill from "../../components/ui/Pill";
-import SectionHeading from "../../components/ui/SectionHeading";
+import SectionHeading from "../../components/lists/SectionHeading";
 import Text from "../../components/ui/Text";
 import { developmentPill } from "../../utils/editor/labels";
 

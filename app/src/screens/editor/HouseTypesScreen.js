@@ -1,5 +1,5 @@
-import { formatSquareMetres } from "@new-homes/domain/units";
-import { countOf, dotted } from "@new-homes/domain/words";
+import { formatSquareMetres } from "@new-homes/domain/formats/units";
+import { countOf, dotted } from "@new-homes/domain/formats/words";
 import RecordListPage from "../../components/editor/RecordListPage";
 import RecordRow from "../../components/editor/RecordRow";
 import Thumbnail from "../../components/editor/Thumbnail";

@@ -5,8 +5,8 @@ import ChipGroup from "../../components/editor/fields/ChipGroup";
 import Pending from "../../components/editor/Pending";
 import RequestCard from "../../components/editor/RequestCard";
 import Button from "../../components/ui/Button";
-import EmptyState from "../../components/ui/EmptyState";
-import List from "../../components/ui/List";
+import EmptyState from "../../components/states/EmptyState";
+import List from "../../components/lists/List";
 import { useInbox } from "../../hooks/editor/useInbox";
 import { REQUEST_LABELS } from "../../utils/editor/labels";
 

@@ -1,4 +1,4 @@
-import { ukDay } from "@new-homes/domain/ukTime";
+import { ukDay } from "@new-homes/domain/formats/ukTime";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { launchEditor, press } from "../../../test/editor";

@@ -1,5 +1,5 @@
-import { formatMoment } from "@new-homes/domain/ukTime";
-import { countOf, dotted } from "@new-homes/domain/words";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
+import { countOf, dotted } from "@new-homes/domain/formats/words";
 import RecordListPage from "../../components/editor/RecordListPage";
 import RecordRow from "../../components/editor/RecordRow";
 import withDevelopment, { NEW } from "../../components/editor/withDevelopment";

@@ -1,5 +1,5 @@
-import { plotNumberKey, plotTitle } from "@new-homes/domain/plots";
-import { dotted } from "@new-homes/domain/words";
+import { plotNumberKey, plotTitle } from "@new-homes/domain/catalogue/plots";
+import { dotted } from "@new-homes/domain/formats/words";
 import { useState } from "react";
 import RecordListPage from "../../components/editor/RecordListPage";
 import RecordRow from "../../components/editor/RecordRow";

@@ -1,11 +1,11 @@
-import { countOf } from "@new-homes/domain/words";
+import { countOf } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import EditorPage from "../../components/editor/EditorPage";
 import PriceListPreview from "../../components/editor/PriceListPreview";
 import withDevelopment from "../../components/editor/withDevelopment";
 import Button from "../../components/ui/Button";
-import EmptyState from "../../components/ui/EmptyState";
-import Notice from "../../components/ui/Notice";
+import EmptyState from "../../components/states/EmptyState";
+import Notice from "../../components/states/Notice";
 import Text from "../../components/ui/Text";
 import usePriceList from "../../hooks/editor/usePriceList";
 

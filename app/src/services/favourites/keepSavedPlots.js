@@ -1,4 +1,4 @@
-import { plotTitle } from "@new-homes/domain/plots";
+import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { namesRemembered } from "../../redux/slices/favouritesSlice";
 import store, { wasLost } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";

@@ -1,6 +1,6 @@
-import { formatNumber, formatPrice, parsePrice } from "@new-homes/domain/money";
-import { formatUkPhone } from "@new-homes/domain/ukPhone";
-import { formatMoment } from "@new-homes/domain/ukTime";
+import { formatNumber, formatPrice, parsePrice } from "@new-homes/domain/formats/money";
+import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { formatMoment } from "@new-homes/domain/formats/ukTime";
 
 // A field says how one value of a record appears in a form. `toInput` and `toValue` convert it each
 // way, `describe` puts it in words, and `props` go to the control for its `kind`. What is valid is

@@ -1,5 +1,5 @@
-import { isOfferActive } from "@new-homes/domain/offers";
-import { plotPriceLabel } from "@new-homes/domain/plots";
+import { isOfferActive } from "@new-homes/domain/catalogue/offers";
+import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
 
 export const MEDIA_LABELS = {
   image: "Picture",

@@ -1,5 +1,5 @@
-import { formatPrice } from "@new-homes/domain/money";
-import { isBigPriceChange } from "@new-homes/domain/plots";
+import { formatPrice } from "@new-homes/domain/formats/money";
+import { isBigPriceChange } from "@new-homes/domain/catalogue/plots";
 
 /** What to ask before saving a plot as `after`. A new plot has no `before`. */
 export const plotQuestions = (after, before) =>

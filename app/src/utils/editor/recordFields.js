@@ -1,5 +1,9 @@
-import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "@new-homes/domain/listingFacts";
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import {
+  COUNCIL_TAX_BANDS,
+  ENERGY_RATINGS,
+  TENURE_LABELS,
+} from "@new-homes/domain/catalogue/listingFacts";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
 import { Platform } from "react-native";
 import * as field from "./fieldKinds";
 import { MEDIA_LABELS } from "./labels";

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { hasHotspot, hotspotPoint } from "../../../utils/hotspots";
 import Field from "../../form/Field";
-import Hotspots from "../../site/Hotspots";
+import Hotspots from "../../site/hotspots/Hotspots";
 import ZoomablePicture from "../../zoom/ZoomablePicture";
 import RecordFormContext from "../form/RecordFormContext";
 import PointPicker from "./PointPicker";

@@ -1,4 +1,4 @@
-import { LISTING_FACT_FIELDS } from "@new-homes/domain/listingFacts";
+import { LISTING_FACT_FIELDS } from "@new-homes/domain/catalogue/listingFacts";
 import { use } from "react";
 import Text from "../../ui/Text";
 import Disclosure from "../form/Disclosure";

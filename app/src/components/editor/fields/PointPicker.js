@@ -4,7 +4,7 @@ import BottomBar from "../../page/BottomBar";
 import Page from "../../page/Page";
 import TopBar from "../../page/TopBar";
 import Button from "../../ui/Button";
-import SystemModal from "../../ui/SystemModal";
+import SystemModal from "../../sheets/SystemModal";
 import Text from "../../ui/Text";
 
 /**

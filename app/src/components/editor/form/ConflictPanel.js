@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Button from "../../ui/Button";
-import Notice from "../../ui/Notice";
+import Notice from "../../states/Notice";
 import Text from "../../ui/Text";
 import Thumbnail from "../Thumbnail";
 

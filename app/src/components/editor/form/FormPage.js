@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import FormScroll from "../../form/FormScroll";
-import Notice from "../../ui/Notice";
+import Notice from "../../states/Notice";
 import EditorPage from "../EditorPage";
 import ConflictPanel from "./ConflictPanel";
 import RecordFormContext from "./RecordFormContext";

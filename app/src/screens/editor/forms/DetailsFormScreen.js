@@ -4,7 +4,7 @@ import FieldRow from "../../../components/editor/form/FieldRow";
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import { useDetailsForm } from "../../../hooks/editor/useDevelopmentForms";
+import { useDetailsForm } from "../../../hooks/editor/forms/useDevelopmentForms";
 
 const DetailsFormScreen = ({ development }) => (
   <FormPage title={development ? "Details" : "New development"} state={useDetailsForm(development)}>

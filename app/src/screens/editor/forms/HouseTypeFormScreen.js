@@ -5,7 +5,7 @@ import FieldRow from "../../../components/editor/form/FieldRow";
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import usePartForm from "../../../hooks/editor/usePartForm";
+import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import { houseTypeFields } from "../../../utils/editor/recordFields";
 
 const HouseTypeFormScreen = ({ development, record }) => {

@@ -4,7 +4,7 @@ import DeleteButton from "../../../components/editor/form/DeleteButton";
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import usePartForm from "../../../hooks/editor/usePartForm";
+import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import { mediaFields, tourAddressField } from "../../../utils/editor/recordFields";
 
 /** What the picker offers for each kind. A tour page has an address instead. */

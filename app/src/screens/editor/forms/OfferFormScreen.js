@@ -1,10 +1,10 @@
-import { isVisibleToBuyers } from "@new-homes/domain/developments";
+import { isVisibleToBuyers } from "@new-homes/domain/catalogue/developments";
 import { offerSchema } from "@new-homes/domain/schemas/catalogue";
 import DeleteButton from "../../../components/editor/form/DeleteButton";
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import usePartForm from "../../../hooks/editor/usePartForm";
+import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import useNow from "../../../hooks/useNow";
 import { offerFields } from "../../../utils/editor/recordFields";
 

@@ -1,4 +1,4 @@
-import { fromUkClock, ukDay } from "@new-homes/domain/ukTime";
+import { fromUkClock, ukDay } from "@new-homes/domain/formats/ukTime";
 import { screen } from "@testing-library/react-native";
 import { heading, launchEditor, press, type } from "../../../../test/editor";
 import { pickDate } from "../../../../test/pickDate";

@@ -1,4 +1,4 @@
-import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plotStatus";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
 import { plotSchema } from "@new-homes/domain/schemas/catalogue";
 import HotspotField from "../../../components/editor/fields/HotspotField";
 import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
@@ -8,7 +8,7 @@ import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import PlotHistory from "../../../components/editor/PlotHistory";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import usePartForm from "../../../hooks/editor/usePartForm";
+import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import { plotQuestions } from "../../../utils/editor/questions";
 import { plotFields } from "../../../utils/editor/recordFields";
 

@@ -1,4 +1,4 @@
-import { ukDay } from "@new-homes/domain/ukTime";
+import { ukDay } from "@new-homes/domain/formats/ukTime";
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";

@@ -1,7 +1,7 @@
 import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
-import { useSalesSuiteForm } from "../../../hooks/editor/useDevelopmentForms";
+import { useSalesSuiteForm } from "../../../hooks/editor/forms/useDevelopmentForms";
 
 const SalesSuiteFormScreen = ({ development }) => {
   const state = useSalesSuiteForm(development);

@@ -1,0 +1,103 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { z } from "zod";
+import { useConfirm } from "../../../contexts/ConfirmProvider";
+import { savedMeanwhile } from "../../../services/editor/conflicts";
+import { differences, toInputs, toValues } from "../../../utils/editor/fieldKinds";
+import randomId from "../../../utils/randomId";
+import { showToast } from "../../../utils/toast";
+import useServerForm from "../../useServerForm";
+import useLeaveGuard from "./useLeaveGuard";
+
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
+/**
+ * A form that changes `record`, or makes a new one from `defaults`, and then closes.
+ *
+ * - `save(body, formKey)` gets only the changed fields of an existing record, unless `sendsWhole`.
+ * - `questions(values, before)` lists what to confirm first.
+ * - `onSaved(saved)` replaces going back.
+ * - If a colleague saved first, `conflict` holds both versions until one is chosen.
+ */
+const useRecordForm = (options) => {
+  const { fields, schema, record, defaults, save, sendsWhole, questions, onSaved } = options;
+  const confirm = useConfirm();
+  /** The version that the editor's changes are changes to. */
+  const base = useRef(record);
+  const [formKey] = useState(randomId);
+  const [conflict, setConflict] = useState(null);
+  const [uploadCount, setUploadCount] = useState(0);
+
+  const saveOver = async (before, values) => {
+    const changes = pick(values, differences(fields, before, values));
+    const body = before && !sendsWhole ? changes : values;
+    try {
+      const saved = await save(
+        { ...body, ...(before && { expectedUpdatedAt: before.updatedAt }) },
+        formKey,
+      );
+      showToast(options.done ?? "Saved", { icon: "checkmark-circle" });
+      leave(onSaved && (() => onSaved(saved)));
+    } catch (error) {
+      const theirs = savedMeanwhile(error);
+      if (!theirs) throw error;
+      const unlikeMine = differences(fields, theirs, values);
+      const theirNames = differences(fields, before, theirs).filter((name) =>
+        unlikeMine.includes(name),
+      );
+      // No conflict if that save touched nothing on this form, or was our own and its reply was lost.
+      if (theirNames.length === 0) await saveOver(theirs, values);
+      else setConflict({ theirs, theirNames, changes });
+    }
+  };
+
+  const { form, submit, ...status } = useServerForm({
+    schema: z.preprocess((inputs) => toValues(fields, inputs), schema),
+    defaultValues: toInputs(fields, record ?? defaults),
+    send: async (values) => {
+      for (const question of questions?.(values, base.current) ?? []) {
+        if (!(await confirm(question))) return;
+      }
+      await saveOver(base.current, values);
+    },
+  });
+  const { isDirty, errors } = form.formState;
+  const isUploading = uploadCount > 0;
+  const leave = useLeaveGuard(isDirty || isUploading);
+
+  const adopt = (version) => {
+    base.current = version;
+    form.reset(toInputs(fields, version));
+    setConflict(null);
+  };
+
+  // The form may open on a copy that is out of date, so until it is edited it follows the server.
+  useEffect(() => {
+    const isNewer = record && record.updatedAt > (base.current?.updatedAt ?? "");
+    if (isNewer && !isDirty && !isUploading && !status.isSubmitting) adopt(record);
+  });
+
+  return {
+    ...status,
+    form,
+    fields,
+    conflict,
+    isUploading,
+    hasFieldErrors: Object.keys(errors).some((name) => name !== "root"),
+    leave,
+    submit: () => isUploading || submit(),
+    keepTheirs: () => adopt(conflict.theirs),
+    saveMine: () => {
+      const { theirs, changes } = conflict;
+      adopt(theirs);
+      form.reset(toInputs(fields, { ...theirs, ...changes }), { keepDefaultValues: true });
+      submit();
+    },
+    /** Keeps the form from being saved until the function that this returns is called. */
+    holdForUpload: useCallback(() => {
+      setUploadCount((count) => count + 1);
+      return () => setUploadCount((count) => count - 1);
+    }, []),
+  };
+};
+
+export default useRecordForm;

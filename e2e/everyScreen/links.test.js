@@ -1,0 +1,29 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { test } from "node:test";
+import { startServer } from "../../server/test/server.js";
+import { assertAccessible } from "../support/accessibility.js";
+import { openApp } from "../support/app.js";
+import { LAN_HOST } from "../support/browser.js";
+import { press, see } from "../support/see.js";
+
+test("an unknown link says so, and leads to the map", async (t) => {
+  const server = await startServer(t);
+  await server.make.development();
+  const page = await openApp(server, "/homes/for-sale");
+  await see(page, "We can’t find that page");
+  await assertAccessible(page);
+  await press(page, "Explore the map");
+  await see(page, "From £450,000");
+});
+
+test("over plain http, Share shows the link to copy", async (t) => {
+  const server = await startServer(t);
+  const { plots } = await server.make.development();
+  const link = `${server.origin.replace("127.0.0.1", LAN_HOST)}/plots/${plots[0].id}`;
+  const page = await openApp(server, link);
+  const pressed = press(page, "Share");
+  const [dialog] = await once(page, "dialog");
+  assert.equal(dialog.defaultValue(), link);
+  await Promise.all([dialog.dismiss(), pressed]);
+});
