@@ -115,11 +115,12 @@ test("with no cache and no server there is a message and Retry", async (t) => {
   await see(page, "Offline – prices and availability can’t be checked");
   // The app's own retries are put off, so that only the button can bring the plot.
   await page.clock.pauseAt(Date.now() + 5000);
+  const retry = page.getByRole("button", { name: "Retry", disabled: false });
+  // A press that fails first outlasts any request that the jump in time set off.
+  await Promise.all([page.waitForResponse("**/api/developments"), retry.dispatchEvent("click")]);
+  await retry.waitFor();
   mend();
-  await Promise.all([
-    page.waitForResponse("**/api/plots*"),
-    page.getByRole("button", { name: "Retry" }).dispatchEvent("click"),
-  ]);
+  await Promise.all([page.waitForResponse("**/api/plots*"), retry.dispatchEvent("click")]);
   await page.clock.resume();
   await seeCachedPlot(page);
 });
