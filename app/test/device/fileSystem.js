@@ -13,14 +13,29 @@ class Entry {
 }
 
 export class File extends Entry {
+  get exists() {
+    return files.has(this.uri);
+  }
+
+  open() {
+    const bytes = files.get(this.uri);
+    return {
+      size: bytes.length,
+      readBytes: (count) => Uint8Array.from(bytes.subarray(0, count)),
+      close: () => {},
+    };
+  }
+
   write(bytes) {
     files.set(this.uri, bytes);
   }
 
   rename(name) {
     const content = files.get(this.uri);
+    const uri = this.uri.replace(/[^/]+$/, name);
+    if (files.has(uri)) throw new Error(`${uri} already exists`);
     this.delete();
-    this.uri = this.uri.replace(/[^/]+$/, name);
+    this.uri = uri;
     files.set(this.uri, content);
   }
 
@@ -36,5 +51,7 @@ export class Directory extends Entry {
     return [...files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
   }
 }
+
+export const FileMode = { ReadOnly: "r" };
 
 export const Paths = { document: new Directory("file:///documents") };

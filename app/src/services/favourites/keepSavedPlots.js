@@ -2,6 +2,7 @@ import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { namesRemembered } from "../../redux/slices/favouritesSlice";
 import store, { wasLost } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
+import backOff from "../api/backOff";
 import { getConnection, subscribeToConnection } from "../api/connection";
 import queryClient from "../api/queryClient";
 import { getCatalogue } from "../catalogue/cache";
@@ -11,6 +12,9 @@ import { needsDetail } from "../catalogue/selectors";
 import { reportError } from "../crashReports";
 import { keepPictures, retryPictures } from "../storage/keptPictures";
 import { getSavedPlots, subscribeToSavedPlots } from "./currentFavourites";
+
+// Long, because a picture may be missing for good, or too large for the signal or the device.
+const LONGEST_RETRY_MS = 10 * 60_000;
 
 const rememberNames = (savedPlots) => {
   const { names } = store.getState().favourites;
@@ -31,12 +35,13 @@ const picturesOf = (plot) => {
   ];
 };
 
+/** Resolves to whether every wanted picture is on the device. */
 const keepOnDevice = oneAtATime(async () => {
   const savedPlots = getSavedPlots();
   rememberNames(savedPlots);
   const plots = savedPlots.map(({ plot }) => plot).filter(Boolean);
   // Favourites that could not be read have not been removed, so their pictures stay.
-  if (plots.length === 0 && wasLost("favourites")) return;
+  if (plots.length === 0 && wasLost("favourites")) return true;
   const developmentIds = new Set(plots.map((plot) => plot.developmentId));
   keepDevelopments(developmentIds);
   for (const id of developmentIds) {
@@ -44,15 +49,31 @@ const keepOnDevice = oneAtATime(async () => {
     if (getConnection().failure || !entry || !needsDetail(entry)) continue;
     await queryClient.prefetchQuery(detailQuery(id, entry));
   }
-  await keepPictures(plots.flatMap(picturesOf));
+  return keepPictures(plots.flatMap(picturesOf));
 });
 
 /** Keeps each saved plot's details and floor plans on the device, for a site with no signal. */
 const keepSavedPlots = () => {
-  const keep = () => keepOnDevice().catch((error) => reportError(error, "keeping saved plots"));
+  let isRunning = true;
+  let failures = 0;
+  let timer = null;
+
+  const keep = async () => {
+    const hasAll = await keepOnDevice().catch((error) => reportError(error, "keeping saved plots"));
+    if (hasAll) failures = 0;
+    else if (isRunning) timer ??= setTimeout(retry, backOff(++failures, LONGEST_RETRY_MS));
+  };
+
+  const retry = () => {
+    clearTimeout(timer);
+    timer = null;
+    retryPictures();
+    keep();
+  };
+
   let savedPlots = getSavedPlots();
   let { failure } = getConnection();
-  keep();
+  retry();
   const stops = [
     subscribeToSavedPlots(() => {
       if (savedPlots === getSavedPlots()) return;
@@ -63,11 +84,15 @@ const keepSavedPlots = () => {
       const hadFailed = failure !== null;
       ({ failure } = getConnection());
       if (!hadFailed || failure) return;
-      retryPictures();
-      keep();
+      failures = 0;
+      retry();
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    isRunning = false;
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
 };
 
 export default keepSavedPlots;

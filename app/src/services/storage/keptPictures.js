@@ -29,7 +29,19 @@ const fetchPicture = (path) =>
     () => null,
   );
 
-/** Makes the kept pictures exactly these, each `{url, size}`, as far as the network allows. */
+const download = async (path) => {
+  try {
+    const response = await fetchPicture(path);
+    if (response) kept.set(nameOf(path), await pictureFiles.write(nameOf(path), response));
+  } catch (error) {
+    reportError(error, "keeping a picture");
+  }
+};
+
+/**
+ * Makes the kept pictures exactly these, each `{url, size}`, as far as the network allows.
+ * Resolves to whether it has them all.
+ */
 export const keepPictures = async (pictures) => {
   const ours = pictures.filter(({ url }) => url?.startsWith("/"));
   const paths = new Set(ours.map(({ url, size }) => pictureAtSize(url, size)));
@@ -41,12 +53,10 @@ export const keepPictures = async (pictures) => {
   }
   for (const path of paths) {
     if (keptPicture(path) || failed.has(path) || getConnection().failure) continue;
-    failed.add(path);
-    const response = await fetchPicture(path);
-    if (!response) continue;
-    kept.set(nameOf(path), await pictureFiles.write(nameOf(path), response));
-    failed.delete(path);
+    await download(path);
+    if (!keptPicture(path)) failed.add(path);
   }
+  return [...paths].every(keptPicture);
 };
 
 /** Failed downloads wait for this, or every live change would ask for them again. */
