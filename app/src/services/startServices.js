@@ -13,7 +13,8 @@ import { startSession } from "./session/session";
 import followOtherTabs from "./storage/followOtherTabs";
 import { restorePictures } from "./storage/keptPictures";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
-import { VIEWING, viewingSender } from "./viewings";
+import forgetWhenBuyerLeaves from "./viewings/forgetWhenBuyerLeaves";
+import { VIEWING, viewingSender } from "./viewings/requests";
 
 /** How each kind of queued entry is sent. */
 const SENDERS = { [FAVOURITES]: favouritesSender, [VIEWING]: viewingSender };
@@ -36,6 +37,8 @@ export const startServices = () => {
     keepQueriesStored(),
     followOtherTabs(),
     whileInFront(keepCatalogueLive),
+    // Before followAccount, which may finish a sign-out that a crash interrupted.
+    forgetWhenBuyerLeaves(),
     followAccount(),
     forgetWhenEditorLeaves(),
     whileInFront(keepSavedPlots),

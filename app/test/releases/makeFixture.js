@@ -51,7 +51,7 @@ const useAsBuyer = async (server, development) => {
 
   const ask = (message, preferredDate) =>
     app
-      .require("services/viewings")
+      .require("services/viewings/requests")
       .requestViewing(
         { developmentId: id, name: "Sam Lee", phone: "+447700900123", preferredDate, message },
         { developmentName: name, isFormOpen: () => false },

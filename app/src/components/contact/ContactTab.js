@@ -1,6 +1,8 @@
 import { View } from "react-native";
+import { useSelector } from "react-redux";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useViewingForm from "../../hooks/viewings/useViewingForm";
+import { selectDepartures } from "../../redux/slices/viewingsSlice";
 import FormScroll from "../form/FormScroll";
 import Skeleton, { Bone } from "../states/Skeleton";
 import Text from "../ui/Text";
@@ -66,7 +68,9 @@ const Contact = ({ held, plotId }) => {
 
 const ContactTab = ({ developmentId, plotId }) => {
   const held = useDevelopment(developmentId);
-  return held.development ? <Contact key={developmentId} held={held} plotId={plotId} /> : null;
+  // Each person gets a new form, without the last one's confirmation.
+  const key = `${developmentId} ${useSelector(selectDepartures)}`;
+  return held.development ? <Contact key={key} held={held} plotId={plotId} /> : null;
 };
 
 export default ContactTab;

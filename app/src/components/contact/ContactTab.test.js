@@ -132,7 +132,7 @@ test("a request that cannot be stored is not confirmed, and stays in the form", 
 
   await press("Send");
 
-  await screen.findByText(/couldn’t save your request/);
+  await screen.findByText(/couldn’t save your request. Free some space/);
   expect(screen.getByLabelText("Your name")).toHaveDisplayValue(NAME);
   expect(await inbox()).toEqual([]);
 });
@@ -150,4 +150,59 @@ test("what was typed is still there after leaving the development", async () => 
   await userEvent.press(await screen.findByRole("button", { name: "Arrange a viewing" }));
 
   expect(await screen.findByLabelText("Your name")).toHaveDisplayValue(NAME);
+});
+
+describe("with two forms in the stack", () => {
+  const names = () => screen.getAllByLabelText("Your name", { includeHiddenElements: true });
+
+  const openSecond = async () => {
+    const { app, development } = await openContact();
+    await fillIn();
+    const { navigationRef } = app.require("navigation/navigationRef");
+    navigationRef.navigate("Plot", { plotId: development.plots[0].id });
+    await userEvent.press(await screen.findByRole("button", { name: "Arrange a viewing" }));
+    await waitFor(() => expect(names()).toHaveLength(2));
+  };
+
+  const backToFirst = async () => {
+    await press("Back");
+    await waitFor(() => expect(names()).toHaveLength(1));
+    await press("Back");
+    return screen.findByLabelText("Your name");
+  };
+
+  test("both show what was typed last", async () => {
+    await openSecond();
+    expect(screen.getByLabelText("Your name")).toHaveDisplayValue(NAME);
+    await userEvent.paste(screen.getByLabelText("Your name"), "Sam Lee");
+
+    expect(await backToFirst()).toHaveDisplayValue("Sam Lee");
+    await waitFor(() => expect(button("Send")).toBeEnabled());
+  });
+
+  test("what one has sent is gone from the other", async () => {
+    await openSecond();
+    await fillIn();
+    await press("Send");
+    await screen.findByText("Request sent");
+    await press("Send another request");
+
+    expect(await backToFirst()).toHaveDisplayValue("");
+  });
+});
+
+test("after signing out, neither a draft nor an open confirmation is left", async () => {
+  const { app, development } = await openContact({ isSignedIn: true });
+  await fillIn();
+  await press("Send");
+  await screen.findByText(/call you on 07700 900123/);
+  const { navigationRef } = app.require("navigation/navigationRef");
+  navigationRef.navigate("Plot", { plotId: development.plots[0].id });
+  await userEvent.press(await screen.findByRole("button", { name: "Arrange a viewing" }));
+  await userEvent.paste(await screen.findByLabelText("Your name"), NAME);
+
+  await app.require("services/session/session").signOut();
+
+  await waitFor(() => expect(screen.getByLabelText("Your name")).toHaveDisplayValue(""));
+  expect(screen.queryByText(/07700 900123 to confirm/, { includeHiddenElements: true })).toBeNull();
 });

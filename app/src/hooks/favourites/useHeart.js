@@ -9,6 +9,7 @@ import {
   restoreFavourite,
   savePlot,
 } from "../../services/favourites/editFavourites";
+import { storageAdvice } from "../../services/storage/storageAdvice";
 import { showToast } from "../../utils/toast";
 
 const tick = () =>
@@ -16,7 +17,7 @@ const tick = () =>
 
 const sayNotStored = (error) => {
   reportError(error, "storing a favourite");
-  showToast("That couldn’t be saved on this device. Free some space and try again.");
+  showToast(`That couldn’t be saved on this device. ${storageAdvice(error)}`);
 };
 
 export const removeWithUndo = (plotId) => {

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from "react-redux";
 import { selectOutbox } from "../../redux/slices/outboxSlice";
 import { refusalDismissed, selectRefused } from "../../redux/slices/viewingsSlice";
-import { VIEWING } from "../../services/viewings";
+import { VIEWING } from "../../services/viewings/requests";
 
 /** Requests that no sales suite has yet, as `{id, request, developmentName}`. Without an id, all. */
 const useUnsentRequests = (developmentId) => {

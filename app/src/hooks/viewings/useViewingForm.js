@@ -1,16 +1,14 @@
 import { viewingFormSchema } from "@new-homes/domain/schemas/viewings";
 import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { useEffect, useRef, useState } from "react";
-import { requestViewing } from "../../services/viewings";
+import { clearSentDraft, getDraft } from "../../services/viewings/drafts";
+import { requestViewing } from "../../services/viewings/requests";
 import useServerForm from "../useServerForm";
+import useSharedDraft from "./useSharedDraft";
 import useUnsentRequests from "./useUnsentRequests";
 
-const BLANK = { name: "", phone: "", preferredDate: "", message: "" };
 // Errors appear at a pause in typing, not at a phone number's first digit.
 const PAUSE_MS = 1000;
-
-/** What was typed for each development, until the app closes: looking at a plot loses nothing. */
-const drafts = new Map();
 
 /** `outcome` is null while the form is open, then `{phone, preferredDate, isWaiting}`. */
 const useViewingForm = (development, plotId) => {
@@ -22,31 +20,31 @@ const useViewingForm = (development, plotId) => {
   const aboutPlotId = (reopened ? reopened.request.plotId : plotId) ?? null;
 
   const send = async (values) => {
+    const draft = getDraft(developmentId);
     const fields = { ...values, developmentId, plotId: aboutPlotId };
     const id = await requestViewing(fields, { developmentName, isFormOpen: () => isOpen.current });
     if (reopened) dismiss(reopened.id);
     setReopened(null);
     setSubmitted({ id, ...values });
-    form.reset(BLANK);
-    drafts.delete(developmentId);
+    clearSentDraft(developmentId, draft);
   };
 
   const { form, ...state } = useServerForm({
     schema: viewingFormSchema,
     send,
-    defaultValues: drafts.get(developmentId) ?? BLANK,
+    defaultValues: getDraft(developmentId),
     mode: "all",
     delayError: PAUSE_MS,
   });
 
-  const { getValues } = form;
+  useSharedDraft(form, developmentId);
+
   useEffect(() => {
     isOpen.current = true;
     return () => {
       isOpen.current = false;
-      drafts.set(developmentId, getValues());
     };
-  }, [developmentId, getValues]);
+  }, []);
 
   /** Puts a refused request's words back. It stays stored until its replacement is. */
   const reopen = (refusal) => {

@@ -23,6 +23,7 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
   let failures = 0;
   let timer;
   let isOpen = true;
+  const awaitingRun = [];
 
   const nextEntry = () =>
     selectOutbox(store.getState()).find(
@@ -51,35 +52,46 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
     } catch (error) {
       if (!(error instanceof ApiError)) reportError(error, `sending ${kind}`);
       if (isOpen) timer = setTimeout(drain, backOff(++failures));
+    } finally {
+      awaitingRun.splice(0).forEach((resolve) => resolve());
     }
   });
+
+  /** Unlike `drain`, ends with a run already under way, which reaches a new entry or fails. */
+  const attempt = () => {
+    drain();
+    return new Promise((resolve) => awaitingRun.push(resolve));
+  };
 
   const close = () => {
     isOpen = false;
     clearTimeout(timer);
   };
 
-  return { drain, close };
+  return { drain, attempt, close };
 };
 
 /** Tries everything that is waiting. Resolves when each lane is empty or has met a fault. */
 export const sendOutbox = () => Promise.all([...lanes.values()].map((lane) => lane.drain()));
 
-/** Resolves with the entry once it is in storage. If it cannot be stored, rejects and drops it. */
+/**
+ * Resolves with `{id, tried}` once the entry is in storage. If it cannot be stored, rejects and
+ * drops it. `tried` resolves when its lane is next empty or meets a fault.
+ */
 export const enqueue = async (kind, payload, ownerId = selectUserId(store.getState())) => {
   const entry = { id: randomId(), kind, ownerId, payload };
   beingWritten.add(entry.id);
   store.dispatch(entryQueued(entry));
   try {
     await confirmStored("outbox");
-    return entry;
   } catch (error) {
     store.dispatch(entriesRemoved([entry.id]));
+    lanes.get(kind)?.drain();
     throw error;
   } finally {
     beingWritten.delete(entry.id);
-    lanes.get(kind)?.drain();
   }
+  return { id: entry.id, tried: lanes.get(kind)?.attempt() };
 };
 
 /**

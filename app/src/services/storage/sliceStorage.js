@@ -42,7 +42,10 @@ const createSliceStorage = (key, migrations) => {
       reportError(error, `reading ${key}`);
       return undefined;
     }
-    if (storedVersion > version) throw new Error(`${key} was stored by a newer version of the app`);
+    if (storedVersion > version) {
+      const error = new Error(`${key} was stored by a newer version of the app`);
+      throw Object.assign(error, { lockedAs: "newer" });
+    }
     return migrations.slice(storedVersion - 1).reduce((older, migrate) => migrate(older), state);
   };
 
@@ -61,7 +64,7 @@ const createSliceStorage = (key, migrations) => {
     wasLost: () => isDamaged || lock !== null,
     getStoredState: () =>
       read().catch((error) => {
-        lock = error;
+        lock = Object.assign(error, { lockedAs: error.lockedAs ?? "unreadable" });
         reportError(error, `reading ${key}`);
       }),
     setItem: (_key, text) => {

@@ -1,32 +1,33 @@
 import { secondsUntilResend } from "@new-homes/domain/viewings";
-import { navigationRef } from "../navigation/navigationRef";
+import { navigationRef } from "../../navigation/navigationRef";
 import {
   guardSet,
   refusalDismissed,
   requestRefused,
   selectLastSentAt,
+  selectLeftBehindIds,
   selectRefused,
-} from "../redux/slices/viewingsSlice";
-import store, { confirmStored } from "../redux/store";
-import { showToast } from "../utils/toast";
-import client from "./api/client";
-import { getConnection } from "./api/connection";
-import { reportError } from "./crashReports";
-import { enqueue, sendOutbox } from "./outbox/outbox";
+} from "../../redux/slices/viewingsSlice";
+import store, { confirmStored } from "../../redux/store";
+import { showToast } from "../../utils/toast";
+import client from "../api/client";
+import { getConnection } from "../api/connection";
+import { reportError } from "../crashReports";
+import { enqueue } from "../outbox/outbox";
+import { storageAdvice } from "../storage/storageAdvice";
 
 export const VIEWING = "viewing";
 
 /** For each request on its first try, whether its form is still there to show a refusal. */
 const firstTries = new Map();
 
-const tellOfRefusal = (developmentName) =>
-  showToast(`Request for ${developmentName} not sent`, {
-    icon: "alert-circle-outline",
-    action: {
-      label: "See why",
-      onPress: () => navigationRef.navigate("Tabs", { screen: "Account" }, { pop: true }),
-    },
-  });
+const SEE_WHY = {
+  label: "See why",
+  onPress: () => navigationRef.navigate("Tabs", { screen: "Account" }, { pop: true }),
+};
+
+const tellOfRefusal = ({ developmentName }, action) =>
+  showToast(`Request for ${developmentName} not sent`, { icon: "alert-circle-outline", action });
 
 /** For the outbox. An entry's id is the request's, so a repeat makes no duplicate. */
 export const viewingSender = {
@@ -34,10 +35,12 @@ export const viewingSender = {
     client.post("/viewing-requests", { id, ...payload.request }, options),
 
   onRefused: async ({ id, payload }, { message, fields }) => {
+    // Its writer has signed out, so the words would come back to someone else.
+    if (selectLeftBehindIds(store.getState()).includes(id)) return tellOfRefusal(payload);
     store.dispatch(requestRefused({ id, ...payload, reason: message, fields }));
     // The outbox is about to drop the only other copy of the buyer's words.
     await confirmStored("viewings");
-    if (!firstTries.get(id)?.()) tellOfRefusal(payload.developmentName);
+    if (!firstTries.get(id)?.()) tellOfRefusal(payload, SEE_WHY);
   },
 };
 
@@ -51,16 +54,14 @@ export const requestViewing = async (fields, { developmentName, isFormOpen }) =>
   }
   const request = { ...fields, writtenAt: new Date().toISOString() };
   store.dispatch(guardSet(request.writtenAt));
-  const { id } = await enqueue(VIEWING, { request, developmentName }).catch((cause) => {
+  const { id, tried } = await enqueue(VIEWING, { request, developmentName }).catch((cause) => {
     store.dispatch(guardSet(null));
     reportError(cause, "storing a viewing request");
-    throw new Error("This device couldn’t save your request. Free some space and try again.", {
-      cause,
-    });
+    throw new Error(`This device couldn’t save your request. ${storageAdvice(cause)}`, { cause });
   });
   if (getConnection().failure === null) {
     firstTries.set(id, isFormOpen);
-    await sendOutbox();
+    await tried;
     firstTries.delete(id);
   }
   const refusal = selectRefused(store.getState()).find((refused) => refused.id === id);
