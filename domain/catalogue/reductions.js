@@ -7,9 +7,11 @@ const SETTLES_AFTER_MS = 24 * 60 * 60 * 1000;
  */
 export const rememberPrice = (plot, visibleSince, now) => {
   const hasSettled = (since) => Date.parse(now) - Date.parse(since) >= SETTLES_AFTER_MS;
-  const wasOnShow =
-    visibleSince !== null && hasSettled(visibleSince) && hasSettled(plot.priceSetAt);
-  return { priceSetAt: now, settledPriceGbp: wasOnShow ? plot.priceGbp : plot.settledPriceGbp };
+  if (!hasSettled(plot.priceSetAt))
+    return { priceSetAt: now, settledPriceGbp: plot.settledPriceGbp };
+  // Buyers may have had this price before the development was hidden, so no older one can be trusted.
+  const wasOnShow = visibleSince !== null && hasSettled(visibleSince);
+  return { priceSetAt: now, settledPriceGbp: wasOnShow ? plot.priceGbp : null };
 };
 
 export const lastReduction = ({ status, priceGbp, settledPriceGbp, priceSetAt }) =>
