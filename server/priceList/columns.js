@@ -12,13 +12,21 @@ const COLUMNS = {
 
 const titleKey = (title) => wordKey(title.replace(/\([^()]*\)/g, ""));
 
+/** Marks a past price, a part of one, or one that only the sales team knows. */
+const NOT_ASKED_TODAY =
+  /\b(was|old|prev(ious)?|original|former|last (week|month|year)|sold|agreed|achieved|minimum|(?<!100% ?)share)\b/i;
+const MAY_BE_ASKED_TODAY =
+  /price|\b(now|new|today|current|latest|reduced|revised|updated|discounted|offer)\b/i;
+
+const says = (pattern, title) => pattern.test(title.replace(/_|\B(?=price)/gi, " "));
+
 const quoted = (titles) => titles.map((title) => `"${title}"`).join(" and ");
 
 function checkPriceTitles(titles, columns) {
   const lookalikes = titles.filter((title) => /price|£/i.test(title));
   if (columns.price === undefined && lookalikes.length > 0) {
     throw new UnreadableFileError(
-      `It is not clear whether ${quoted(lookalikes)} holds today's prices. Title that column "Price".`,
+      `It is not clear whether ${quoted(lookalikes)} holds today's prices. Title the column that does "Price".`,
     );
   }
   const title = titles[columns.price] ?? "";
@@ -29,13 +37,15 @@ function checkPriceTitles(titles, columns) {
 
 /**
  * If these titles are a price list's heading, gives the position of each of its `columns` and the
- * `ignoredTitles`.
+ * `ignoredTitles`. `rivalsOfPrice` are the positions of ignored columns whose title could also
+ * mean today's price.
  */
 export function readHeading(titles) {
   const keys = titles.map(titleKey);
+  const isOtherPrice = (at) => COLUMNS.price.test(keys[at]) && says(NOT_ASKED_TODAY, titles[at]);
   const matches = Object.entries(COLUMNS).map(([column, pattern]) => ({
     column,
-    positions: [...keys.keys()].filter((at) => pattern.test(keys[at])),
+    positions: [...keys.keys()].filter((at) => pattern.test(keys[at]) && !isOtherPrice(at)),
   }));
   const columns = Object.fromEntries(matches.map((match) => [match.column, match.positions[0]]));
   const hasValues = columns.status !== undefined || keys.some((key) => key.includes("price"));
@@ -49,5 +59,12 @@ export function readHeading(titles) {
   checkPriceTitles(titles, columns);
 
   const used = Object.values(columns);
-  return { columns, ignoredTitles: titles.filter((title, at) => title && !used.includes(at)) };
+  const ignored = [...titles.keys()].filter((at) => titles[at] && !used.includes(at));
+  const isRival = (title) => says(MAY_BE_ASKED_TODAY, title) && !says(NOT_ASKED_TODAY, title);
+  return {
+    titles,
+    columns,
+    ignoredTitles: ignored.map((at) => titles[at]),
+    rivalsOfPrice: ignored.filter((at) => isRival(titles[at])),
+  };
 }

@@ -1,4 +1,4 @@
-import { formatNumber, parsePrice } from "../../domain/formats/money.js";
+import { formatNumber, formatPrice, parsePrice } from "../../domain/formats/money.js";
 import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
 import { readTable, wordKey } from "../tables/readTable.js";
@@ -84,6 +84,19 @@ function readRow({ cells, overflows }, columns) {
   };
 }
 
+/** A figure under half the price is something else, such as a saving or a rate for each square foot. */
+function checkForSecondPrice({ row, cells }, priceGbp, { titles, columns, rivalsOfPrice }) {
+  for (const at of rivalsOfPrice) {
+    const otherGbp = parsePrice(cells[at] ?? "");
+    if (otherGbp === null || otherGbp === priceGbp || otherGbp < priceGbp / 2) continue;
+    throw new UnreadableFileError(
+      `Row ${row} has two prices: ${formatPrice(priceGbp)} under ${shown(titles[columns.price])} ` +
+        `and ${formatPrice(otherGbp)} under ${shown(titles[at])}. ` +
+        'Put the prices that buyers should see in one column, titled "Price", and delete the other.',
+    );
+  }
+}
+
 /**
  * Reads a CSV or XLSX price list into `rows`. Each has its `row` number and `plotNumber`, and then
  * an `error` or whichever of `houseTypeName`, `priceGbp`, `status` and `completionNote` it gives.
@@ -103,6 +116,7 @@ export async function readPriceList(bytes) {
   const rows = [];
   await table.forEachRow((line) => {
     const values = readRow(line, table.heading.columns);
+    if (values?.priceGbp) checkForSecondPrice(line, values.priceGbp, table.heading);
     if (values) rows.push({ row: line.row, ...values });
     if (rows.length > MAX_PRICE_LIST_ROWS) {
       const limit = formatNumber(MAX_PRICE_LIST_ROWS);

@@ -118,13 +118,47 @@ test("a file that could be misread is refused with the cause", async () => {
   const causes = {
     "Name,Cost\nA,1": /needs a "Plot" column/,
     "Plot,Price\n": /no plots under its heading/,
-    "Plot,Price (old),Price (new)\n1,2,3": /"Price \(old\)" and "Price \(new\)" mean the same/,
+    "Plot,Price (May),Price (June)\n1,2,3": /"Price \(May\)" and "Price \(June\)" mean the same/,
     "Plot,Status,Was price\n1,sold,3": /not clear whether "Was price"/,
     "Plot,Price (£000s)\n1,450": /whole pounds/,
     'Plot,Price\n1,450000\n2,"450000\n3,450000': /Row 3 has a quotation mark/,
   };
   for (const [content, cause] of Object.entries(causes))
     await assert.rejects(rowsOf(content), cause);
+});
+
+test("a list with two prices for a plot is refused, naming the columns", async () => {
+  const causes = {
+    "List price,Reduced price": /Row 3 .* £470,000 under "List price" and £430,000 under "Reduced/,
+    "Current price,New price": /"Current price" and £430,000 under "New price"/,
+    "price,revised_price": /under "revised_price"/,
+    "Price,March price": /under "March price"/,
+    "Price,Now (£)": /under "Now \(£\)"/,
+    "Price,Reduced to": /under "Reduced to"/,
+    "Price (was),Now": /not clear whether "Price \(was\)"/,
+    "Price (40% share),Full value": /not clear whether "Price \(40% share\)"/,
+  };
+  for (const [titles, cause] of Object.entries(causes))
+    await assert.rejects(rowsOf(`Plot,${titles}\n1,450000,\n2,470000,430000`), cause, titles);
+});
+
+test("a column that cannot be today's price is ignored", async () => {
+  for (const [title, cell] of [
+    ["Was price", "470000"],
+    ["Price (old)", "470000"],
+    ["PreviousPrice", "470000"],
+    ["Agreed price", "425000"],
+    ["75% share price", "322500"],
+    ["Valuation", "440000"],
+    ["Price per sq ft", "412"],
+    ["Price reduction", "40000"],
+    ["Reduced", "Yes"],
+    ["New price", ""],
+    ["New price", "430k"],
+  ]) {
+    const list = await readPriceList(Buffer.from(`Plot,${title},Price (£)\n1,${cell},430000`));
+    assert.deepEqual([list.rows[0].priceGbp, list.ignoredColumns], [430_000, [title]]);
+  }
 });
 
 test("a workbook's formulas and dates read as their author sees them", async () => {
