@@ -50,14 +50,14 @@ const recordSavedPlots = async (change, developmentId) => {
   const changed = new Map();
   for (const { before, after } of plotChanges) {
     const news = before && after.developmentId === developmentId && savedPlotNews(before, after);
-    if (news) changed.set(after.id, { news, plot: after });
+    if (news) changed.set(after.id, { news, before, after });
   }
   const alertId = `plots-${randomUUID()}`;
   const rows = (await findWatchers(trx, [...changed.keys()])).flatMap((favourite) => {
     const { userId, plotId } = favourite;
-    const { news, plot } = changed.get(plotId);
-    if (!isNewsTo(favourite, news, plot)) return [];
-    return { userId, plotId, news, priceGbp: plot.priceGbp, alertId, version };
+    const { news, ...edit } = changed.get(plotId);
+    if (!isNewsTo(favourite, news, edit)) return [];
+    return { userId, plotId, news, priceGbp: edit.after.priceGbp, alertId, version };
   });
   if (rows.length === 0) return;
   await saveNews(trx, rows);

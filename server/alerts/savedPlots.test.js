@@ -69,6 +69,36 @@ test("a corrected typo is not announced as a reduction, in either direction", as
   assert.deepEqual(await phone.titles(), []);
 });
 
+test("a device that collects late hears what still holds, and once", async (t) => {
+  const prices = (...list) => list.map((priceGbp) => ({ priceGbp }));
+  const statuses = (...list) => list.map((status) => ({ status }));
+  const stories = [
+    [{}, prices(403_000, 430_000), [["has been reduced", "£430,000"]]],
+    [{}, prices(440_000, 44_000, 440_000), [["has been reduced", "£440,000"]]],
+    [{}, prices(null, 420_000), [["has been reduced", "£420,000"]]],
+    [{}, prices(null, 450_000), []],
+    [{ priceGbp: null }, prices(420_000), []],
+    [{}, [...prices(430_000), ...statuses("reserved")], [["has been reserved", "£430,000"]]],
+    [
+      { status: "coming_soon" },
+      statuses("available", "reserved", "available"),
+      [["is available again", "£450,000"]],
+    ],
+  ];
+  const { server, phone, development } = await watching(
+    t,
+    stories.map(([saved]) => saved),
+  );
+  for (const [index, [, edits, told]] of stories.entries()) {
+    const { id, plotNumber } = development.plots[index];
+    for (const fields of edits) await server.change.plot(id, fields);
+    assert.deepEqual(
+      (await phone.collect()).map(({ title, body }) => [title, body.split(" · ").at(-1)]),
+      told.map(([news, price]) => [`Plot ${plotNumber} at Larkfield Rise ${news}`, price]),
+    );
+  }
+});
+
 test("a sold plot's price does not leave in an alert that was waiting", async (t) => {
   const { server, phone, plot } = await watching(t);
   for (const fields of [{ priceGbp: 440_000 }, { status: "reserved" }, { status: "sold" }]) {
