@@ -19,8 +19,9 @@ const readPublicAlerts = async (db) => {
     .select(["name", "town", "figures", "offers.title", "endsAt"])
     .where("kind", "in", ["new_development", "offer"])
     .where("status", "in", VISIBLE_STATUSES)
+    // The instance that started an offer may have a clock that is ahead of this one.
     .where((eb) =>
-      eb("kind", "=", "new_development").or(eb("startsAt", "<=", now).and("endsAt", ">", now)),
+      eb("kind", "=", "new_development").or(eb("phase", "=", "active").and("endsAt", ">", now)),
     )
     .execute();
   return rows.map(({ id, kind, developmentId, version, name, town, figures, ...offer }) => {

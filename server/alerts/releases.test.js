@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { optIn } from "../test/builders/alerts.js";
-import { fromNow } from "../test/builders/catalogue.js";
+import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 
@@ -116,4 +116,25 @@ test("the release alert covers an offer that started while it was a draft", asyn
   await server.make.offer(draft);
   await server.change.development(draft.id, { status: "published" });
   assert.deepEqual(await phone.titles(), [RELEASE]);
+});
+
+test("an offer that started while a development was withdrawn is announced on its return", async (t) => {
+  const server = await startServer(t);
+  const development = await server.make.development({ status: "draft" });
+  const setStatus = (status) => server.change.development(development.id, { status });
+  await server.make.offer(development, { title: "Covered by the release" });
+  await setStatus("published");
+  const phone = await optIn(server);
+
+  for (const status of ["archived", "draft"]) {
+    await setStatus(status);
+    const { id } = await server.make.offer(development);
+    await server.make.offer(development, { startsAt: fromNow(DAY_MS) });
+    assert.deepEqual(await phone.titles(), []);
+    await setStatus("published");
+    assert.deepEqual(
+      (await phone.collect()).map((alert) => alert.id),
+      [`offer-${id}`],
+    );
+  }
 });

@@ -109,3 +109,18 @@ test("two instances release once, and each tells its own streams", async (t) => 
   assert.deepEqual(await alertDevice(second, phone.pushToken).titles(), [RELEASE, OFFER]);
   assert.deepEqual(await phone.titles(), []);
 });
+
+test("an instance whose clock is behind still gives an offer that another has started", async (t) => {
+  const setClock = wallClock(t);
+  const server = await startServer(t);
+  const development = await server.make.development();
+  const phone = await optIn(server);
+  const startsAt = fromNow(DAY_MS);
+  await server.make.offer(development, { startsAt });
+  const stream = await openStream(server);
+
+  setClock(startsAt);
+  await stream.next("alerts");
+  setClock(startsAt, -2000);
+  assert.deepEqual(await phone.titles(), [OFFER]);
+});

@@ -84,3 +84,16 @@ export const removePlotFromOffers = async (change, plot) => {
     await updateOffer(change, offer.id, { plotIds });
   }
 };
+
+/** Marks a development's running offers as announced, and gives those that were not yet. */
+export const markOffersAnnounced = async (change, developmentId) => {
+  const rows = await change.trx
+    .updateTable("offers")
+    .set({ announcedAt: change.now })
+    .where("developmentId", "=", developmentId)
+    .where("phase", "=", "active")
+    .where("announcedAt", "is", null)
+    .returningAll()
+    .execute();
+  return rows.map(toOffer);
+};

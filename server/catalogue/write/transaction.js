@@ -4,6 +4,7 @@ import { readCursor } from "../cursor.js";
 import { figuresOf } from "../figures.js";
 import { wakeOtherInstances } from "../live/wakeUps.js";
 import { toDevelopment } from "../rows.js";
+import { markOffersAnnounced } from "./offers.js";
 import { mustFind, resendPlots } from "./records.js";
 import { findNextDueAt } from "./schedule.js";
 
@@ -31,15 +32,21 @@ const settleDevelopment = async (change, before) => {
 /** Settles each touched development, and keeps as news only what buyers were there to see. */
 const settle = async (change) => {
   const onShow = new Map();
+  const returned = [];
   for (const before of change.touched.values()) {
     const after = toDevelopment(await settleDevelopment(change, before));
-    if (!isVisibleToBuyers(after)) continue;
-    if (before.releasedAt === null) change.released.push(after);
-    if (isVisibleToBuyers(before)) onShow.set(after.id, after);
+    const [wasVisible, isVisible] = [before, after].map(isVisibleToBuyers);
+    if (wasVisible && isVisible) onShow.set(after.id, after);
+    // The offers that its release covered are no news when it returns. Any that start meanwhile are.
+    else if (wasVisible) await markOffersAnnounced(change, after.id);
+    else if (isVisible) (before.releasedAt === null ? change.released : returned).push(after);
   }
   change.startedOffers = change.startedOffers.filter((offer) => onShow.has(offer.developmentId));
   for (const { id } of change.startedOffers) {
     await updateById(change.trx, "offers", id, { announcedAt: change.now });
+  }
+  for (const { id } of returned) {
+    change.startedOffers.push(...(await markOffersAnnounced(change, id)));
   }
   change.plotChanges = change.plotChanges
     .map((news) => ({ ...news, development: onShow.get(news.after.developmentId) }))
