@@ -9,6 +9,9 @@ export const CONNECTION_OPTIONS = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+// The catalogue's reader and listener each have one more, and operators are told to allow for 11.
+const SHARED_CONNECTIONS = 9;
+
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** Any other encoding would work until the first name or emoji that it has no letter for. */
@@ -22,12 +25,15 @@ export const assertHoldsAnyText = async (db) => {
 // the process if nothing listened. The pool drops that connection and opens another when asked.
 const leaveToTheQuery = () => {};
 
-export const postgresDialect = (connectionString) => {
+export const openPool = (connectionString, max) => {
   const types = new pg.TypeOverrides();
   // Counts and versions arrive as numbers, as they do from SQLite.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, ...CONNECTION_OPTIONS });
+  const pool = new pg.Pool({ connectionString, max, types, ...CONNECTION_OPTIONS });
   pool.on("error", leaveToTheQuery);
   pool.on("connect", (client) => client.on("error", leaveToTheQuery));
-  return new PostgresDialect({ pool });
+  return pool;
 };
+
+export const postgresDialect = (connectionString) =>
+  new PostgresDialect({ pool: openPool(connectionString, SHARED_CONNECTIONS) });

@@ -1,12 +1,15 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { loadChanges, loadMirror } from "../read/load.js";
 import { runSchedule } from "../write/schedule.js";
 import { writeCatalogue } from "../write/transaction.js";
 import { coalesce } from "./coalesce.js";
+import { openReader } from "./reader.js";
 import { Streams } from "./Streams.js";
 import { listenForWakeUps } from "./wakeUps.js";
 
 const LOOK_EVERY_MS = 250;
 const PING_EVERY_MS = 20_000;
+const WAIT_FOR_SCHEDULE_MS = 500;
 const RETRY_SCHEDULE_MS = 1000;
 // More than this is cheaper to fetch, compressed, than to push to every phone.
 const MAX_PLOTS_IN_EVENT = 1000;
@@ -16,7 +19,8 @@ export class Catalogue {
   streams = new Streams();
   #db;
   #log;
-  #stateQuery;
+  #databaseUrl;
+  #reader;
   #mirror = null;
   #writeListeners = [];
   #advanceListeners = [];
@@ -26,12 +30,14 @@ export class Catalogue {
   #stopListening;
   #isStopped = false;
   #isFailing = false;
+  #isRunningSchedule = false;
   #retryScheduleAt = 0;
 
-  constructor(db, log) {
+  constructor({ db, log, settings }) {
     this.#db = db;
     this.#log = log;
-    this.#stateQuery = db.selectFrom("catalogueState").selectAll().compile();
+    this.#databaseUrl = settings.databaseUrl;
+    this.#reader = openReader(db, this.#databaseUrl);
   }
 
   /** The mirror, checked against the database after this call was made, so it is never stale. */
@@ -60,16 +66,20 @@ export class Catalogue {
     this.streams.broadcast(event, data);
   }
 
-  async start({ databaseUrl }) {
+  async start() {
     await this.current();
     // Looking at the wall clock and the counter again and again, instead of setting a timer for the
     // next release, also copes with a changed clock, a lost wake-up and a writer on the command line.
     this.#timers = [
       setInterval(() => this.#look(), LOOK_EVERY_MS),
-      setInterval(() => this.#ping(), PING_EVERY_MS),
+      // A ping vouches for the prices, so it follows a look that the database has answered.
+      setInterval(
+        () => this.#look(({ position }) => this.broadcast("ping", position)),
+        PING_EVERY_MS,
+      ),
     ];
-    if (!databaseUrl) return;
-    this.#stopListening = await listenForWakeUps(databaseUrl, () => this.#look(), this.#log);
+    if (!this.#databaseUrl) return;
+    this.#stopListening = await listenForWakeUps(this.#databaseUrl, () => this.#look(), this.#log);
   }
 
   async stop() {
@@ -77,60 +87,60 @@ export class Catalogue {
     this.#timers.forEach(clearInterval);
     await this.#stopListening?.();
     while (this.#inHand.size > 0) await Promise.all(this.#inHand);
+    await this.#reader.close?.();
   }
 
   #inBackground(work, onFailure) {
     const done = work.catch(onFailure).finally(() => this.#inHand.delete(done));
     this.#inHand.add(done);
+    return done;
   }
 
-  #look() {
+  #look(onSeen) {
     if (this.#isStopped) return;
     if (!this.#isFailing) for (const listener of this.#failedListeners) this.#tell(listener);
-    this.#inBackground(this.current(), ({ message }) => {
+    this.#inBackground(this.current().then(onSeen), ({ message }) => {
       if (!this.#isFailing) this.#log.error({ reason: message }, "cannot read the catalogue");
       this.#isFailing = true;
     });
   }
 
-  // A ping vouches for the prices, so none is sent while the database is out of reach.
-  #ping() {
-    if (!this.#isFailing) this.broadcast("ping", this.#mirror.position);
-  }
-
-  async #readState() {
-    return (await this.#db.executeQuery(this.#stateQuery)).rows[0];
-  }
-
   async #refresh() {
-    const { epoch, version, nextDueAt } = await this.#readState();
-    const isDue =
-      nextDueAt !== null && Math.max(Date.parse(nextDueAt), this.#retryScheduleAt) <= Date.now();
-    if (isDue) await this.#runSchedule();
-    const isBehind = version !== this.#mirror?.version || epoch !== this.#mirror.epoch;
-    if (isDue || isBehind) await this.#advance();
+    let state = await this.#reader.readState();
+    if (this.#shouldRunSchedule(state)) {
+      // Another process can hold the write lock for a long time, and buyers must not wait with it.
+      await Promise.race([this.#runSchedule(), sleep(WAIT_FOR_SCHEDULE_MS, null, { ref: false })]);
+      state = await this.#reader.readState();
+    }
+    const isBehind = state.version !== this.#mirror?.version || state.epoch !== this.#mirror.epoch;
+    if (isBehind) await this.#advance();
     this.#isFailing = false;
     return this.#mirror;
   }
 
+  #shouldRunSchedule({ nextDueAt }) {
+    if (nextDueAt === null || this.#isRunningSchedule) return false;
+    return Math.max(Date.parse(nextDueAt), this.#retryScheduleAt) <= Date.now();
+  }
+
   // A full disk must not stop buyers reading, so a failure here only puts the schedule off.
   async #runSchedule() {
-    try {
-      await writeCatalogue(this.#db, runSchedule, { listeners: this.#writeListeners });
-    } catch ({ message }) {
+    this.#isRunningSchedule = true;
+    await this.#inBackground(this.write(null, runSchedule), ({ message }) => {
       this.#log.error({ reason: message }, "cannot run the schedule");
       this.#retryScheduleAt = Date.now() + RETRY_SCHEDULE_MS;
-    }
+    });
+    this.#isRunningSchedule = false;
   }
 
   async #advance() {
-    const changes = this.#mirror && (await loadChanges(this.#db, this.#mirror));
+    const changes = this.#mirror && (await loadChanges(this.#reader.db, this.#mirror));
     if (changes) {
       const { cursor, version } = this.#mirror.position;
       this.#mirror.apply(changes);
       this.#announce(cursor, version);
     } else {
-      this.#mirror = await loadMirror(this.#db);
+      this.#mirror = await loadMirror(this.#reader.db);
       // After a restore, phones reconnect and learn of the new epoch from the greeting.
       this.streams.endAll();
     }

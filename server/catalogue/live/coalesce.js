@@ -5,13 +5,16 @@ import { setImmediate as nextTurn } from "node:timers/promises";
  * after it asked, so what it reads is never older than the call.
  */
 export const coalesce = (work) => {
-  let latest = Promise.resolve();
+  let running = null;
   let waiting = null;
-  // Waiting a turn of the event loop gathers the requests that arrived together.
   const start = async () => {
-    await nextTurn();
-    waiting = null;
-    return work();
+    [running, waiting] = [waiting, null];
+    try {
+      return await work();
+    } finally {
+      running = null;
+    }
   };
-  return () => (waiting ??= latest = latest.then(start, start));
+  // Callers gather behind the run in hand or, if there is none, for one turn of the event loop.
+  return () => (waiting ??= (running ?? nextTurn()).then(start, start));
 };

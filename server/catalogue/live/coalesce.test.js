@@ -19,3 +19,16 @@ test("a failed run does not spoil the next", async () => {
   await assert.rejects(run(), /down/);
   assert.equal(await run(), "up");
 });
+
+test("callers who queued behind a run do not wait a further turn", async () => {
+  const order = [];
+  let queued;
+  const run = coalesce(async () => {
+    if (queued) return order.push("second run");
+    setImmediate(() => order.push("next turn"));
+    queued = run();
+  });
+  await run();
+  await queued;
+  assert.deepEqual(order, ["second run"]);
+});
