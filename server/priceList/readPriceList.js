@@ -19,6 +19,7 @@ const LOWEST_LIKELY_GBP = 10_000;
 const EMPTY = /^([-–—]*|n\/a)$/i;
 const NO_PRICE_YET = /^(tbc|tba|poa)$/;
 const PHASE_OR_SENTENCE = /^phase \w+$|^(?!plot|\d)(\S+ ){3}/i;
+const SPREADSHEET_ERROR = /^#(N\/A|\S+[!?])$/;
 const TOTAL = /^(sub|grand)?totals?$|^average$/;
 
 const shown = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
@@ -67,6 +68,9 @@ function readRow({ cells, overflows }, columns) {
   );
   if (isRemark(cells, line)) return null;
 
+  if (SPREADSHEET_ERROR.test(line.plotNumber)) {
+    return { error: `The plot number is the spreadsheet error ${shown(line.plotNumber)}.` };
+  }
   const plotNumber = line.plotNumber.replace(/^plot\b\s*(no\b\.?|#)?\s*|^#\s*/i, "");
   if (!plotNumber) return { error: "The plot number is missing." };
   if (overflows) {

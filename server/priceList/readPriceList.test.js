@@ -105,6 +105,7 @@ test("a cell that could be misread is an error on its row", async () => {
     "1,available,450": /price "450" is too low/,
     "1,under offer,450000": /status "under offer" is not one of/,
     "1,available,Sold": /price says "Sold" but the status says "available"/,
+    "#REF!,available,450000": /plot number is the spreadsheet error "#REF!"/,
     ",available,450000": /plot number is missing/,
   };
   for (const [line, cause] of Object.entries(causes)) {
