@@ -14,19 +14,21 @@ export const NO_FILTERS = {
 
 const STATUSES_BY_INTEREST = ["available", "coming_soon", "reserved", "sold"];
 
-const allows = (chosen, value) => chosen.length === 0 || chosen.includes(value);
+const isWithinPrices = (gbp, { minPriceGbp, maxPriceGbp }) =>
+  gbp !== null && gbp >= (minPriceGbp ?? 0) && gbp <= (maxPriceGbp ?? Infinity);
 
-const isWithinPrices = (gbp, { minPriceGbp, maxPriceGbp }) => {
-  if (minPriceGbp === null && maxPriceGbp === null) return true;
-  return gbp !== null && gbp >= (minPriceGbp ?? 0) && gbp <= (maxPriceGbp ?? Infinity);
+/** The plots that pass the filters, in their order. `townOf(plot)` is needed only to choose towns. */
+export const matchingPlots = (plots, filters, townOf) => {
+  const { towns, bedrooms, statuses, minPriceGbp, maxPriceGbp } = filters;
+  const testsInForce = [
+    statuses.length > 0 && ((plot) => statuses.includes(plot.status)),
+    bedrooms.length > 0 && ((plot) => bedrooms.includes(plot.bedrooms)),
+    (minPriceGbp ?? maxPriceGbp) !== null &&
+      ((plot) => isWithinPrices(visiblePrice(plot), filters)),
+    towns.length > 0 && ((plot) => towns.includes(townOf(plot))),
+  ].filter(Boolean);
+  return testsInForce.reduce((left, test) => left.filter(test), plots);
 };
-
-/** `town` is that of the plot's development, and is needed only when towns are chosen. */
-export const matchesFilters = (plot, filters, town) =>
-  allows(filters.statuses, plot.status) &&
-  allows(filters.bedrooms, plot.bedrooms) &&
-  allows(filters.towns, town) &&
-  isWithinPrices(visiblePrice(plot), filters);
 
 /** Adds a value to one of the lists, or takes it out if it is there. */
 export const toggleChoice = (filters, list, value) => ({

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import {
   activeFilters,
   filterChoices,
-  matchesFilters,
+  matchingPlots,
   NO_FILTERS,
   readPriceRange,
   sortForSearch,
@@ -40,6 +40,8 @@ const anyFilters = fc.record({
 });
 const holds = (...args) => fc.assert(fc.property(...args), { seed: 3 });
 
+const matchesFilters = (one, filters, town) => matchingPlots([one], filters, () => town).length > 0;
+
 test("a plot must pass every kind of filter, and any one choice within a kind", () => {
   const filters = only({ towns: ["Romsey"], bedrooms: [2, 3], statuses: ["available"] });
   assert.equal(matchesFilters(plot(), filters, "Romsey"), true);
@@ -63,9 +65,7 @@ test("a plot without a price is outside every price filter", () => {
 test("a sold plot's price decides neither a filter nor the order", () => {
   holds(fc.array(anyPlot), anyFilters, (plots, filters) => {
     const shown = (list) =>
-      sortForSearch(list.filter((each) => matchesFilters(each, filters, "Romsey"))).map(
-        (each) => each.plotNumber,
-      );
+      sortForSearch(matchingPlots(list, filters, () => "Romsey")).map((each) => each.plotNumber);
     const hidden = plots.map((each) =>
       each.status === "sold" ? { ...each, priceGbp: null } : each,
     );

@@ -31,7 +31,7 @@ const openSite = async (t, { plots = PLOTS, prepare, before } = {}) => {
 
 const highlighted = (page) =>
   hotspotsOn(page).evaluateAll((all) =>
-    all.filter((one) => getComputedStyle(one).opacity === "1").map((one) => one.textContent),
+    all.filter((one) => getComputedStyle(one).opacity > 0.9).map((one) => one.textContent),
   );
 
 const shapeOf = (page, number) => page.getByTestId(`hotspot-${number}`).locator("path");

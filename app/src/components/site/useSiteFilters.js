@@ -1,9 +1,7 @@
-import { activeFilters, matchesFilters, NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { activeFilters, matchingPlots, NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useMemo, useState } from "react";
 import { announce } from "../../utils/announce";
-
-const matching = (plots, filters) => plots.filter((plot) => matchesFilters(plot, filters));
 
 const describe = (matches, plots) =>
   `${matches.length} of ${countOf(plots.length, "plot")} ${matches.length === 1 ? "matches" : "match"}`;
@@ -13,7 +11,7 @@ const useSiteFilters = (plots) => {
   const [filters, setFilters] = useState(NO_FILTERS);
 
   const outcome = useMemo(() => {
-    const matches = matching(plots, filters);
+    const matches = matchingPlots(plots, filters);
     const isFiltered = activeFilters(filters).length > 0;
     return {
       matches,
@@ -24,7 +22,7 @@ const useSiteFilters = (plots) => {
 
   const changeFilters = (next) => {
     setFilters(next);
-    announce(describe(matching(plots, next), plots));
+    announce(describe(matchingPlots(plots, next), plots));
   };
 
   return { filters, changeFilters, clearFilters: () => changeFilters(NO_FILTERS), ...outcome };

@@ -1,5 +1,6 @@
 // By its own path: the package's index would bundle every icon font.
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
 import { colours } from "../../constants/theme";
 
@@ -11,4 +12,4 @@ const Icon = ({ name, size = 22, tone = "ink" }) => (
   </View>
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import useOnReconnect from "../../hooks/useOnReconnect";
 import { mediaUrl } from "../../utils/mediaUrl";
@@ -43,4 +43,4 @@ const Picture = ({ url, size = "list", label = "", className = "", style, ...ima
   );
 };
 
-export default Picture;
+export default memo(Picture);

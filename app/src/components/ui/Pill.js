@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { colours } from "../../constants/theme";
 import Icon from "./Icon";
@@ -20,4 +21,4 @@ const Pill = ({ label, icon, tone = "ink", className = "" }) => {
   );
 };
 
-export default Pill;
+export default memo(Pill);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { colours } from "../../constants/theme";
 
@@ -21,4 +22,4 @@ const Text = ({ variant = "body", tone = "ink", className = "", style, ...props 
   />
 );
 
-export default Text;
+export default memo(Text);

@@ -1,10 +1,9 @@
 import { useImperativeHandle, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { closeUp, openingView, viewRevealing } from "../../utils/zoomGeometry";
-import MarkerLayer from "./MarkerLayer";
-import { OWN_LAYER } from "./ownLayer";
+import MarkerLayer from "./markers/MarkerLayer";
+import MovingBox from "./MovingBox";
 import PictureCopies from "./PictureCopies";
 import useWheelZoom from "./useWheelZoom";
 import useZoomGestures from "./useZoomGestures";
@@ -35,10 +34,6 @@ const ZoomStage = ({
     reveal: (point) => view.glideTo(viewRevealing(frame, view.read(), point, REVEAL_MARGIN)),
   }));
 
-  const { scale, x, y } = view;
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-  }));
   const size = useMemo(
     () => ({ width: frame.width * restingScale, height: frame.height * restingScale }),
     [frame, restingScale],
@@ -57,14 +52,14 @@ const ZoomStage = ({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} accessible role="img" aria-label={label} style={{ flex: 1 }}>
           <View ref={viewportRef} style={{ flex: 1 }}>
-            <Animated.View testID="zoomed-picture" style={[fitted, OWN_LAYER, moved]}>
+            <MovingBox testID="zoomed-picture" view={view} style={fitted}>
               <PictureCopies url={url} />
               {renderMarkers && (
-                <MarkerLayer {...{ frame, scale, restingScale, markerCount }}>
+                <MarkerLayer scale={view.scale} {...{ frame, restingScale, markerCount }}>
                   {renderMarkers(size)}
                 </MarkerLayer>
               )}
-            </Animated.View>
+            </MovingBox>
           </View>
         </View>
       </GestureDetector>

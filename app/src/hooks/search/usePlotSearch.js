@@ -1,4 +1,4 @@
-import { matchesFilters, sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
+import { matchingPlots, sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
 import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";
@@ -16,14 +16,11 @@ const usePlotSearch = () => {
     () => new Map(developments.map((development) => [development.id, development])),
     [developments],
   );
-  // Sorted before filtering, so that changing a filter costs one pass.
+  // Sorted before filtering, so that changing a filter sorts nothing.
   const sorted = useMemo(() => sortForSearch(plots), [plots]);
   const matching = useCallback(
-    (tried) => {
-      const townOf = (plot) =>
-        tried.towns.length > 0 && developmentsById.get(plot.developmentId)?.town;
-      return sorted.filter((plot) => matchesFilters(plot, tried, townOf(plot)));
-    },
+    (tried) =>
+      matchingPlots(sorted, tried, (plot) => developmentsById.get(plot.developmentId)?.town),
     [sorted, developmentsById],
   );
 

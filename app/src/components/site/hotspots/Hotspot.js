@@ -1,15 +1,10 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { BADGE_SIZE, badgeWidth, DOT_SIZE } from "../../../utils/hotspots";
-import Marker from "../../zoom/Marker";
+import Marker from "../../zoom/markers/Marker";
+import { BADGE_SIZE, badgeWidth, DOT_SIZE } from "./badges";
 import StatusShape from "./StatusShape";
 
-const styles = StyleSheet.create({
-  badge: { zIndex: 1 },
-  selected: { zIndex: 2 },
-  dimmed: { opacity: 0.35 },
-});
-
+const Z_INDEXES = { dot: 0, badge: 1, selected: 2 };
+const DIMMED_OPACITY = 0.35;
 const SELECTED_SCALE = 1.4;
 
 const shapeFor = ({ plotNumber }, look) => {
@@ -25,7 +20,8 @@ const Hotspot = ({ plot, look, isDimmed }) => (
     testID={`hotspot-${plot.plotNumber}`}
     x={plot.hotspotX}
     y={plot.hotspotY}
-    style={[styles[look], isDimmed && styles.dimmed]}
+    zIndex={Z_INDEXES[look]}
+    opacity={isDimmed ? DIMMED_OPACITY : 1}
   >
     <StatusShape status={plot.status} {...shapeFor(plot, look)} />
   </Marker>

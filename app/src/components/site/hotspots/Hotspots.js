@@ -1,14 +1,11 @@
 import { memo, useMemo } from "react";
-import { numberedPlotIds } from "../../../utils/hotspots";
+import { badgeCandidates, numberedPlotIds } from "./badges";
 import Hotspot from "./Hotspot";
 
 /** The plots on a plan shown at `size`. Those outside `matchingIds`, when given, are dimmed. */
 const Hotspots = ({ plots, size, matchingIds, selectedId }) => {
-  const numberedIds = useMemo(() => {
-    const rank = (plot) => Number(matchingIds?.has(plot.id) === false);
-    const matchesFirst = [...plots].sort((a, b) => rank(a) - rank(b));
-    return numberedPlotIds(matchesFirst, size);
-  }, [plots, size, matchingIds]);
+  const candidates = useMemo(() => badgeCandidates(plots, size), [plots, size]);
+  const numberedIds = numberedPlotIds(candidates, matchingIds);
 
   return plots.map((plot) => {
     const isSelected = plot.id === selectedId;

@@ -1,8 +1,6 @@
-import { useMemo } from "react";
 import { View } from "react-native";
-import { useAnimatedStyle } from "react-native-reanimated";
-import { MarkerStyleContext } from "./Marker";
-import { OWN_LAYER } from "./ownLayer";
+import { OWN_LAYER } from "../ownLayer";
+import CounterZoom from "./CounterZoom";
 
 const MOST_COUNTER_ZOOMED = 120;
 
@@ -13,12 +11,6 @@ const MOST_COUNTER_ZOOMED = 120;
  */
 const MarkerLayer = ({ frame, scale, restingScale, markerCount, children }) => {
   const isCrowded = markerCount > MOST_COUNTER_ZOOMED;
-  const undoZoom = useAnimatedStyle(() => ({ transform: [{ scale: 1 / scale.get() }] }));
-  const markerStyle = useMemo(
-    () => (isCrowded ? null : [OWN_LAYER, undoZoom]),
-    [isCrowded, undoZoom],
-  );
-
   const layoutScale = isCrowded ? restingScale : 1;
   const [width, height] = [frame.width * layoutScale, frame.height * layoutScale];
   return (
@@ -36,7 +28,7 @@ const MarkerLayer = ({ frame, scale, restingScale, markerCount, children }) => {
         },
       ]}
     >
-      <MarkerStyleContext value={markerStyle}>{children}</MarkerStyleContext>
+      {isCrowded ? children : <CounterZoom scale={scale}>{children}</CounterZoom>}
     </View>
   );
 };
