@@ -15,6 +15,8 @@ const CONFIRMED_AT = "confirmedAt";
 /** Android allows 6 MB in all, and cannot read back a row of about 2 MB. */
 const MOST_BYTES = 3_000_000;
 const MOST_ROW_BYTES = 1_500_000;
+/** Besides favourites, this many of the latest used keep their details before others' plots. */
+const LATEST_KEPT_WHOLE = 5;
 
 const summaryOnly = ({ summary }) => ({ summary, detail: null, plots: null, plotsVersion: -1 });
 
@@ -22,6 +24,8 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
   /** What each row holds now: its entry or summary, or the text of the two small rows. */
   const stored = new Map();
   const sizes = new WeakMap();
+  /** Each entry's one copy without its detail, so that an unchanged row is not written again. */
+  const lighter = new WeakMap();
   let usedAt = {};
   let room = mostBytes;
   let storedBytes = mostBytes;
@@ -82,18 +86,38 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
     };
   };
 
-  /** The developments kept whole: favourites first, then the latest used. Others keep a summary. */
-  const chooseWhole = (entries, keptIds) => {
-    const rank = (id) => (keptIds.has(id) ? Number.MAX_SAFE_INTEGER : (usedAt[id] ?? 0));
-    const whole = new Set();
-    let left = room;
-    for (const id of Object.keys(entries).sort((a, b) => rank(b) - rank(a) || (a < b ? -1 : 1))) {
-      const size = sizeOfRow(entries[id]);
-      if (size > Math.min(left, MOST_ROW_BYTES)) continue;
-      left -= size;
-      whole.add(id);
+  const withoutDetail = (entry) => {
+    if (!entry.detail) return entry;
+    if (!lighter.has(entry)) {
+      const light = { ...entry, detail: null };
+      sizes.set(light, sizeOfRow(entry) - sizeOf(JSON.stringify(entry.detail)) + "null".length);
+      lighter.set(entry, light);
     }
-    return whole;
+    return lighter.get(entry);
+  };
+
+  /**
+   * What fits of each development, favourites first and then the latest used. Search needs every
+   * plot, so older details get only the room that plots leave. Those left out keep a summary.
+   */
+  const chooseRows = (entries, keptIds) => {
+    const rank = (id) => (keptIds.has(id) ? Number.MAX_SAFE_INTEGER : (usedAt[id] ?? 0));
+    const ids = Object.keys(entries).sort((a, b) => rank(b) - rank(a) || (a < b ? -1 : 1));
+    const rows = new Map();
+    let left = room;
+    const takeIfRoom = (id, entry) => {
+      const size = sizeOfRow(entry);
+      const free = left + (rows.has(id) ? sizeOfRow(rows.get(id)) : 0);
+      if (size > Math.min(free, MOST_ROW_BYTES)) return;
+      left = free - size;
+      rows.set(id, entry);
+    };
+    ids.forEach((id, place) => {
+      takeIfRoom(id, withoutDetail(entries[id]));
+      if (place < keptIds.size + LATEST_KEPT_WHOLE) takeIfRoom(id, entries[id]);
+    });
+    for (const id of ids) takeIfRoom(id, entries[id]);
+    return rows;
   };
 
   const writeRow = async (name, content, toText) => {
@@ -113,18 +137,21 @@ const createCatalogueStorage = ({ mostBytes = MOST_BYTES } = {}) => {
       await AsyncStorage.removeItem(PREFIX + name);
       stored.delete(name);
     }
-    const whole = chooseWhole(entries, keptIds);
+    const rows = chooseRows(entries, keptIds);
     const ids = Object.keys(entries);
     // Rows shrink before others grow, to make the room.
-    for (const id of ids.filter((id) => !whole.has(id))) {
+    for (const id of ids.filter((id) => !rows.has(id))) {
       await writeRow(id, entries[id].summary, () => rowText(epoch, summaryOnly(entries[id])));
     }
-    for (const id of whole) await writeRow(id, entries[id], () => rowText(epoch, entries[id]));
+    const isWhole = ([id, entry]) => entry === entries[id];
+    for (const [id, entry] of [...rows].sort((a, b) => isWhole(a) - isWhole(b))) {
+      await writeRow(id, entry, () => rowText(epoch, entry));
+    }
 
     const versions = Object.fromEntries(ids.map((id) => [id, entries[id].summary.version]));
     await writeValue(INDEX, { epoch, cursor, version, isListed, versions, usedAt });
     await writeValue(CONFIRMED_AT, confirmedAt);
-    return [...whole].reduce((bytes, id) => bytes + sizeOfRow(entries[id]), 0);
+    return [...rows.values()].reduce((bytes, entry) => bytes + sizeOfRow(entry), 0);
   };
 
   return {

@@ -42,6 +42,18 @@ const makeEntry = (plotCount, version = 1) => {
   };
 };
 
+/** With what opening it adds: six house types of two floors, and eight pictures. */
+const opened = (entry) => {
+  const several = (length, make) => Array.from({ length }, () => ({ id: randomUUID(), ...make() }));
+  const picture = () => `/media/${randomUUID()}/screen.webp`;
+  const owned = { developmentId: entry.summary.id, updatedAt: "2027-01-06T09:12:00.000Z" };
+  const room = () => ({ floorPlanId: randomUUID(), name: "Kitchen", lengthM: 5.3, widthM: 3.05 });
+  const floor = () => ({ houseTypeId: randomUUID(), imageUrl: picture(), rooms: several(5, room) });
+  const houseType = () => ({ ...owned, imageUrl: picture(), floorPlans: several(2, floor) });
+  const media = several(8, () => ({ ...owned, url: picture(), title: "Across the pond" }));
+  return { ...entry, detail: { version: 1, houseTypes: several(6, houseType), media } };
+};
+
 const catalogueOf = (entries, version = 1) => ({
   ...EMPTY_CATALOGUE,
   epoch: "e",
@@ -62,6 +74,15 @@ const changed = (entry, version) => ({
   })),
   plotsVersion: version,
 });
+
+const openInTurn = (storage, ids) => {
+  const now = jest.spyOn(Date, "now");
+  ids.forEach((id, time) => {
+    now.mockReturnValue(time + 1);
+    storage.noteUsed(id);
+  });
+  now.mockRestore();
+};
 
 const reopen = () => createCatalogueStorage().load();
 const storedBytes = () => Buffer.byteLength([...device.storage.values()].join(""));
@@ -107,12 +128,7 @@ test("past the cap, the least recently used lose their plots, but not those with
   const storage = createCatalogueStorage({
     mostBytes: 2.5 * JSON.stringify(packEntry(entries[0])).length,
   });
-  const now = jest.spyOn(Date, "now");
-  [saved, stale, older, recent].forEach((id, time) => {
-    now.mockReturnValue(time + 1);
-    storage.noteUsed(id);
-  });
-  now.mockRestore();
+  openInTurn(storage, [saved, stale, older, recent]);
   await storage.save(catalogueOf(entries), new Set([saved]));
 
   const { entries: held, cursor } = await reopen();
@@ -122,6 +138,35 @@ test("past the cap, the least recently used lose their plots, but not those with
       .sort(),
   ).toEqual([saved, recent].sort());
   expect([Object.keys(held).length, cursor]).toEqual([4, "e.1"]);
+});
+
+test("10,000 plots stay stored however many developments are opened: old details go first", async () => {
+  const entries = Array.from({ length: 200 }, () => opened(makeEntry(50)));
+  const ids = entries.map(({ summary }) => summary.id);
+  const saved = new Set([ids[0]]);
+  const storage = createCatalogueStorage();
+  openInTurn(storage, ids);
+  await storage.save(catalogueOf(entries), saved);
+
+  const held = (await reopen()).entries;
+  expect(ids.flatMap((id) => held[id].plots ?? []).length).toBe(10_000);
+  const detailed = ids.filter((id) => held[id].detail);
+  expect(detailed).toEqual([ids[0], ...ids.slice(1 - detailed.length)]);
+  expect(storedBytes()).toBeGreaterThan(2_900_000);
+  expect(storedBytes()).toBeLessThan(3_100_000);
+
+  device.writes = [];
+  await storage.save(catalogueOf(entries), saved);
+  expect(device.writes).toEqual([]);
+});
+
+test("when the plots alone pass the cap, the development last opened is still whole", async () => {
+  const entries = Array.from({ length: 30 }, () => opened(makeEntry(50)));
+  const ids = entries.map(({ summary }) => summary.id);
+  const storage = createCatalogueStorage({ mostBytes: 100_000 });
+  openInTurn(storage, ids);
+  await storage.save(catalogueOf(entries), NOTHING_KEPT);
+  expect((await reopen()).entries[ids.at(-1)]).toEqual(entries.at(-1));
 });
 
 test("when a row cannot be written, the cursor and the time stay behind with it", async () => {
