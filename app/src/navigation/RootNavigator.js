@@ -13,7 +13,7 @@ import { ForgotPasswordScreen, PrivacyScreen, RegisterScreen, SignInScreen } fro
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import TabNavigator from "./TabNavigator";
-import useStackProps from "./useStackProps";
+import useStackProps, { NARROW_BACK_SWIPE } from "./useStackProps";
 
 const Stack = createStackNavigator();
 
@@ -38,17 +38,21 @@ const RootNavigator = () => {
     >
       <Stack.Navigator {...stackProps}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Development" component={DevelopmentScreen} />
+        <Stack.Screen
+          name="Development"
+          component={DevelopmentScreen}
+          options={NARROW_BACK_SWIPE}
+        />
         <Stack.Screen name="Plot" component={PlotScreen} />
         <Stack.Screen
           name="FloorPlan"
           component={FloorPlanScreen}
-          options={{ title: "Floor plan", closesOnEscape: true }}
+          options={{ title: "Floor plan", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
         />
         <Stack.Screen
           name="Tour"
           component={TourScreen}
-          options={{ title: "Tour", closesOnEscape: true }}
+          options={{ title: "Tour", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
         />
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
