@@ -1,19 +1,20 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/catalogue/plotFilters";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ChoiceGroup from "../components/search/ChoiceGroup";
 import PriceRange from "../components/search/PriceRange";
 import Button from "../components/ui/Button";
 import Grabber from "../components/sheets/Grabber";
-import plainSheet from "../components/sheets/plainSheet";
+import Sheet from "../components/sheets/Sheet";
 import SheetFrame from "../components/sheets/SheetFrame";
 import SystemModal from "../components/sheets/SystemModal";
 import Text from "../components/ui/Text";
 import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
+import useAnnounceChange from "../hooks/useAnnounceChange";
 
 const SNAP_POINTS = ["65%", "90%"];
 /** A tap shows its count at once. The rows behind follow in a pause, to be ready on closing. */
@@ -60,6 +61,10 @@ const SearchFiltersModal = ({ search, onDone }) => {
     onToggle: toggle,
   });
 
+  const showLabel = `Show ${countOf(matching(filters).length, "plot")}`;
+  // iOS ignores the button's live region.
+  useAnnounceChange(showLabel, Platform.OS === "ios");
+
   const raise = () => sheet.current.expand();
   const reset = () => {
     prices.resetTo(NO_FILTERS);
@@ -69,14 +74,13 @@ const SearchFiltersModal = ({ search, onDone }) => {
   return (
     <SystemModal label="Filters" onClose={onClose}>
       <SheetFrame onKeyboardFocus={raise}>
-        <BottomSheet
-          {...plainSheet}
+        <Sheet
           ref={sheet}
           snapPoints={SNAP_POINTS}
           enablePanDownToClose
           backdropComponent={Backdrop}
           handleComponent={Grabber}
-          style={[plainSheet.style, { marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }]}
+          style={{ marginHorizontal: Math.max(0, (width - PAGE_WIDTH) / 2) }}
           onClose={onClose}
         >
           <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
@@ -85,7 +89,7 @@ const SearchFiltersModal = ({ search, onDone }) => {
             </Text>
             <Button label="Reset" kind="plain" isSmall onPress={reset} />
             <Button
-              label={`Show ${countOf(matching(filters).length, "plot")}`}
+              label={showLabel}
               aria-live="polite"
               isSmall
               disabled={!prices.isValid}
@@ -103,7 +107,7 @@ const SearchFiltersModal = ({ search, onDone }) => {
             <ChoiceGroup title="Town" icon="location-outline" {...group("towns")} />
             <ChoiceGroup title="Status" icon="key-outline" {...group("statuses")} />
           </BottomSheetScrollView>
-        </BottomSheet>
+        </Sheet>
       </SheetFrame>
     </SystemModal>
   );

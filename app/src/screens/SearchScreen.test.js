@@ -1,6 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 import { listRows } from "../../test/listRows";
+import { setScreenReader } from "../../test/screenReader";
+import { canSheetScroll } from "../../test/sheets";
 
 const openSearch = async () => {
   const server = await startServer();
@@ -67,6 +70,22 @@ test("typed prices filter, and a minimum above the maximum is explained", async 
   await press("Reset");
   expect(screen.getByLabelText("Minimum price")).toHaveDisplayValue("");
   expect(screen.getByRole("button", { name: "Show 4 plots" })).toBeEnabled();
+});
+
+test("a screen reader can scroll the filters, and hears their count", async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  setScreenReader(true);
+  await openSearch();
+  await press("Filters");
+  await waitFor(() => expect(canSheetScroll()).toBe(true));
+
+  await press("Winchester", "checkbox");
+
+  const count = await screen.findByRole("button", { name: "Show 3 plots" });
+  expect(count).toHaveProp("accessibilityLiveRegion", "polite");
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    Platform.OS === "ios" ? ["Show 3 plots"] : [],
+  );
 });
 
 test("no matches offers to clear the filters, and Android's Back closes the sheet", async () => {

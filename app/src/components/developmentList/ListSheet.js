@@ -1,11 +1,11 @@
-import BottomSheet, { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
 import { createContext, use, useCallback, useMemo, useRef, useState } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import Grabber from "../sheets/Grabber";
-import plainSheet from "../sheets/plainSheet";
+import Sheet from "../sheets/Sheet";
 import SheetFrame from "../sheets/SheetFrame";
 import Touchable from "../ui/Touchable";
 import DevelopmentList from "../developmentList/DevelopmentList";
@@ -77,8 +77,7 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   return (
     <SheetFrame onKeyboardFocus={() => sheet.current.expand()}>
       <IsFull value={isFull}>
-        <BottomSheet
-          {...plainSheet}
+        <Sheet
           ref={sheet}
           index={firstStop}
           snapPoints={snapPoints}
@@ -96,7 +95,7 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
               spaceBelow={isFull ? 0 : full - half}
             />
           </View>
-        </BottomSheet>
+        </Sheet>
       </IsFull>
     </SheetFrame>
   );
