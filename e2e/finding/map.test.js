@@ -12,6 +12,7 @@ import { press, see, seeNo } from "../support/see.js";
 const WINCHESTER = { name: "Larkfield Rise", town: "Winchester", lat: 51.06, lng: -1.31 };
 const POOLE = { name: "Harbour Reach", town: "Poole", county: "Dorset", lat: 50.72, lng: -1.98 };
 const GREEN = "rgb(8, 122, 89)";
+const LAND = "#F0F2E9";
 const GREY = "rgb(75, 85, 99)";
 
 const serverWith = async (t, ...developments) => {
@@ -51,6 +52,27 @@ test("acceptance check 1: one development has one pin, and a row with its From p
   await assertAccessible(page);
 });
 
+test("the map has a coast, with land under Winchester and sea south of Poole", async (t) => {
+  const [server] = await serverWith(t, WINCHESTER, { name: "Afloat", lat: 50.4, lng: -1.98 });
+  const page = await openApp(server, "/", { reducedMotion: "reduce" });
+  const land = mapOf(page).locator(`path[fill="${LAND}"]`);
+  const isOnLand = async (name) => {
+    const { x, y, width, height } = await pins(page, name).boundingBox();
+    return land.evaluate(
+      (path, point) =>
+        path.isPointInFill(
+          DOMPoint.fromPoint(point).matrixTransform(path.getScreenCTM().inverse()),
+        ),
+      { x: x + width / 2, y: y + height / 2 },
+    );
+  };
+
+  await land.waitFor();
+  await eventually(async () =>
+    assert.deepEqual([await isOnLand("Larkfield Rise"), await isOnLand("Afloat")], [true, false]),
+  );
+});
+
 test("a pin's price and colour follow its plots", async (t) => {
   const [server, { plots }] = await serverWith(t, WINCHESTER);
   const page = await openApp(server);
@@ -86,6 +108,34 @@ test("the list re-sorts by miles from the centre, and Back returns to the same v
 
   await press(page, "Show all developments");
   await page.getByRole("button", { name: "Show all developments" }).waitFor({ state: "hidden" });
+});
+
+test("Back returns to the sheet's stop and the list's place", async (t) => {
+  const sites = Array.from({ length: 16 }, (_, n) => ({ name: `Site ${n}`, lng: -2 + n / 10 }));
+  const [server] = await serverWith(t, ...sites);
+  const page = await openApp(server, "/", { reducedMotion: "reduce" });
+  const list = page.getByTestId("development-list");
+  const handle = page.getByRole("button", { name: "Show the map" });
+  const view = async () => ({
+    sheetTop: (await handle.boundingBox()).y,
+    scrollTop: await list.evaluate((root) =>
+      Math.max(...[root, ...root.querySelectorAll("*")].map(({ scrollTop }) => scrollTop)),
+    ),
+  });
+
+  await pins(page).first().waitFor();
+  await press(page, "Show the whole list");
+  await eventually(async () => assert.deepEqual(await view(), { sheetTop: 56, scrollTop: 0 }));
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 400);
+  await eventually(async () => assert.deepEqual(await view(), { sheetTop: 56, scrollTop: 400 }));
+
+  await page.mouse.click(195, 400);
+  await page.waitForURL(/developments/);
+  await press(page, "Back");
+
+  await handle.click({ trial: true });
+  assert.deepEqual(await view(), { sheetTop: 56, scrollTop: 400 });
 });
 
 test("pins that would collide cluster, and a tap parts even two at one position", async (t) => {
