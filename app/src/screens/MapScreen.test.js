@@ -1,9 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import * as Location from "expo-location";
+import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 import { listRows } from "../../test/listRows";
+import { setScreenReader } from "../../test/screenReader";
 
 const WINCHESTER = { name: "Larkfield Rise", town: "Winchester", lat: 51.06, lng: -1.31 };
 const POOLE = { name: "Harbour Reach", town: "Poole", county: "Dorset", lat: 50.72, lng: -1.98 };
@@ -24,12 +26,17 @@ const dragTo = ({ lat, lng }, zoom = 9) =>
   });
 const pressNearMe = async () =>
   userEvent.press(await screen.findByRole("button", { name: "Near me" }));
+const pressBack = async () => userEvent.press(await screen.findByRole("button", { name: "Back" }));
+const openedDevelopment = () => screen.findByRole("tab", { name: "Site view" });
 const expectFirstRow = (text) =>
   waitFor(() => expect(listRows("development-row")[0]).toHaveTextContent(text));
 
 beforeEach(() => {
+  // Pins have names only then.
+  setScreenReader(true);
   Constants.expoConfig.extra.hasMapsKey = { ios: true, android: true };
   Location.hasServicesEnabledAsync.mockReset().mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: "undetermined" });
   Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: "granted" });
   Location.getCurrentPositionAsync
     .mockReset()
@@ -60,7 +67,17 @@ test("a pin is drawn afresh when its development sells out, then stops redrawing
   expect(after).toHaveTextContent("Sold out");
 });
 
-test("the list re-sorts when the map settles, and a pin opens its development", async () => {
+test("without a screen reader a pin has no title, which a tap would show in a bubble", async () => {
+  const [server] = await serverWith(WINCHESTER);
+  await launchApp(server);
+  await pin(/^Larkfield Rise, Winchester, From £450k/);
+
+  await act(async () => setScreenReader(false));
+
+  expect(screen.getByTestId("map-marker")).not.toHaveProp("accessibilityLabel");
+});
+
+test("the list re-sorts when the map settles, and Back from a pin returns to the same view", async () => {
   const [server] = await serverWith(WINCHESTER, POOLE);
   await launchApp(server);
   await pin(/^Harbour Reach/);
@@ -70,8 +87,35 @@ test("the list re-sorts when the map settles, and a pin opens its development", 
   dragTo(WINCHESTER);
   await expectFirstRow(/Larkfield Rise/);
 
-  fireEvent.press(await pin(/^Larkfield Rise, Winchester/));
-  expect(await screen.findByRole("tab", { name: "Site view" })).toBeOnTheScreen();
+  const before = camera();
+
+  fireEvent.press(await pin(/^Harbour Reach, Poole, From £450k/));
+  await openedDevelopment();
+  await pressBack();
+
+  await pin(/^Harbour Reach, Poole, From £450k/);
+  expect(camera()).toEqual(before);
+  await expectFirstRow(/Larkfield Rise/);
+});
+
+test("Android keeps no map under another screen, and a release made meanwhile comes into view", async () => {
+  const [server] = await serverWith(WINCHESTER);
+  await launchApp(server);
+  const covered = (testId) => screen.queryAllByTestId(testId, { includeHiddenElements: true });
+  const mapsKept = Platform.OS === "android" ? 0 : 1;
+
+  await userEvent.press(await screen.findByRole("tab", { name: "Search" }));
+  expect(covered("google-map")).toHaveLength(mapsKept);
+  await userEvent.press(screen.getByRole("tab", { name: "Map" }));
+  fireEvent.press(await pin(/^Larkfield Rise, Winchester, From £450k/));
+  await openedDevelopment();
+  expect(covered("google-map")).toHaveLength(mapsKept);
+
+  await server.make.development(POOLE);
+  await waitFor(() => expect(covered("development-row")).toHaveLength(2));
+  await pressBack();
+
+  await waitFor(() => expect(camera().center.longitude).toBeCloseTo(-1.645));
 });
 
 test("pins that would collide cluster, and a tap parts them", async () => {
@@ -93,6 +137,17 @@ test("Near me centres on the buyer", async () => {
   await pin("You are here");
   await expectFirstRow(/Poole, Dorset · 2 miles/);
   expect(camera().center.latitude).toBeCloseTo(50.7, 4);
+});
+
+test("Near me does not ask for a permission that it has", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+  const [server] = await serverWith(POOLE);
+  await launchApp(server);
+
+  await pressNearMe();
+
+  await pin("You are here");
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -123,6 +178,31 @@ test("a release stays marked until the app is next opened", async () => {
 
   await pin(/^Harbour Reach.*new since you last looked/);
   expect(screen.getAllByText("Released since you last looked")).toHaveLength(1);
+
+  await app.toBackground();
+  await app.toForeground();
+  expect(screen.queryByText(/since you last looked/)).toBeNull();
+});
+
+test.each([
+  ["Near me", Location, "requestForegroundPermissionsAsync"],
+  ["Turn on alerts", Notifications, "requestPermissionsAsync"],
+])("the permission dialog of %s leaves a release marked", async (name, library, call) => {
+  const [server] = await serverWith(WINCHESTER);
+  const app = await launchApp(server, "/", { signedInAs: await server.make.buyer() });
+  await expectFirstRow(/Larkfield Rise/);
+  await server.make.development(POOLE);
+  await screen.findByText("1 new since you last looked");
+  let answer;
+  library[call].mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
+
+  await userEvent.press(await screen.findByRole("button", { name }));
+  await waitFor(() => expect(answer).toBeDefined());
+  // Android's dialog is an activity of its own.
+  await app.toBackground();
+  await act(async () => answer({ status: "granted" }));
+  await app.toForeground();
+  expect(screen.getByText("1 new since you last looked")).toBeOnTheScreen();
 
   await app.toBackground();
   await app.toForeground();

@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { withPermissionDialog } from "./permissionDialog";
 
 // A browser answers the permission request only once it also has a position, which may be never.
 const PERMISSION_TIMEOUT_MS = 45_000;
@@ -10,6 +11,13 @@ const within = (ms, promise) =>
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
+// On Android even a request with nothing to ask can pause the app.
+const obtainPermission = async () => {
+  const held = await Location.getForegroundPermissionsAsync();
+  if (held.status === "granted") return held;
+  return withPermissionDialog(Location.requestForegroundPermissionsAsync);
+};
+
 /**
  * Asks for permission if need be. Gives `{position}`, or a `{problem}` of "denied", "off" or
  * "unavailable". The position is for the map alone: nothing stores or sends it.
@@ -17,10 +25,8 @@ const within = (ms, promise) =>
 export const findMyPosition = async () => {
   try {
     if (!(await Location.hasServicesEnabledAsync())) return { problem: "off" };
-    const permission = Location.requestForegroundPermissionsAsync();
-    if ((await within(PERMISSION_TIMEOUT_MS, permission)).status !== "granted") {
-      return { problem: "denied" };
-    }
+    const { status } = await within(PERMISSION_TIMEOUT_MS, obtainPermission());
+    if (status !== "granted") return { problem: "denied" };
     const fix = Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Low,
       mayShowUserSettingsDialog: false,

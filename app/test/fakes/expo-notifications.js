@@ -49,7 +49,7 @@ export const getPermissionsAsync = async () => {
   return { status: permission, granted, canAskAgain: permission !== "denied" };
 };
 
-export const requestPermissionsAsync = async () => {
+export const requestPermissionsAsync = jest.fn(async () => {
   const centre = notificationCentre();
   const { granted, canAskAgain } = await getPermissionsAsync();
   if (!granted && canAskAgain && (!IS_ANDROID || centre.channels.size > 0)) {
@@ -57,7 +57,7 @@ export const requestPermissionsAsync = async () => {
     centre.permission = centre.answer;
   }
   return getPermissionsAsync();
-};
+});
 
 export const setNotificationChannelAsync = async (id, channel) => {
   const { channels } = notificationCentre();

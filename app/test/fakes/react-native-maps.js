@@ -1,7 +1,17 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
-import { View } from "react-native";
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { Platform, View } from "react-native";
 
 export const PROVIDER_GOOGLE = "google";
+
+const TapMarker = createContext(null);
 
 /**
  * Like the real one, it draws its children only once it is ready, and reports each move when it
@@ -12,6 +22,8 @@ const MapView = ({
   initialCamera,
   onMapReady,
   onRegionChangeComplete,
+  onMarkerPress,
+  moveOnMarkerPress = true,
   children,
   ...props
 }) => {
@@ -29,6 +41,13 @@ const MapView = ({
     animateCamera: move(false),
   }));
 
+  const tapMarker = ({ coordinate, onPress }) => {
+    // Only Android reads moveOnMarkerPress. The map starts to move before the app hears of the tap.
+    if (moveOnMarkerPress || Platform.OS === "ios") move(false)({ center: coordinate });
+    onPress?.();
+    onMarkerPress?.();
+  };
+
   const report = useEffectEvent((event) =>
     event === "ready"
       ? onMapReady()
@@ -44,12 +63,25 @@ const MapView = ({
 
   return (
     <View testID="google-map" camera={camera} onDrag={move(true)} {...props}>
-      {isReady && children}
+      <TapMarker value={tapMarker}>{isReady && children}</TapMarker>
     </View>
   );
 };
 
-export const Marker = (props) => <View testID="map-marker" {...props} />;
+/** Google's marker takes no accessibility props: a screen reader reads its title. */
+export const Marker = (props) => {
+  const tap = use(TapMarker);
+  return (
+    <View
+      testID="map-marker"
+      accessibilityLabel={props.title}
+      tracksViewChanges={props.tracksViewChanges}
+      onPress={() => tap(props)}
+    >
+      {props.children}
+    </View>
+  );
+};
 
 export const Circle = (props) => <View testID="map-circle" {...props} />;
 

@@ -1,8 +1,11 @@
-import { useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useImperativeHandle, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
+import useScreenReader from "../../hooks/useScreenReader";
 import { MAX_ZOOM, MIN_ZOOM } from "./camera";
 import MAP_COLOURS from "./mapColours";
+import { HasScreenReader } from "./MapPin";
 
 const fill = (featureType, color) => ({
   featureType,
@@ -32,18 +35,18 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
   const map = useRef(null);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [isReady, setReady] = useState(false);
+  const hasScreenReader = useScreenReader();
+  /** Where the map rests, or is on its way to. */
+  const destination = useRef(camera);
 
-  useImperativeHandle(
-    ref,
-    () =>
-      isReady
-        ? {
-            moveTo: (target) =>
-              map.current[reducesMotion ? "setCamera" : "animateCamera"](toGoogleCamera(target)),
-          }
-        : null,
-    [isReady, reducesMotion],
+  const moveTo = useCallback(
+    (target) => {
+      destination.current = target;
+      map.current[reducesMotion ? "setCamera" : "animateCamera"](toGoogleCamera(target));
+    },
+    [reducesMotion],
   );
+  useImperativeHandle(ref, () => (isReady ? { moveTo } : null), [isReady, moveTo]);
 
   const handleReady = () => {
     // The map ignores commands until now, and Android takes its padding only after its first camera.
@@ -56,7 +59,8 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
     if (!isReady) return;
     // The region that comes with the event has no zoom level.
     const { center, zoom } = await map.current.getCamera();
-    on.onSettle({ ...toPosition(center), zoom });
+    destination.current = { ...toPosition(center), zoom };
+    on.onSettle(destination.current);
   };
 
   return (
@@ -77,6 +81,8 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
+      // iOS ignores that and heads for the pin, so it is turned back.
+      onMarkerPress={Platform.OS === "ios" ? () => moveTo(destination.current) : undefined}
       toolbarEnabled={false}
       onMapReady={handleReady}
       onRegionChangeComplete={handleRest}
@@ -93,9 +99,13 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
           fillColor={`${MAP_COLOURS.ring}0D`}
         />
       ))}
-      {children}
+      <HasScreenReader value={hasScreenReader}>{children}</HasScreenReader>
     </MapView>
   );
 };
 
-export default MapSurface;
+// Android detaches a covered screen. On its return react-native-maps builds a second map without
+// freeing the first (github.com/react-native-maps/react-native-maps/issues/5178). Unmounting frees it.
+const MapWhileInFront = (props) => (useIsFocused() ? <MapSurface {...props} /> : null);
+
+export default Platform.OS === "android" ? MapWhileInFront : MapSurface;

@@ -1,9 +1,10 @@
 import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { launchApp, startServer } from "../../../test/launchApp";
+import { setScreenReader } from "../../../test/screenReader";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNAVAILABLE = "Local information unavailable";
@@ -91,9 +92,10 @@ test("a development that is moved gets its new neighbours", async () => {
 });
 
 test("a pin on the map names its place", async () => {
+  setScreenReader(true);
   await (await setUp()).open();
   await userEvent.press(await screen.findByRole("radio", { name: "Map" }));
-  await userEvent.press(await screen.findByRole("button", { name: /^Moor Halt, Railway station/ }));
+  fireEvent.press(await screen.findByLabelText(/^Moor Halt, Railway station/));
   expect(screen.getByText("Moor Halt")).toBeVisible();
 });
 

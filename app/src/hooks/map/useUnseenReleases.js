@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
 import { useDispatch, useStore } from "react-redux";
 import { releasesSeen, selectNewestSeenRelease } from "../../redux/slices/seenReleasesSlice";
+import { isPermissionDialogOpen } from "../../services/permissionDialog";
 
 /**
  * The developments released since this device last showed the map. They stay marked until the app
@@ -23,7 +24,8 @@ const useUnseenReleases = (developments, hasLoaded) => {
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "background") setSeenBefore(selectNewestSeenRelease(store.getState()));
+      if (state !== "background" || isPermissionDialogOpen()) return;
+      setSeenBefore(selectNewestSeenRelease(store.getState()));
     });
     return () => subscription.remove();
   }, [store]);

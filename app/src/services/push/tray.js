@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import { permissionAsked, selectAlertDevice } from "../../redux/slices/alertsSlice";
 import store from "../../redux/store";
+import { withPermissionDialog } from "../permissionDialog";
 
 const CHANNEL = "alerts";
 const IS_ANDROID = Platform.OS === "android";
@@ -42,7 +43,7 @@ export const readPermission = async () => {
 export const askPermission = async () => {
   // Android may not show the question until there is a channel.
   await openChannel();
-  await Notifications.requestPermissionsAsync();
+  await withPermissionDialog(Notifications.requestPermissionsAsync);
   store.dispatch(permissionAsked());
   return readPermission();
 };
