@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { findUserByEmail, saveAccount } from "../../server/accounts/users.js";
+import { dayFromToday } from "../../server/test/builders/viewings.js";
 import { startMailbox } from "../../server/test/mailbox.js";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
+import { fill } from "../support/editor.js";
 import { untilStored } from "../support/network.js";
-import { press, see } from "../support/see.js";
+import { openTab, press, see, seeNo } from "../support/see.js";
 import { fillCredentials, signIn } from "../support/signIn.js";
 
 const SAM = { email: "sam@example.com", password: "correct horse battery" };
@@ -79,16 +81,68 @@ test("without a mail server, the app says whom to contact, as the privacy notice
   await assertAccessible(page);
 });
 
-test("signing out in one tab signs out the others", async (t) => {
+/** Sam's Favourites, with one saved plot, and a second tab on Account. */
+const openTwoTabs = async (t, options) => {
   const server = await startServer(t);
+  const { id } = await server.make.development();
   await saveAccount(server.db, SAM);
-  const first = await openApp(server, "/account");
+  const first = await openApp(server, "/account", options);
   await signIn(first, SAM);
+  await openTab(first, "Search");
+  await press(first, "Save plot 1 to favourites");
+  await openTab(first, "Favourites");
+  await see(first, "1 saved plot");
   await untilStored(first, SAM.email);
   const second = await first.context().newPage();
+  await second.goto("/account");
+  return { server, id, first, second };
+};
+
+for (const buttons of [["Sign out"], ["Delete account", "Delete my account"]]) {
+  test(`“${buttons[0]}” in one tab takes the account and its favourites from the others`, async (t) => {
+    const { first, second } = await openTwoTabs(t);
+
+    for (const button of buttons) await press(second, button);
+
+    await seeNo(first, "1 saved plot");
+    await openTab(first, "Account");
+    await seeGuest(first);
+  });
+}
+
+test("a 401 in one tab leaves the favourites in the others, until their owner signs out", async (t) => {
+  const { server, first, second } = await openTwoTabs(t);
+  await see(second, SAM.email);
+  const changed = { ...SAM, password: "a different sentence" };
+  await saveAccount(server.db, changed);
+  await second.reload();
+  await openTab(first, "Account");
+  await see(first, "You’ve been signed out");
+  await openTab(first, "Favourites");
+  await see(first, "1 saved plot");
+
+  await signIn(second, changed);
+  await press(second, "Sign out");
+
+  await seeNo(first, "1 saved plot");
+});
+
+test("a tab that follows a sign-out keeps the request that another has waiting to send", async (t) => {
+  // The first tab's queue holds its favourite, so tidying up rewrites the row.
+  const prepare = (page) =>
+    page.context().route(/api\/(favourites\/|viewing-requests)/, (route) => route.abort());
+  const { id, first, second } = await openTwoTabs(t, { prepare });
+  await second.goto(`/developments/${id}/contact`);
+  await fill(second, { "Your name": "Ada Okafor", "Phone number": "07700900123" });
+  await second.getByLabel("Preferred date").fill(dayFromToday(7));
+  await press(second, "Send");
+  await see(second, "Waiting to send");
   await second.goto("/account");
 
   await press(second, "Sign out");
 
-  await see(first, "You’ve been signed out");
+  await seeNo(first, "1 saved plot");
+  await openTab(first, "Account");
+  await seeGuest(first);
+  assert.match(await first.evaluate(() => localStorage.getItem("state:outbox")), /Ada Okafor/);
 });

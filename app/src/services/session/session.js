@@ -11,9 +11,11 @@ import { showToast } from "../../utils/toast";
 import client from "../api/client";
 import { reportError } from "../crashReports";
 import createVault from "../storage/createVault";
+import { announceLeaving, onLeftElsewhere } from "./otherTabs";
 
 const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
 const RENEWAL_GAP_MS = 60 * 1000;
+const SIGNED_OUT_MEANWHILE = "You were signed out before this went through.";
 
 const tokenVault = createVault("session-token.v1");
 let store;
@@ -37,7 +39,15 @@ export const beginSession = async (token) => {
 export const endSession = async (reason, user = selectUser(store.getState())) => {
   current = null;
   if (user) store.dispatch(signedOut({ userId: user.id, reason }));
+  if (user && reason !== "expired") announceLeaving({ userId: user.id, reason });
   await tokenVault.erase().catch(reportVaultError);
+};
+
+/** The lost token ends every tab's session. This also clears the account's data, where it is held. */
+const followLeaving = ({ userId, reason }) => {
+  if (userId !== store.getState().favourites.ownerId) return;
+  current = null;
+  store.dispatch(signedOut({ userId, reason }));
 };
 
 /** Losing the record of who was signed in is not signing out, which would drop unsent changes. */
@@ -52,6 +62,7 @@ export const startSession = async (appStore, { wasUserLost } = {}) => {
   store = appStore;
   // On a shared computer, signing out in one tab must not leave another signed in.
   tokenVault.onErasedElsewhere(() => endSession("expired"));
+  onLeftElsewhere(followLeaving);
   current = await tokenVault
     .read()
     .then((token) => token && readToken(token))
@@ -119,8 +130,11 @@ client.interceptors.response.use(
     return response;
   },
   async (error) => {
+    const sentWith = error.config?.headers.Authorization;
+    // The server says to sign in, but a form that was kept shows this once that is done.
+    if (sentWith && error.status === 401) error.message = SIGNED_OUT_MEANWHILE;
     // A late answer to an earlier session's request says nothing about this one.
-    if (current && error.config?.headers.Authorization === `Bearer ${current.token}`) {
+    if (current && sentWith === `Bearer ${current.token}`) {
       if (error.status === 401) await endRefusedSession(error);
       // The editor role may have been withdrawn, and a new token says so.
       if (error.status === 403) renew();

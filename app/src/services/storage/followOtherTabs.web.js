@@ -4,7 +4,7 @@ import { reportError } from "../crashReports";
 /** What a buyer would lose if one tab wrote over another's. Who is signed in stays with each tab. */
 const SHARED = { favourites: ["guest", "names"], outbox: ["entries"], compare: ["plotIds"] };
 
-const catchUp = () =>
+export const catchUp = () =>
   Promise.all(Object.entries(SHARED).map(([name, fields]) => rereadStored(name, fields))).catch(
     (error) => reportError(error, "reading another tab’s changes"),
   );
