@@ -1,7 +1,11 @@
-import { createContext, useCallback, useContext, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import ConfirmModal from "../modals/ConfirmModal";
+import { selectUser } from "../redux/slices/sessionSlice";
+import { watchStore } from "../redux/store";
 
 const ConfirmContext = createContext(null);
+
+const selectUserId = (state) => selectUser(state)?.id;
 
 /** `await confirm({title, message, confirmLabel, cancelLabel, isDestructive})` gives the answer. */
 export const useConfirm = () => useContext(ConfirmContext);
@@ -16,6 +20,8 @@ const ConfirmProvider = ({ children }) => {
     setAsked(null);
     asked.resolve(isConfirmed);
   };
+  // A question is for whoever was signed in, and may name what only they may see.
+  useEffect(() => (asked ? watchStore(selectUserId, () => answer(false)) : undefined));
   return (
     <ConfirmContext value={confirm}>
       {children}

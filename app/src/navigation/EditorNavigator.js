@@ -19,7 +19,7 @@ import useStackProps from "./useStackProps";
 
 const Stack = createStackNavigator();
 
-/** Mounted only while an editor is signed in. */
+/** Mounted for one editor, and kept hidden if their session expires. */
 const EditorNavigator = () => {
   useEditorSession();
   return (

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSelector } from "react-redux";
 import useNewRequestCount from "../hooks/editor/useNewRequestCount";
 import useChangedCount from "../hooks/favourites/useChangedCount";
-import useSession from "../hooks/account/useSession";
+import { selectEditorId } from "../redux/slices/sessionSlice";
 import EditorTabScreen from "../screens/EditorTabScreen";
 import FavouritesScreen from "../screens/FavouritesScreen";
 import MapScreen from "../screens/MapScreen";
@@ -15,7 +16,7 @@ const Tabs = createBottomTabNavigator();
 const TabNavigator = () => {
   const changedCount = useChangedCount();
   const newRequestCount = useNewRequestCount();
-  const { isEditor } = useSession();
+  const editorId = useSelector(selectEditorId);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, isListed: true }}
@@ -50,7 +51,7 @@ const TabNavigator = () => {
         options={{
           title: "Editor",
           icon: "create",
-          isListed: isEditor,
+          isListed: editorId !== null,
           tabBarBadge: newRequestCount,
           badgeMeaning: "new",
         }}

@@ -24,6 +24,9 @@ const REDUCERS = {
 /** When a released slice changes shape, add a function from the old state to the new to its list. */
 const MIGRATIONS = {};
 
+/** Fields that describe only this run of the app. */
+const UNSTORED = { session: ["lapsedEditorId"] };
+
 const KEY_PREFIX = "state:";
 const storages = {};
 
@@ -34,7 +37,7 @@ const persisted = ([name, reducer]) => {
   const { version, getStoredState } = storage;
   // With a timeout, a slow read would be replaced by the defaults.
   const config = { key: name, keyPrefix: KEY_PREFIX, storage, version, getStoredState, timeout: 0 };
-  return [name, persistReducer(config, reducer)];
+  return [name, persistReducer({ ...config, blacklist: UNSTORED[name] }, reducer)];
 };
 
 const store = configureStore({

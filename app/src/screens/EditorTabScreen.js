@@ -1,12 +1,23 @@
+import { useSelector } from "react-redux";
+import HeldWork from "../components/editor/HeldWork";
 import Page from "../components/page/Page";
 import EmptyState from "../components/states/EmptyState";
 import useSession from "../hooks/account/useSession";
 import { EditorNavigator } from "../navigation/lazyScreens";
+import { selectEditorId } from "../redux/slices/sessionSlice";
 
-/** Anyone may follow a link to the Editor, but only an editor downloads it. */
-const EditorTabScreen = ({ navigation }) => {
-  const { user, isEditor } = useSession();
-  if (isEditor) return <EditorNavigator key={user.id} />;
+const WayIn = ({ user, hasLapsed, navigation }) => {
+  const signIn = { label: "Sign in", onPress: () => navigation.navigate("SignIn") };
+  if (hasLapsed) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title="Sign in to carry on"
+        message="You’ve been signed out. Unsaved work is kept for you until the app is closed."
+        action={signIn}
+      />
+    );
+  }
   const way = user
     ? {
         message: `${user.email} is not an editor’s account. Sign out to use another.`,
@@ -14,12 +25,28 @@ const EditorTabScreen = ({ navigation }) => {
       }
     : {
         message: "Sign in with your staff account to manage developments, plots and offers.",
-        action: { label: "Sign in", onPress: () => navigation.navigate("SignIn") },
+        action: signIn,
       };
+  return <EmptyState icon="create-outline" title="For sales editors" {...way} />;
+};
+
+/** Anyone may follow a link to the Editor, but only an editor downloads it. */
+const EditorTabScreen = ({ navigation }) => {
+  const { user, isEditor } = useSession();
+  const editorId = useSelector(selectEditorId);
   return (
-    <Page hasBanner={false}>
-      <EmptyState icon="create-outline" title="For sales editors" {...way} />
-    </Page>
+    <>
+      {editorId && (
+        <HeldWork key={editorId} isShown={isEditor}>
+          <EditorNavigator />
+        </HeldWork>
+      )}
+      {!isEditor && (
+        <Page hasBanner={false}>
+          <WayIn user={user} hasLapsed={editorId !== null} navigation={navigation} />
+        </Page>
+      )}
+    </>
   );
 };
 

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from "react-native";
+import useSession from "../../hooks/account/useSession";
 import useScreenTitle from "../../hooks/useScreenTitle";
 import Page from "../page/Page";
 import TopBar from "../page/TopBar";
@@ -20,7 +21,8 @@ const Subtitle = ({ text, isBesideAction }) => {
 
 /** Any screen above the Editor's first. Its `action`, a Button's props, stays clear of the keyboard. */
 const EditorPage = ({ title, subtitle, action, children }) => {
-  useScreenTitle(title);
+  // The browser shows this even while the page is hidden, and it may name a draft.
+  useScreenTitle(useSession().isEditor ? title : "Editor");
   return (
     <Page>
       <TopBar title={title}>{action && <Button isSmall {...action} />}</TopBar>

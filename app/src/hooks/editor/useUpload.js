@@ -6,7 +6,7 @@ import { uploadMedia } from "../../services/editor/uploads";
 const useUpload = ({ mediaTypes, onUploaded, holdForUpload }) => {
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
-  /** A file that did not get through for want of a connection. */
+  /** A file that did not get through for want of a connection or a session. */
   const [unsent, setUnsent] = useState(null);
   const request = useRef(null);
 
@@ -35,7 +35,7 @@ const useUpload = ({ mediaTypes, onUploaded, holdForUpload }) => {
     } catch (error) {
       if (signal.aborted) return;
       setFailure(error.message);
-      setUnsent(error.isUnreachable ? file : null);
+      setUnsent(error.isUnreachable || error.status === 401 ? file : null);
     } finally {
       release?.();
       setProgress(null);

@@ -1,5 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+const editorIdOf = ({ user, lapsedEditorId = null }) =>
+  user?.role === "editor" ? user.id : lapsedEditorId;
+
 // Only who is signed in. The token never enters Redux, whose storage is not encrypted.
 const sessionSlice = createSlice({
   name: "session",
@@ -15,15 +18,21 @@ const sessionSlice = createSlice({
       state.hasAskedToDelete = true;
     },
     /** `{userId, reason}`, where the reason is "chosen", "deleted" or "expired". */
-    signedOut: (_state, { payload }) => ({ user: null, hasExpired: payload.reason === "expired" }),
+    signedOut: (state, { payload }) =>
+      payload.reason === "expired"
+        ? { user: null, hasExpired: true, lapsedEditorId: editorIdOf(state) }
+        : { user: null, hasExpired: false },
   },
   selectors: {
     selectUser: (state) => state.user,
+    /** Whose work the Editor holds. It outlasts an expired session, until anyone signs in. */
+    selectEditorId: editorIdOf,
     selectHasExpired: (state) => state.hasExpired,
     selectHasAskedToDelete: (state) => Boolean(state.hasAskedToDelete),
   },
 });
 
 export const { signedIn, roleChanged, deletionAsked, signedOut } = sessionSlice.actions;
-export const { selectUser, selectHasExpired, selectHasAskedToDelete } = sessionSlice.selectors;
+export const { selectUser, selectEditorId, selectHasExpired, selectHasAskedToDelete } =
+  sessionSlice.selectors;
 export default sessionSlice.reducer;

@@ -1,4 +1,4 @@
-import { selectUser } from "../../redux/slices/sessionSlice";
+import { selectEditorId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
 import queryClient from "../api/queryClient";
 
@@ -8,8 +8,6 @@ export const editorKey = (...parts) => ["editor", ...parts];
 /** Fetches again whatever is on show, and marks the rest for when it next is. */
 export const refreshEditorData = (...parts) =>
   queryClient.invalidateQueries({ queryKey: editorKey(...parts) });
-
-const selectEditorId = (state) => selectUser(state)?.role === "editor" && selectUser(state).id;
 
 /** Not tied to the Editor's screens: when they are replaced, the old outlive the new ones' start. */
 export const forgetWhenEditorLeaves = () =>

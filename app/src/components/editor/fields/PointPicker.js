@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import useSession from "../../../hooks/account/useSession";
 import BottomBar from "../../page/BottomBar";
 import Page from "../../page/Page";
 import TopBar from "../../page/TopBar";
@@ -14,6 +15,8 @@ import Text from "../../ui/Text";
 const PointPicker = ({ label, icon, title, hint, children }) => {
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
+  // A modal is not hidden with the form that opened it.
+  if (!useSession().isEditor && isOpen) close();
   const open = () => {
     Keyboard.dismiss();
     setIsOpen(true);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { heading, launchEditor, press, sendFilesFromDevice, type } from "../../../../test/editor";
 
 const PICTURE = readFileSync(path.join(__dirname, "../../../../assets/favicon.png"));
@@ -81,4 +81,23 @@ test("a colleague's release while the form is open is no conflict, and is not un
 
   await heading("Editor");
   expect(await stored()).toMatchObject({ status: "published", heroIsCgi: true });
+});
+
+test("a 401 hides the form and its keyboard, and signing in brings back what was typed", async () => {
+  const { server, app, editor, stored } = await openDetails();
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await type("Summary", "Secret words");
+  await server.faults.add({ method: "PATCH", path: "/editor", status: 401, times: 1 });
+  await press("Save");
+
+  await heading("Sign in to carry on");
+  expect(dismiss).toHaveBeenCalled();
+  expect(screen.queryByLabelText("Summary")).toBeNull();
+  await app.require("redux/store").confirmStored("session");
+  expect(app.device.storage.get("state:session")).not.toContain(editor.id);
+
+  await app.require("services/session/session").beginSession(editor.token);
+  await press("Save");
+  await heading("Editor");
+  expect((await stored()).summary).toBe("Secret words");
 });
