@@ -140,6 +140,7 @@ test("a tab that follows a sign-out keeps the request that another has waiting t
   await second.goto("/account");
 
   await press(second, "Sign out");
+  await press(second, "Sign out anyway");
 
   await seeNo(first, "1 saved plot");
   await openTab(first, "Account");
