@@ -8,7 +8,7 @@ import { test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
 import sharp from "sharp";
 import { pictureAtSize } from "../../domain/pictures.js";
-import { MAX_PICTURE_BYTES } from "../../domain/uploads.js";
+import { MAX_PICTURE_BYTES, MAX_VIDEO_BYTES } from "../../domain/uploads.js";
 import { startServer } from "../test/server.js";
 import { fileForm } from "../test/builders/uploads.js";
 
@@ -32,12 +32,13 @@ async function setUp(t) {
       ...(await readdir(incomingDir)),
     ],
     /** Sends the start of a file and leaves the request open. */
-    startUpload(firstBytes) {
+    startUpload(firstBytes, headers) {
       const request = httpRequest(`${server.apiUrl}/editor/media`, {
         method: "POST",
         headers: {
           authorization: `Bearer ${editor.token}`,
           "content-type": "multipart/form-data; boundary=edge",
+          ...headers,
         },
       });
       request.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
@@ -139,6 +140,21 @@ test("a wrong file is refused before it has all arrived", async (t) => {
   const [response] = await once(request, "response");
   assert.equal((await json(response)).error.code, "unsupported_type");
   request.destroy();
+});
+
+test("a file declared over its limit is refused at its start", { timeout: 30_000 }, async (t) => {
+  const { startUpload, filesLeft } = await setUp(t);
+  const photo = await picture(80, 80).jpeg().toBuffer();
+  for (const [start, limit, reason] of [
+    [mp4(500_000), MAX_VIDEO_BYTES, /video can be up to 500 MB/],
+    [Buffer.concat([photo], 500_000), MAX_PICTURE_BYTES, /picture can be up to 40 MB/],
+  ]) {
+    const request = startUpload(start, { "content-length": limit * 2 });
+    const [response] = await once(request, "response", { signal: t.signal });
+    assert.match((await json(response)).error.message, reason);
+    request.destroy();
+  }
+  assert.deepEqual(await filesLeft(), []);
 });
 
 test("an upload that breaks off leaves no file", { timeout: 30_000 }, async (t) => {

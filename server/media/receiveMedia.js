@@ -12,6 +12,8 @@ import { saveVideo } from "./videoStore.js";
 import { eraseVideoTags } from "./videoTags.js";
 
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
+/** More than any multipart form adds to its file. */
+const FORM_BYTES = 1024 * 1024;
 
 /** Apart from the media folder, so that a half-sent file is never served or backed up. */
 const incomingDir = ({ dataDir }) => join(dataDir, "incoming");
@@ -31,7 +33,9 @@ export async function prepareIncoming(settings) {
 /** Streams the upload to `path`, and refuses it as soon as its type or size is known to be wrong. */
 async function spool(request, path) {
   let type;
-  const checkSize = (size) => {
+  const leastSize = Number(request.headers["content-length"] ?? 0) - FORM_BYTES;
+  const checkSize = (sizeSoFar) => {
+    const size = type ? Math.max(sizeSoFar, leastSize) : sizeSoFar;
     if (size > MAX_VIDEO_BYTES) throw overLimit("A video", MAX_VIDEO_BYTES);
     if (size > MAX_PICTURE_BYTES && !type.isVideo) throw overLimit("A picture", MAX_PICTURE_BYTES);
   };
