@@ -1,4 +1,7 @@
 import { latestLaunch } from "../createDevice";
+import { upload } from "./upload";
+
+export { UploadType } from "./upload";
 
 const { files } = latestLaunch().device;
 
@@ -28,6 +31,10 @@ export class File extends Entry {
 
   write(bytes) {
     files.set(this.uri, bytes);
+  }
+
+  upload(url, options) {
+    return upload({ name: this.name, content: files.get(this.uri) }, url, options);
   }
 
   rename(name) {

@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
-import { launchEditor, press, sendFilesFromDevice } from "../../../test/editor";
+import { launchEditor, press } from "../../../test/editor";
 
 test("a price list from the phone's files is previewed, and applied once a sale is confirmed", async () => {
   const { app, stored } = await launchEditor(({ id }) => `/developments/${id}/price-list`, {
     plots: [{}, {}],
   });
-  sendFilesFromDevice(app);
   const uri = "file:///cache/prices.csv";
   app.device.files.set(uri, "Plot,Price,Status\n1,440000,\n2,,Sold\n");
   const asset = { uri, name: "prices.csv", mimeType: "text/comma-separated-values" };

@@ -10,18 +10,12 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 
-// Each picker resolves to `{name, part}`, where `part` goes in a FormData, or to null if cancelled.
+// Each picker resolves to an asset, or to null if cancelled. A phone sends its `uri`, and a browser
+// its `file`.
 
 const checkSize = (what, size, limit) => {
   if (size > limit) throw new Error(`${what} can be at most ${formatMegabytes(limit)}.`);
 };
-
-/** A phone uploads from the file's address. Android refuses a part that has no type. */
-const phonePart = ({ uri, mimeType }, name) => ({
-  uri,
-  name,
-  type: mimeType ?? "application/octet-stream",
-});
 
 /** `mediaTypes` holds "images", "videos" or both. The system's picker needs no permission. */
 export const pickMedia = async (mediaTypes) => {
@@ -34,8 +28,7 @@ export const pickMedia = async (mediaTypes) => {
   const [asset] = assets;
   if (asset.type === "video") checkSize("A video", asset.fileSize, MAX_VIDEO_BYTES);
   else checkSize("A picture", asset.fileSize, MAX_PICTURE_BYTES);
-  const name = asset.fileName ?? "upload";
-  return { name, part: asset.file ?? phonePart(asset, name) };
+  return asset;
 };
 
 /** Offers every file, because Android's providers each give a CSV file a different type. */
@@ -45,6 +38,5 @@ export const pickPriceList = async () => {
   const [{ name, size, file }] = assets;
   checkSize("A price list", size, MAX_PRICE_LIST_BYTES);
   // A copy, since a browser will not send a file again once it has been saved over.
-  const part = file ? new File([await file.arrayBuffer()], name) : phonePart(assets[0], name);
-  return { name, part };
+  return { ...assets[0], file: file && new File([await file.arrayBuffer()], name) };
 };

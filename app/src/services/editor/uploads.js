@@ -1,15 +1,11 @@
 import client from "../api/client";
 import { refreshEditorData } from "./editorCache";
+import fileBody from "./fileBody";
 
 const PRICE_LIST_TIMEOUT_MS = 120_000;
 
-// This must go through axios's XMLHttpRequest: Expo's fetch refuses a part that names a file by
-// its address, and reports no progress.
-const sendFile = async (path, { part }, options) => {
-  const form = new FormData();
-  form.append("file", part);
-  return (await client.post(path, form, options)).data;
-};
+const sendFile = async (url, file, options) =>
+  (await client.request({ method: "post", url, ...fileBody(file), ...options })).data;
 
 /** Resolves to the stored file's address. `onProgress` gets the share sent, from 0 to 1. */
 export const uploadMedia = async (file, { onProgress, signal }) => {
