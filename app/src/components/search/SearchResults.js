@@ -1,7 +1,8 @@
 import { NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
 import { useScrollToTop } from "@react-navigation/native";
-import { useLayoutEffect, useRef } from "react";
+import { useCallback, useLayoutEffect, useRef } from "react";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
+import useGrowingRows from "../../hooks/search/useGrowingRows";
 import PlotRow from "../plot/PlotRow";
 import PlotRowsSkeleton from "../plot/PlotRowsSkeleton";
 import EmptyState from "../states/EmptyState";
@@ -11,6 +12,7 @@ import LoadFailed from "../states/LoadFailed";
 // A change of filter redraws every row that the list holds, so it holds few beyond those in view.
 const DRAW_AHEAD = 150;
 const SPARE_ROWS = 4;
+const SCREENS_AHEAD = 10;
 
 const NoRows = ({ search: { isLoading, error, plots, setFilters }, refresh, isRefreshing }) => {
   if (isLoading) return <PlotRowsSkeleton />;
@@ -42,17 +44,25 @@ const SearchResults = ({ search }) => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
+  const { rows, grow } = useGrowingRows(matches, filters);
+  const renderRow = useCallback(
+    ({ item: plot }) => (
+      <PlotRow plot={plot} place={placeOf(developmentsById.get(plot.developmentId))} />
+    ),
+    [developmentsById],
+  );
+
   return (
     <List
       ref={list}
       testID="search-results"
-      data={matches}
+      data={rows}
       drawDistance={DRAW_AHEAD}
       maxItemsInRecyclePool={SPARE_ROWS}
       keyExtractor={(plot) => plot.id}
-      renderItem={({ item: plot }) => (
-        <PlotRow plot={plot} place={placeOf(developmentsById.get(plot.developmentId))} />
-      )}
+      renderItem={renderRow}
+      onEndReached={grow}
+      onEndReachedThreshold={SCREENS_AHEAD}
       ListEmptyComponent={<NoRows search={search} {...live} />}
       onRefresh={live.refresh}
       refreshing={live.isRefreshing}

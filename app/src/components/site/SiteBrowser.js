@@ -8,6 +8,7 @@ import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
+import MatchingIds from "./hotspots/MatchingIds";
 import PlanNote from "./PlanNote";
 import SiteFilters from "./SiteFilters";
 import SitePlan from "./SitePlan";
@@ -33,6 +34,7 @@ const SiteBrowser = ({ development, plots, plotId, isActive, onRefresh, isRefres
   const isScreenReaderOn = useScreenReader();
   const [wantsList, setWantsList] = useState(null);
   const planUrl = development.sitePlanImageUrl;
+  const notePlanFailed = useCallback(() => setFailedUrl(planUrl), [planUrl]);
   const hasFailed = Boolean(planUrl) && planUrl === failedUrl;
   const hasPlan = Boolean(planUrl) && !hasFailed;
   const isList = !hasPlan || (wantsList ?? isScreenReaderOn);
@@ -83,20 +85,22 @@ const SiteBrowser = ({ development, plots, plotId, isActive, onRefresh, isRefres
         <View className="w-full max-w-page flex-1 self-center">
           <SitePlotList
             plots={matches}
+            plotId={plotId}
             onClearFilters={clearFilters}
             onRefresh={onRefresh}
             isRefreshing={isRefreshing}
           />
         </View>
       ) : (
-        <SitePlan
-          development={development}
-          plots={plots}
-          matchingIds={matchingIds}
-          plotId={plotId}
-          onTap={closeMenu}
-          onError={() => setFailedUrl(planUrl)}
-        />
+        <MatchingIds value={matchingIds}>
+          <SitePlan
+            development={development}
+            plots={plots}
+            plotId={plotId}
+            onTap={closeMenu}
+            onError={notePlanFailed}
+          />
+        </MatchingIds>
       )}
     </View>
   );

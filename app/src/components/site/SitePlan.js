@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hasHotspot, hotspotPoint, plotAtTap } from "../../utils/hotspots";
@@ -11,7 +11,7 @@ const CONTROLS_HEIGHT = 104;
 const LEGEND_AND_CARD_HEIGHT = 160;
 
 /** The plan with its hotspots, legend and plot card. It opens on `plotId`, and follows it. */
-const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) => {
+const SitePlan = ({ development, plots, plotId, onTap, onError }) => {
   const { bottom } = useSafeAreaInsets();
   const plan = useRef(null);
   const [selectedId, setSelectedId] = useState(plotId);
@@ -46,9 +46,7 @@ const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) =
         focus={linked && hotspotPoint(linked)}
         insets={{ top: CONTROLS_HEIGHT, bottom: LEGEND_AND_CARD_HEIGHT + bottom }}
         markerCount={placed.length}
-        renderMarkers={(size) => (
-          <Hotspots plots={placed} size={size} matchingIds={matchingIds} selectedId={selectedId} />
-        )}
+        renderMarkers={(size) => <Hotspots plots={placed} size={size} selectedId={selectedId} />}
         onTap={pick}
         onError={onError}
       />
@@ -64,4 +62,4 @@ const SitePlan = ({ development, plots, matchingIds, plotId, onTap, onError }) =
   );
 };
 
-export default SitePlan;
+export default memo(SitePlan);

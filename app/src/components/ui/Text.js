@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { colours } from "../../constants/theme";
+import BareText from "./bare/BareText";
 
 const VARIANTS = {
   title: "text-title font-bold",
@@ -14,12 +15,17 @@ const VARIANTS = {
 };
 
 /** All text in the app. `variant` sets size and weight; `tone` is a colour token. */
-const Text = ({ variant = "body", tone = "ink", className = "", style, ...props }) => (
-  <NativeText
-    className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
-    style={[{ color: colours[tone] }, style]}
-    {...props}
-  />
-);
+const Text = ({ variant = "body", tone = "ink", className = "", children, ...props }) => {
+  const Element = Object.keys(props).length === 0 ? BareText : NativeText;
+  return (
+    <Element
+      {...props}
+      className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
+      style={{ color: colours[tone], ...props.style }}
+    >
+      {children}
+    </Element>
+  );
+};
 
 export default memo(Text);

@@ -1,9 +1,11 @@
-import { memo, useMemo } from "react";
+import { memo, use, useMemo } from "react";
 import { badgeCandidates, numberedPlotIds } from "./badges";
 import Hotspot from "./Hotspot";
+import MatchingIds from "./MatchingIds";
 
-/** The plots on a plan shown at `size`. Those outside `matchingIds`, when given, are dimmed. */
-const Hotspots = ({ plots, size, matchingIds, selectedId }) => {
+/** The plots on a plan shown at `size`. Those that a filter leaves out are dimmed. */
+const Hotspots = ({ plots, size, selectedId }) => {
+  const matchingIds = use(MatchingIds);
   const candidates = useMemo(() => badgeCandidates(plots, size), [plots, size]);
   const numberedIds = numberedPlotIds(candidates, matchingIds);
 
