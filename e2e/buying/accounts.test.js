@@ -138,6 +138,12 @@ test("a tab that follows a sign-out keeps the request that another has waiting t
   await press(second, "Send");
   await see(second, "Waiting to send");
   await second.goto("/account");
+  // Either tab may write last, so what matters is that no write leaves the request out.
+  await second.evaluate(() =>
+    window.addEventListener("storage", ({ key, newValue }) => {
+      window.wasDropped ||= key === "state:outbox" && !newValue.includes("Ada Okafor");
+    }),
+  );
 
   await press(second, "Sign out");
   await press(second, "Sign out anyway");
@@ -146,4 +152,5 @@ test("a tab that follows a sign-out keeps the request that another has waiting t
   await openTab(first, "Account");
   await seeGuest(first);
   assert.match(await first.evaluate(() => localStorage.getItem("state:outbox")), /Ada Okafor/);
+  assert.equal(await second.evaluate(() => Boolean(window.wasDropped)), false);
 });
