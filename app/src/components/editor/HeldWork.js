@@ -1,6 +1,9 @@
 import { useEffect } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 import Pane from "../development/Pane";
+
+// A stack's cards set their own `visibility`, which in a browser undoes the Pane's.
+const HIDDEN = Platform.select({ web: { contentVisibility: "hidden" } });
 
 /** Keeps the Editor's screens as they were left, but out of everyone's reach unless `isShown`. */
 const HeldWork = ({ isShown, children }) => {
@@ -9,8 +12,7 @@ const HeldWork = ({ isShown, children }) => {
   }, [isShown]);
   return (
     <Pane isShown={isShown}>
-      {/* A stack's cards set their own `visibility`, which in a browser undoes the Pane's. */}
-      <View className={`flex-1 ${isShown ? "" : "web:[content-visibility:hidden]"}`}>
+      <View className="flex-1" style={isShown ? undefined : HIDDEN}>
         {children}
       </View>
     </Pane>
