@@ -85,7 +85,7 @@ test("opening a plot does not draw the overview behind it again", async (t) => {
 
   const rendered = await renderedDuring(page.getByTestId("overview"), async () => {
     await press(page, /Plot 1 ·/);
-    await see(page, "Show on the site plan");
+    await see(page, /^More about /);
   });
 
   assert.deepEqual(rendered, []);

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { startServer } from "../../server/test/server.js";
 import { openApp } from "../support/app.js";
 import { fingersOn, spread } from "../support/fingers.js";
+import { eventually } from "../support/lists.js";
 import { commitsDuring, countCommits } from "../support/renders.js";
 import { press } from "../support/see.js";
 import { centreOf, hotspotsOn, makeSite, restingBox, zoomedBy } from "../support/sitePlan.js";
@@ -53,6 +54,17 @@ test("a pinch zooms about the fingers, and React commits nothing until they lift
   assertGestureCommitsNothing(commits);
   assert.ok(pinched.width > opening.width * 1.8);
   assertHeldAt(MIDDLE, opening, pinched, 12);
+});
+
+test("hotspots regain their size while a pinch is still held", async (t) => {
+  const { page, opening, fingers } = await openSite(t, 25);
+  const hotspot = page.getByTestId("hotspot-13");
+  const { width } = await hotspot.boundingBox();
+  await fingers.down(spread(MIDDLE, 80));
+  await fingers.moveTo(spread(MIDDLE, 240));
+
+  assert.ok((await restingBox(page)).width > opening.width * 1.8);
+  await eventually(async () => assertNear((await hotspot.boundingBox()).width, width, 0.5));
 });
 
 test("a drag moves the plan as far as its edge, commits nothing and picks no plot", async (t) => {

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
+import { eventually } from "../support/lists.js";
 import { renderedDuring } from "../support/renders.js";
 import { press, see, seeNo } from "../support/see.js";
 import { centreOf, hotspotsOn, makeSite, restingBox, turnsReserved } from "../support/sitePlan.js";
@@ -130,4 +131,28 @@ test("a plan that fails to load gives way to the list, and Retry brings it back"
   await page.getByTestId("hotspot-1").waitFor({ state: "attached" });
   await press(page, "1 plot not on the plan. See list");
   await see(page, "Plot 2 · The Alder");
+});
+
+test("without its plan, a link to a plot's place opens the list at that plot", async (t) => {
+  const server = await startServer(t);
+  const site = await makeSite(server, Array(60).fill({}));
+  const plot = site.plots.find(({ plotNumber }) => plotNumber === "40");
+  const page = await openApp(server, `/plots/${plot.id}`, {
+    prepare: (opening) => opening.route("**/media/**", (route) => route.abort()),
+  });
+  await press(page, "Show on the site plan");
+
+  const row = page.getByTestId("plot-row").filter({ hasText: "Plot 40 " });
+  await eventually(async () => {
+    const { y } = await centreOf(row);
+    assert.ok(y > 200 && y < 400, `Plot 40 stands at ${y}`);
+  });
+});
+
+test("a plot offers its place on the plan only when there is a plan", async (t) => {
+  const server = await startServer(t);
+  const site = await makeSite(server, [{}], { sitePlanImageUrl: null });
+  const page = await openApp(server, `/plots/${site.plots[0].id}`);
+  await see(page, `More about ${site.name}`);
+  await seeNo(page, "Show on the site plan");
 });

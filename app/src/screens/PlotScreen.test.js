@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { AccessibilityInfo, Platform, Share } from "react-native";
+import { AccessibilityInfo, Platform, Platform, Share } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 
 const openPlot = async () => {
@@ -20,7 +20,7 @@ test("acceptance check 3: a room 4.20 m long shows as 13′9″", async () => {
 });
 
 test("acceptance check 2: an editor's change shows, and is announced", async () => {
-  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
+  const announce = jest.spyOn(AccessibilityInfo, Platform, "announceForAccessibilityWithOptions");
   const { server, plot } = await openPlot();
   await server.change.plot(plot.id, { status: "reserved" });
   expect(await screen.findByText("Reserved")).toBeOnTheScreen();
@@ -33,6 +33,17 @@ test("Live shows only while the stream is open", async () => {
   await app.goOffline();
   await screen.findByText(/^Offline – prices and availability as of/);
   expect(screen.queryByText("Live")).toBeNull();
+});
+
+test("VoiceOver, which has no live regions, is told once of going offline", async () => {
+  const { app } = await openPlot();
+  await screen.findByText("Live");
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  await app.goOffline();
+  await screen.findByText(/^Offline – /);
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    Platform.OS === "ios" ? ["Offline. Prices may be out of date."] : [],
+  );
 });
 
 test("Share hands the link to the system's sheet", async () => {

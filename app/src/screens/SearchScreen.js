@@ -9,14 +9,19 @@ import Button from "../components/ui/Button";
 import Text from "../components/ui/Text";
 import usePlotSearch from "../hooks/search/usePlotSearch";
 import SearchFiltersModal from "../modals/SearchFiltersModal";
+import { announceOnIos } from "../utils/announceOnIos";
 
 /** Apart from the screen, whose list would otherwise be drawn again as a plot opens over it. */
 const WhileFocused = ({ children }) => useIsFocused() && children;
 
 const SearchScreen = () => {
   const search = usePlotSearch();
-  const { plots, matches, filters, setFilters } = search;
+  const { plots, matches, matching, filters, setFilters } = search;
   const [isChoosing, setChoosing] = useState(false);
+  const removeFilter = (left) => {
+    setFilters(left);
+    announceOnIos(countOf(matching(left).length, "plot"));
+  };
 
   return (
     <Page>
@@ -31,7 +36,7 @@ const SearchScreen = () => {
           />
         )}
       </PageTitle>
-      <FilterBar filters={filters} onChange={setFilters} />
+      <FilterBar filters={filters} onChange={removeFilter} />
       {matches.length > 0 && (
         <Text variant="caption" tone="slate" aria-live="polite" className="px-4 py-1.5">
           {countOf(matches.length, "plot")}

@@ -86,6 +86,13 @@ test("a screen reader can scroll the filters, and hears their count", async () =
   expect(announce.mock.calls.map(([words]) => words)).toEqual(
     Platform.OS === "ios" ? ["Show 3 plots"] : [],
   );
+
+  await press("Show 3 plots");
+  announce.mockClear();
+  await press("Remove Winchester");
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    Platform.OS === "ios" ? ["4 plots"] : [],
+  );
 });
 
 test("no matches offers to clear the filters, and Android's Back closes the sheet", async () => {

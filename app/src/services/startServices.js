@@ -1,4 +1,5 @@
 import store, { storeRestored, wasLost } from "../redux/store";
+import announceGoingOffline from "./announceGoingOffline";
 import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
 import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
@@ -32,6 +33,7 @@ export const restoreDevice = () =>
 export const startServices = () => {
   const stops = [
     watchForeground(),
+    announceGoingOffline(),
     runClock(),
     keepCatalogueStored(),
     keepQueriesStored(),

@@ -2,6 +2,7 @@ import { describeFacts, factsForPlot } from "@new-homes/domain/catalogue/listing
 import { offerAppliesTo } from "@new-homes/domain/catalogue/offers";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { hasHotspot } from "../../utils/hotspots";
 import AlertPrompt from "../alerts/AlertPrompt";
 import ListingFacts from "../development/ListingFacts";
 import OfferBanner from "../development/OfferBanner";
@@ -60,7 +61,7 @@ const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
           <ListingFacts facts={facts} />
         </View>
         <View>
-          {plot.hotspotX !== null && (
+          {hasHotspot(plot) && development?.sitePlanImageUrl && (
             <MenuRow
               icon="location-outline"
               label="Show on the site plan"

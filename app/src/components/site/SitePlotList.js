@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PlotRow from "../plot/PlotRow";
 import EmptyState from "../states/EmptyState";
@@ -5,11 +6,14 @@ import List from "../lists/List";
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 
-const SitePlotList = ({ plots, onClearFilters, onRefresh, isRefreshing }) => {
+/** It opens at `plotId`, as the plan does. */
+const SitePlotList = ({ plots, plotId, onClearFilters, onRefresh, isRefreshing }) => {
   const { bottom } = useSafeAreaInsets();
+  const [openingIndex] = useState(() => plots.findIndex((plot) => plot.id === plotId));
   return (
     <List
       data={plots}
+      initialScrollIndex={openingIndex > 0 ? openingIndex : undefined}
       renderItem={renderPlot}
       keyExtractor={(plot) => plot.id}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -11,7 +11,7 @@ const MovingBox = ({ view: { scale, x, y }, style, ...props }) => {
   // Chrome sorts all that a box holds into layers again each time it moves, unless its transform
   // has an animation. This one is paused before it begins.
   useEffect(() => {
-    const animation = box.current.animate({ transform: ["none", "scale(2)"] }, { delay: 1 });
+    const animation = box.current.animate({ transform: ["none", "translateX(1px)"] }, { delay: 1 });
     animation.pause();
     return () => animation.cancel();
   }, [box]);
