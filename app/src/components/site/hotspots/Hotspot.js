@@ -4,7 +4,6 @@ import { BADGE_SIZE, badgeWidth, DOT_SIZE } from "./badges";
 import StatusShape from "./StatusShape";
 
 const Z_INDEXES = { dot: 0, badge: 1, selected: 2 };
-const DIMMED_OPACITY = 0.35;
 const SELECTED_SCALE = 1.4;
 
 const shapeFor = ({ plotNumber }, look) => {
@@ -15,13 +14,13 @@ const shapeFor = ({ plotNumber }, look) => {
 };
 
 /** `look` is "dot", "badge" or "selected". The plan reports taps itself, so this takes none. */
-const Hotspot = ({ plot, look, isDimmed }) => (
+const Hotspot = ({ plot, look, opacity }) => (
   <Marker
     testID={`hotspot-${plot.plotNumber}`}
     x={plot.hotspotX}
     y={plot.hotspotY}
     zIndex={Z_INDEXES[look]}
-    opacity={isDimmed ? DIMMED_OPACITY : 1}
+    opacity={opacity}
   >
     <StatusShape status={plot.status} {...shapeFor(plot, look)} />
   </Marker>

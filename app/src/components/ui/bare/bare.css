@@ -16,3 +16,8 @@
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
+
+:where(.bare-pressable) {
+  align-items: stretch;
+  touch-action: manipulation;
+}

@@ -7,7 +7,7 @@ const TOO_LATE_MS = 5.5;
 const CounterZoom = ({ scale, children }) => {
   const undoZoom = (element) => {
     const transform = `scale(${1 / scale.get()})`;
-    for (const marker of element.children) marker.style.transform = transform;
+    for (const marker of element.querySelectorAll(".marker")) marker.style.transform = transform;
   };
   const markers = useDrawnEachFrame([scale], undoZoom, { tooLateMs: TOO_LATE_MS });
   return (

@@ -8,6 +8,6 @@
   margin: -22px;
 }
 
-.counter-zoom > .marker {
+.counter-zoom .marker {
   will-change: transform;
 }
