@@ -32,7 +32,7 @@ const Backdrop = (props) => (
 
 /** Counts the matches as choices are made. However it is closed, `onDone` gets the choices. */
 const SearchFiltersModal = ({ search, onDone }) => {
-  const { plots, developments, matching, setFilters: apply } = search;
+  const { plots, developments, countFor, setFilters: apply } = search;
   const [openedWith] = useState(search.filters);
   const [filters, setFilters] = useState(openedWith);
   const toggle = useCallback(
@@ -61,7 +61,7 @@ const SearchFiltersModal = ({ search, onDone }) => {
     onToggle: toggle,
   });
 
-  const showLabel = `Show ${countOf(matching(filters).length, "plot")}`;
+  const showLabel = `Show ${countOf(countFor(filters), "plot")}`;
   // iOS ignores the button's live region.
   useAnnounceChange(showLabel, Platform.OS === "ios");
 

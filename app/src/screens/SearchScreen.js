@@ -16,11 +16,11 @@ const WhileFocused = ({ children }) => useIsFocused() && children;
 
 const SearchScreen = () => {
   const search = usePlotSearch();
-  const { plots, matches, matching, filters, setFilters } = search;
+  const { plots, matches, countFor, filters, setFilters } = search;
   const [isChoosing, setChoosing] = useState(false);
   const removeFilter = (left) => {
     setFilters(left);
-    announceOnIos(countOf(matching(left).length, "plot"));
+    announceOnIos(countOf(countFor(left), "plot"));
   };
 
   return (

@@ -5,7 +5,7 @@ import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFi
 import useAllPlots from "../catalogue/useAllPlots";
 import useDevelopments from "../catalogue/useDevelopments";
 
-/** The stored filters and their `matches`, in order. `matching(filters)` tries out others. */
+/** The stored filters and their `matches`, in order. `countFor(filters)` tries out others. */
 const usePlotSearch = () => {
   const { plots, isLoading, error } = useAllPlots();
   const { developments } = useDevelopments();
@@ -18,18 +18,17 @@ const usePlotSearch = () => {
   );
   // Sorted before filtering, so that changing a filter sorts nothing.
   const sorted = useMemo(() => sortForSearch(plots), [plots]);
-  const matching = useCallback(
-    (tried) =>
-      matchingPlots(sorted, tried, (plot) => developmentsById.get(plot.developmentId)?.town),
-    [sorted, developmentsById],
+  const townOf = useCallback(
+    (plot) => developmentsById.get(plot.developmentId)?.town,
+    [developmentsById],
   );
 
   return {
     plots,
     developments,
     developmentsById,
-    matching,
-    matches: useMemo(() => matching(filters), [matching, filters]),
+    matches: useMemo(() => matchingPlots(sorted, filters, townOf), [sorted, filters, townOf]),
+    countFor: (tried) => matchingPlots(plots, tried, townOf).length,
     filters,
     setFilters: useCallback((next) => dispatch(filtersChanged(next)), [dispatch]),
     isLoading,
