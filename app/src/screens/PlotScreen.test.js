@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { AccessibilityInfo, Platform, Platform, Share } from "react-native";
+import { AccessibilityInfo, Platform, Share } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 
 const openPlot = async () => {
