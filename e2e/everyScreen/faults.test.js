@@ -21,7 +21,8 @@ const FAILURES = [
   { html: true },
 ];
 const DELAY = { delayMs: 250 };
-const SIGNED_OUT = /^(For sales editors|You’ve been signed out|No favourites yet)$/;
+const SIGNED_OUT =
+  /^(For sales editors|Sign in to carry on|You’ve been signed out|No favourites yet)$/;
 
 /** No fake clock reaches a request's timeout. One that has none still waits for ever. */
 const shortenTimeouts = (isImpatient) => {

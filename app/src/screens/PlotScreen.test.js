@@ -20,7 +20,7 @@ test("acceptance check 3: a room 4.20 m long shows as 13′9″", async () => {
 });
 
 test("acceptance check 2: an editor's change shows, and is announced", async () => {
-  const announce = jest.spyOn(AccessibilityInfo, Platform, "announceForAccessibilityWithOptions");
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
   const { server, plot } = await openPlot();
   await server.change.plot(plot.id, { status: "reserved" });
   expect(await screen.findByText("Reserved")).toBeOnTheScreen();
