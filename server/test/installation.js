@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
+import { deleteRequest } from "../viewings/deletions.js";
 import { optIn } from "./builders/alerts.js";
 import { createClient } from "./client.js";
 import { makePicture } from "./builders/pictures.js";
@@ -54,6 +56,7 @@ export const fillEveryTable = async (server) => {
   await succeed(buyer.put(`/favourites/${saved.id}`, seen, { headers }));
   const phone = await optIn(server, { buyer, savedPlots: true, pushToken: PUSH_TOKEN });
   const viewing = await succeed(buyer.post("/viewing-requests", viewingRequest(development)));
+  await deleteRequest(db, randomUUID());
 
   await change.plot(saved.id, { priceGbp: 440_000 });
   await change.deletePlot(deleted.id);

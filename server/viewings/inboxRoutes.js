@@ -2,9 +2,10 @@ import { z } from "zod";
 import { id } from "../../domain/schemas/text.js";
 import { viewingState } from "../../domain/schemas/viewings.js";
 import { assertInScope, requireEditor } from "../accounts/guards.js";
-import { deleteById, updateById } from "../db/queries.js";
+import { updateById } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
 import { idParams } from "../http/params.js";
+import { deleteRequest } from "./deletions.js";
 import { countNew, cursorOf, findInboxRow, readInbox } from "./inbox.js";
 
 const tags = ["Viewings"];
@@ -73,7 +74,7 @@ export default async function inboxRoutes(app) {
     "/:id",
     { schema: { summary: "Delete a request", tags, params: idParams } },
     async (request, reply) => {
-      await deleteById(db, "viewingRequests", (await findInScope(request)).id);
+      await deleteRequest(db, (await findInScope(request)).id);
       return reply.code(204).send();
     },
   );

@@ -7,6 +7,7 @@ import { findById } from "../db/queries.js";
 import { conflict, invalid, notFound } from "../http/errors.js";
 import { networkOf } from "../http/network.js";
 import { throttle } from "../http/throttle.js";
+import { wasDeleted } from "./deletions.js";
 
 const REQUESTS_FROM_ONE_NETWORK = {
   limit: 50,
@@ -22,7 +23,9 @@ const findEarlierCopy = async (db, { id, developmentId, plotId = null, writtenAt
   if (id) {
     const earlier = await findById(db, "viewingRequests", id);
     if (earlier && earlier.phone !== typed.phone) throw conflict("That id is already in use.");
-    return earlier;
+    if (earlier || !(await wasDeleted(db, id))) return earlier;
+    // Nothing is left of a deleted request, so its sender gets their own words back.
+    return { id, developmentId, plotId, ...typed, createdAt: new Date().toISOString() };
   }
   return db
     .selectFrom("viewingRequests")

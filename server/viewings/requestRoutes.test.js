@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
+import { snapshot } from "../test/installation.js";
 import { startServer } from "../test/server.js";
 import { dayFromToday, viewingRequest } from "../test/builders/viewings.js";
 
@@ -38,6 +39,20 @@ test("a request reaches the inbox as new, with its plot and sender", async (t) =
       plotNumber: "1",
     },
   ]);
+});
+
+test("a resend does not bring a deleted request back, and only its id is kept", async (t) => {
+  const { server, send, inbox } = await setUp(t);
+  const editor = await server.make.editor();
+  const id = randomUUID();
+  const first = await send({ id });
+  await editor.delete(`/editor/viewing-requests/${id}`);
+
+  const { status, body } = await send({ id });
+
+  assert.deepEqual([status, body], [200, { ...first.body, createdAt: body.createdAt }]);
+  assert.deepEqual(await inbox(), []);
+  assert.doesNotMatch(JSON.stringify(await snapshot(server)), /Siân|900123|After 4 pm/);
 });
 
 test("resends make no duplicate, even together or after the development has gone", async (t) => {

@@ -1,0 +1,15 @@
+import { deleteById, findById } from "../db/queries.js";
+
+/** The id stays for good, since a phone that lost the reply may send the request again at any time. */
+export const deleteRequest = (db, id) =>
+  db.transaction().execute(async (trx) => {
+    await deleteById(trx, "viewingRequests", id);
+    await trx
+      .insertInto("deletedViewingRequests")
+      .values({ id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+
+export const wasDeleted = async (db, id) =>
+  Boolean(await findById(db, "deletedViewingRequests", id));
