@@ -1,5 +1,7 @@
 import { findById } from "../db/queries.js";
 import { ApiError, forbidden, unauthorised } from "../http/errors.js";
+import { wasDeleted } from "./deletion.js";
+import { hasEnded, signInIdOf } from "./signIns.js";
 import { scopeOf } from "./users.js";
 
 const sessionEnded = () => unauthorised("Your session has ended. Sign in again.");
@@ -8,11 +10,32 @@ const sessionEnded = () => unauthorised("Your session has ended. Sign in again."
 export const requireUser = async (request) => {
   if (!request.headers.authorization) throw unauthorised();
   const claims = await request.jwtVerify().catch(() => Promise.reject(sessionEnded()));
-  const user = await findById(request.server.db, "users", claims.sub);
-  if (!user) throw new ApiError(401, "account_deleted", "This account has been deleted.");
-  if (user.tokenVersion !== claims.tokenVersion) throw sessionEnded();
-  request.user = user;
+  const { db } = request.server;
+  const user = await findById(db, "users", claims.sub);
+  if (!user && (await wasDeleted(db, claims.sub))) {
+    throw new ApiError(401, "account_deleted", "This account has been deleted.");
+  }
+  if (!user || user.tokenVersion !== claims.tokenVersion) throw sessionEnded();
+  const signInId = signInIdOf(claims);
+  if (await hasEnded(db, signInId)) throw sessionEnded();
+  request.user = { ...user, signInId };
 };
+
+/**
+ * Runs `work(trx)` with the user's row locked, unless their password has changed since
+ * `requireUser` looked. It is for writes that grant lasting access, which a new password must end.
+ */
+export const underSamePassword = (db, { id, tokenVersion }, work) =>
+  db.transaction().execute(async (trx) => {
+    const isSame = await trx
+      .updateTable("users")
+      .set({ tokenVersion })
+      .where((eb) => eb.and({ id, tokenVersion }))
+      .returning("id")
+      .executeTakeFirst();
+    if (!isSame) throw sessionEnded();
+    return work(trx);
+  });
 
 /** For routes that guests may use too: `request.user` stays null without a token. */
 export const optionalUser = async (request) => {

@@ -1,11 +1,11 @@
 import { registerSchema, signInSchema } from "../../domain/schemas/accounts.js";
-import { deleteById } from "../db/queries.js";
 import { conflict, unauthorised } from "../http/errors.js";
 import { networkOf } from "../http/network.js";
 import { throttle } from "../http/throttle.js";
 import { requireUser } from "./guards.js";
 import { limitGuesses } from "./guessing.js";
 import { isPasswordOf } from "./passwords.js";
+import { endSignIn } from "./signIns.js";
 import { signToken } from "./tokens.js";
 import { createBuyer, findUserByEmail } from "./users.js";
 
@@ -52,12 +52,10 @@ export default async function sessionRoutes(app) {
   );
 
   app.delete(
-    "/account",
-    { onRequest: requireUser, schema: { summary: "Delete your account", tags } },
+    "/auth/session",
+    { onRequest: requireUser, schema: { summary: "End this sign-in, and its renewals", tags } },
     async (request, reply) => {
-      // The foreign keys do the rest: favourites, alert preferences and devices go with the user,
-      // and viewing requests lose their link.
-      await deleteById(db, "users", request.user.id);
+      await endSignIn(db, request.user.signInId);
       return reply.code(204).send();
     },
   );

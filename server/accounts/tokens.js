@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import jwt from "@fastify/jwt";
 
 const TOKEN_LIFETIME = "30d";
@@ -22,6 +23,12 @@ export const registerTokens = async (app) => {
   });
 };
 
-/** Raising a user's `tokenVersion` ends every token signed before. */
-export const signToken = (app, { id, authSubject, role, tokenVersion }) =>
-  app.jwt.sign({ sub: id, email: authSubject, role, tokenVersion }, { key: app.signingSecret() });
+/**
+ * Raising a user's `tokenVersion` ends every token signed before. A renewal keeps the `signInId`
+ * that `requireUser` found, so that signing out ends them all.
+ */
+export const signToken = (app, { id, authSubject, role, tokenVersion, signInId = randomUUID() }) =>
+  app.jwt.sign(
+    { sub: id, email: authSubject, role, tokenVersion, sid: signInId },
+    { key: app.signingSecret() },
+  );

@@ -22,13 +22,16 @@ export const createBuyer = async (db, { email, password }) =>
     .returningAll()
     .executeTakeFirst();
 
-/** Also ends the user's tokens and reset codes. Call it inside a transaction. */
+/** Also ends the user's tokens, reset codes and alert devices. Call it inside a transaction. */
 export const storePasswordHash = async (trx, userId, passwordHash) => {
-  await trx.deleteFrom("resetCodes").where("userId", "=", userId).execute();
-  return updateById(trx, "users", userId, (eb) => ({
+  const user = await updateById(trx, "users", userId, (eb) => ({
     passwordHash,
     tokenVersion: eb("tokenVersion", "+", 1),
   }));
+  for (const table of ["resetCodes", "alertDevices"]) {
+    await trx.deleteFrom(table).where("userId", "=", userId).execute();
+  }
+  return user;
 };
 
 export const changePassword = async (db, userId, password) => {

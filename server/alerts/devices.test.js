@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { changePassword } from "../accounts/users.js";
 import { alertDevice, optIn } from "../test/builders/alerts.js";
 import { startServer } from "../test/server.js";
 
@@ -75,6 +76,27 @@ test("unregistering removes that device alone, and deleting the account removes 
   for (const table of ["alertDevices", "alertPreferences"]) {
     assert.deepEqual(await server.db.selectFrom(table).selectAll().execute(), []);
   }
+});
+
+test("after a new password no earlier device collects, even one that was registering", async (t) => {
+  const server = await startServer(t);
+  const phone = await optIn(server);
+  const stranger = await optIn(server);
+  const latecomers = [];
+  const keepRegistering = async () => {
+    for (let status = 204; status === 204;) {
+      const { pushToken } = latecomers[latecomers.push(alertDevice(server)) - 1];
+      ({ status } = await phone.buyer.put("/alerts/device", { pushToken }));
+    }
+  };
+
+  const registering = [1, 2, 3].map(keepRegistering);
+  await Promise.all([changePassword(server.db, phone.buyer.id, "a new sentence"), ...registering]);
+  await server.make.development();
+
+  const answers = await Promise.all([phone, ...latecomers].map((device) => device.look()));
+  assert.deepEqual([...new Set(answers.map(({ status }) => status))], [401]);
+  assert.deepEqual(await stranger.titles(), [RELEASE]);
 });
 
 test("the database does not hold the token itself", async (t) => {

@@ -42,27 +42,26 @@ const assertReleased = async (db, developmentIds) => {
 };
 
 /** With `savedPlots` left out, that switch stays as it is, except that "off" means both. */
-export const saveAlertPreferences = (db, userId, { pushToken, ...choices }) =>
-  db.transaction().execute(async (trx) => {
-    const { enabled, developmentIds } = choices;
-    await assertReleased(trx, developmentIds);
-    const before = await findRow(trx, userId);
-    const savedPlots = choices.savedPlots ?? (enabled && toPreferences(before).savedPlots);
-    const { version } = await readPosition(trx);
-    const now = new Date().toISOString();
-    const row = {
-      developmentIds: JSON.stringify(developmentIds),
-      consentedAt: enabled ? (before.consentedAt ?? now) : null,
-      savedPlotsConsentedAt: savedPlots ? (before.savedPlotsConsentedAt ?? now) : null,
-      listeningSince: JSON.stringify(
-        nextListeningSince(JSON.parse(before.listeningSince), { ...choices, savedPlots }, version),
-      ),
-    };
-    await trx
-      .insertInto("alertPreferences")
-      .values({ userId, ...row })
-      .onConflict((conflict) => conflict.column("userId").doUpdateSet(row))
-      .execute();
-    if (pushToken) await registerDevice(trx, userId, pushToken);
-    return toPreferences(row);
-  });
+export const saveAlertPreferences = async (trx, userId, { pushToken, ...choices }) => {
+  const { enabled, developmentIds } = choices;
+  await assertReleased(trx, developmentIds);
+  const before = await findRow(trx, userId);
+  const savedPlots = choices.savedPlots ?? (enabled && toPreferences(before).savedPlots);
+  const { version } = await readPosition(trx);
+  const now = new Date().toISOString();
+  const row = {
+    developmentIds: JSON.stringify(developmentIds),
+    consentedAt: enabled ? (before.consentedAt ?? now) : null,
+    savedPlotsConsentedAt: savedPlots ? (before.savedPlotsConsentedAt ?? now) : null,
+    listeningSince: JSON.stringify(
+      nextListeningSince(JSON.parse(before.listeningSince), { ...choices, savedPlots }, version),
+    ),
+  };
+  await trx
+    .insertInto("alertPreferences")
+    .values({ userId, ...row })
+    .onConflict((conflict) => conflict.column("userId").doUpdateSet(row))
+    .execute();
+  if (pushToken) await registerDevice(trx, userId, pushToken);
+  return toPreferences(row);
+};

@@ -4,7 +4,7 @@ import {
   alertPreferencesSchema,
   pushTokenSchema,
 } from "../../domain/schemas/alerts.js";
-import { requireUser } from "../accounts/guards.js";
+import { requireUser, underSamePassword } from "../accounts/guards.js";
 import { readCursor } from "../catalogue/cursor.js";
 import { ApiError } from "../http/errors.js";
 import { findDevices, moveCursors, registerDevice, removeDevice } from "./devices.js";
@@ -39,7 +39,8 @@ export default async function alertRoutes(app) {
   app.put("/alert-preferences", {
     onRequest: requireUser,
     schema: { summary: "Save them, and add a device", tags, body: alertPreferencesSchema },
-    handler: ({ user, body }) => saveAlertPreferences(db, user.id, body),
+    handler: ({ user, body }) =>
+      underSamePassword(db, user, (trx) => saveAlertPreferences(trx, user.id, body)),
   });
 
   app.get("/alerts", {
@@ -74,7 +75,9 @@ export default async function alertRoutes(app) {
       body: z.object({ pushToken: pushTokenSchema, lastCursor: alertCursorSchema.nullish() }),
     },
     handler: async ({ user, body }, reply) => {
-      await registerDevice(db, user.id, body.pushToken, body.lastCursor);
+      await underSamePassword(db, user, (trx) =>
+        registerDevice(trx, user.id, body.pushToken, body.lastCursor),
+      );
       return reply.code(204).send();
     },
   });

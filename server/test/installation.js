@@ -50,6 +50,9 @@ export const fillEveryTable = async (server) => {
   });
   await issueResetCode(db, buyerId);
 
+  await succeed((await make.buyer()).delete("/account"));
+  await succeed((await signIn(server, BUYER)).delete("/auth/session"));
+
   const buyer = await signIn(server, BUYER);
   const seen = { savedPriceGbp: saved.priceGbp, savedStatus: saved.status };
   const headers = { "idempotency-key": saved.id };

@@ -37,6 +37,7 @@ export const prepareRecords = async (server) => {
       "house-types": (await make.houseType(development, { name: "The Unused" })).id,
       plots: plot.id,
       favourites: plot.id,
+      accounts: editor.id,
       offers: (await make.offer(development)).id,
       media: (await make.media(development)).id,
       "viewing-requests": viewing.body.id,

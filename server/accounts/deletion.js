@@ -1,0 +1,27 @@
+import { hash } from "node:crypto";
+import { deleteById } from "../db/queries.js";
+
+/** Only someone who already holds the id can find its record. */
+export const userIdHashOf = (userId) => hash("sha256", userId, "base64url");
+
+/** False for a user who is merely unknown, such as one who joined after a restored backup. */
+export const wasDeleted = async (db, userId) =>
+  Boolean(
+    await db
+      .selectFrom("deletedAccounts")
+      .select("deletedAt")
+      .where("userIdHash", "=", userIdHashOf(userId))
+      .executeTakeFirst(),
+  );
+
+export const deleteAccount = (db, userId) =>
+  db.transaction().execute(async (trx) => {
+    // The foreign keys do the rest: favourites, alert preferences and devices go with the user,
+    // and viewing requests lose their link.
+    await deleteById(trx, "users", userId);
+    await trx
+      .insertInto("deletedAccounts")
+      .values({ userIdHash: userIdHashOf(userId), deletedAt: new Date().toISOString() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
