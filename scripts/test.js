@@ -2,6 +2,7 @@
 import { readdirSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import path from "node:path";
+import { exportBundles } from "../phone/host/bundles.js";
 import { ensureBrowser } from "./setup/browser.js";
 import { ensurePackages } from "./setup/packages.js";
 import { fail, fromRoot, runNode } from "./setup/run.js";
@@ -24,6 +25,10 @@ const SUITES = {
   server: () => runNode(nodeTests(["server"])),
   postgres: () => runNode(["server/test/postgres.js", process.execPath, ...nodeTests(["server"])]),
   app: () => runNode([fromRoot("node_modules/jest/bin/jest.js")], { cwd: fromRoot("app") }),
+  phone: async () => {
+    await exportBundles();
+    return runNode(nodeTests(["phone"]));
+  },
   browser: async () => {
     await ensureBrowser();
     // Each file keeps a browser and a server busy.

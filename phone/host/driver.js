@@ -1,0 +1,117 @@
+// Finds things on the screen and uses them, as a person or the system would.
+import { setTimeout as sleep } from "node:timers/promises";
+import { emitDeviceEvent } from "./native/turboModules.js";
+import { textOf } from "./screen/text.js";
+
+const PATIENCE_MS = 60_000;
+const QUIET_CPU_MS = 3;
+// Icons are hidden from screen readers too, but only something wider is a covered screen.
+const WIDEST_ICON = 100;
+
+export const isHidden = (box) => {
+  if (!box) return false;
+  const { props } = box;
+  const isUnspoken =
+    props.importantForAccessibility === "no-hide-descendants" || props.accessibilityElementsHidden;
+  // A plan's markers are unspoken as well, yet in full view.
+  const holdsMarkers = box.parent?.props.testID === "zoomed-picture";
+  return (
+    props.opacity === 0 ||
+    props.display === "none" ||
+    props.activityState === 0 ||
+    (Boolean(isUnspoken) && box.width > WIDEST_ICON && !holdsMarkers) ||
+    isHidden(box.parent)
+  );
+};
+
+const matches = (wanted, text) =>
+  typeof text === "string" && (typeof wanted === "string" ? wanted === text : wanted.test(text));
+
+export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
+  const shown = (test) => fabric.boxes().filter((box) => test(box) && !isHidden(box));
+  const isText = ({ name, props }) => name === "RCTText" && props.fontFamily !== "ionicons";
+  const texts = () => shown(isText).map(({ node }) => textOf(node));
+
+  /** By label or test id, or else by text. `wanted` is a string or a pattern. */
+  const findAll = (wanted) => {
+    const named = shown(
+      ({ props }) => matches(wanted, props.accessibilityLabel) || matches(wanted, props.testID),
+    );
+    if (named.length > 0) return named;
+    return shown((box) => isText(box) && matches(wanted, textOf(box.node)));
+  };
+  // What comes last is on top.
+  const find = (wanted) => findAll(wanted).at(-1);
+
+  /** Resolves with what `look` returns at the first layout in which that is something. */
+  const until = (look, what = look) =>
+    new Promise((resolve, reject) => {
+      const finish = (settle, result) => {
+        clearTimeout(timer);
+        fabric.layoutListeners.delete(check);
+        settle(result);
+      };
+      const check = () => {
+        const found = look();
+        if (found) finish(resolve, found);
+      };
+      const giveUp = () =>
+        finish(reject, new Error(`Never saw ${what}. Shown: ${texts().slice(-25).join(" | ")}`));
+      const timer = setTimeout(giveUp, PATIENCE_MS);
+      fabric.layoutListeners.add(check);
+      check();
+    });
+  const see = (wanted) => until(() => find(wanted), wanted);
+
+  /** Waits until the app has done next to nothing for `ms`. Fixed pauses fail on a busy machine. */
+  const settle = async (ms = 400) => {
+    const deadline = Date.now() + PATIENCE_MS;
+    const progress = () => ({ cpuMs: meter.read().js, ...fabric.counts });
+    while (Date.now() < deadline) {
+      const before = progress();
+      await sleep(ms);
+      const after = progress();
+      const isStill = after.commits === before.commits && after.viewUpdates === before.viewUpdates;
+      if (isStill && after.cpuMs - before.cpuMs < QUIET_CPU_MS) return;
+    }
+    throw new Error("The app never went quiet.");
+  };
+
+  /** Touches a `Pressable`. The site plan listens for gestures instead: see `tap`. */
+  const press = async (target) => {
+    const { view, pageX, pageY } = target.view ? target : await see(target);
+    const touch = {
+      ...{ identifier: 0, target: view.tag, timestamp: Date.now() },
+      ...{ pageX: pageX + 2, pageY: pageY + 2, locationX: 2, locationY: 2 },
+    };
+    fabric.emit(view, "topTouchStart", { ...touch, touches: [touch], changedTouches: [touch] });
+    await sleep(20);
+    fabric.emit(view, "topTouchEnd", { ...touch, touches: [], changedTouches: [touch] });
+  };
+
+  const type = async (label, text) => {
+    const field = () => findAll(label).findLast(({ name }) => /TextInput/.test(name));
+    const { view } = await until(field, label);
+    view.changeCount = (view.changeCount ?? 0) + 1;
+    fabric.emit(view, "topChange", { text, eventCount: view.changeCount });
+    await sleep(80);
+  };
+
+  /** Wakes a background task, and resolves with the result that it gives the system. */
+  const runTask = async (taskName) => {
+    const from = calls.length;
+    const event = js.copy({ data: {}, error: null, executionInfo: { eventId: "1", taskName } });
+    js.enter("task", () => expoModules.ExpoTaskManager.emit("TaskManager.executeTask", event));
+    for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(10)) {
+      const call = calls.slice(from).find(({ method }) => method === "notifyTaskFinishedAsync");
+      if (call) return call.args[1].result;
+    }
+    throw new Error(`The task ${taskName} never finished.`);
+  };
+
+  return {
+    ...{ texts, find, findAll, until, see, settle, press, type, runTask },
+    openLink: (path) => emitDeviceEvent(js, "url", { url: `newhomes://${path}` }),
+    setAppState: (state) => emitDeviceEvent(js, "appStateDidChange", { app_state: state }),
+  };
+};
