@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
 import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/catalogue/plotFilters";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
@@ -12,6 +12,7 @@ import Sheet from "../components/sheets/Sheet";
 import SheetFrame from "../components/sheets/SheetFrame";
 import SystemModal from "../components/sheets/SystemModal";
 import Text from "../components/ui/Text";
+import Touchable from "../components/ui/Touchable";
 import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
 import useAnnounceChange from "../hooks/useAnnounceChange";
@@ -20,15 +21,23 @@ const SNAP_POINTS = ["65%", "90%"];
 /** A tap shows its count at once. The rows behind follow in a pause, to be ready on closing. */
 const APPLY_AFTER_MS = 150;
 
-const Backdrop = (props) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessibilityLabel="Close filters"
-    accessibilityHint={null}
-  />
-);
+/** Pressed as our own control, because it arrives under the finger that opened the sheet. */
+const Backdrop = (props) => {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Touchable aria-label="Close filters" className="flex-1" onPress={() => close()} />
+    </BottomSheetBackdrop>
+  );
+};
 
 /** Counts the matches as choices are made. However it is closed, `onDone` gets the choices. */
 const SearchFiltersModal = ({ search, onDone }) => {

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { createContext, use, useRef } from "react";
 import { View } from "react-native";
 import { rowFocusProps } from "../../utils/keyboardFocus";
+import { TapArea, useTapArea } from "../ui/tapGuard";
 
 const RowCount = createContext(null);
 
@@ -28,11 +29,13 @@ const List = (props) => {
   rowCount.current = props.data.length;
   return (
     <RowCount value={rowCount}>
-      <FlashList
-        CellRendererComponent={Cell}
-        maintainVisibleContentPosition={STAY_PUT}
-        {...props}
-      />
+      <TapArea value={useTapArea(props.data, props.keyExtractor)}>
+        <FlashList
+          CellRendererComponent={Cell}
+          maintainVisibleContentPosition={STAY_PUT}
+          {...props}
+        />
+      </TapArea>
     </RowCount>
   );
 };

@@ -8,7 +8,13 @@ const TopBar = ({ title, onBack, children }) => {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-3.5 py-2" pointerEvents="box-none">
-      <RoundButton label="Back" icon="chevron-back" onPress={onBack ?? navigation.goBack} />
+      {/* Tapping Back again and again is meant, though each screen has its own. */}
+      <RoundButton
+        label="Back"
+        tapId="back"
+        icon="chevron-back"
+        onPress={onBack ?? navigation.goBack}
+      />
       <View className="flex-1" style={{ pointerEvents: "none" }}>
         {title && (
           <Text
