@@ -32,7 +32,8 @@ const storages = {};
 
 /** Each slice has its own row, so damage to one spares the rest. */
 const persisted = ([name, reducer]) => {
-  const storage = createSliceStorage(KEY_PREFIX + name, MIGRATIONS[name] ?? []);
+  const defaults = reducer(undefined, { type: "defaults" });
+  const storage = createSliceStorage(KEY_PREFIX + name, MIGRATIONS[name] ?? [], defaults);
   storages[name] = storage;
   const { version, getStoredState } = storage;
   // With a timeout, a slow read would be replaced by the defaults.

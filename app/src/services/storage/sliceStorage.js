@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { isPlainObject } from "@reduxjs/toolkit";
 import oneAtATime from "../../utils/oneAtATime";
 import { makeRoom } from "../catalogue/keepCatalogueStored";
 import { reportError } from "../crashReports";
@@ -11,6 +12,18 @@ const parseRow = (text) =>
     Object.entries(JSON.parse(text)).map(([key, json]) => [key, JSON.parse(json)]),
   );
 
+/** Whatever a row lacks, at any depth, or holds in the wrong shape, takes its default. */
+const overDefaults = (stored, defaults) => {
+  if (Array.isArray(defaults)) return Array.isArray(stored) ? stored : defaults;
+  if (!isPlainObject(defaults)) return stored === undefined ? defaults : stored;
+  if (!isPlainObject(stored)) return defaults;
+  const fields = Object.keys(defaults).map((name) => [
+    name,
+    overDefaults(stored[name], defaults[name]),
+  ]);
+  return { ...stored, ...Object.fromEntries(fields) };
+};
+
 const writeMakingRoom = async (key, text) => {
   try {
     await AsyncStorage.setItem(key, text);
@@ -21,7 +34,7 @@ const writeMakingRoom = async (key, text) => {
 };
 
 /** One slice's row. `migrations[n]` turns the state of version n + 1 into that of version n + 2. */
-const createSliceStorage = (key, migrations) => {
+const createSliceStorage = (key, migrations, defaults = {}) => {
   const version = migrations.length + 1;
   /** Set when the row may hold something that this run could not take in. */
   let lock = null;
@@ -46,7 +59,11 @@ const createSliceStorage = (key, migrations) => {
       const error = new Error(`${key} was stored by a newer version of the app`);
       throw Object.assign(error, { lockedAs: "newer" });
     }
-    return migrations.slice(storedVersion - 1).reduce((older, migrate) => migrate(older), state);
+    const due = migrations.slice(storedVersion - 1);
+    return overDefaults(
+      due.reduce((older, migrate) => migrate(older), state),
+      defaults,
+    );
   };
 
   /** Resolves once the latest state is in storage, and rejects if it cannot be put there. */

@@ -36,3 +36,15 @@ test("a damaged row gives the defaults, and can be written again", async () => {
   await slice.settle();
   expect(storage.get(KEY)).toBe(row(1, ["a"]));
 });
+
+test("what a row lacks, or holds in the wrong shape, takes its default", async () => {
+  const chosen = { towns: ["Romsey"], bedrooms: null, maxPriceGbp: 500_000 };
+  storage.set(KEY, JSON.stringify({ chosen: JSON.stringify(chosen), _persist: '{"version":1}' }));
+  const none = { towns: [], bedrooms: [], statuses: [], minPriceGbp: null, maxPriceGbp: null };
+  const slice = createSliceStorage(KEY, [], { chosen: none, names: {} });
+  expect(await slice.getStoredState()).toEqual({
+    chosen: { ...none, towns: ["Romsey"], maxPriceGbp: 500_000 },
+    names: {},
+    _persist: { version: 1 },
+  });
+});
