@@ -1,7 +1,8 @@
 import { formatPrice } from "../formats/money.js";
+import { bedroomsInFull, bedroomsRange } from "../catalogue/bedrooms.js";
 import { plotPriceLabel } from "../catalogue/plots.js";
 import { formatDay, ukDay } from "../formats/ukTime.js";
-import { countOf, dotted } from "../formats/words.js";
+import { dotted } from "../formats/words.js";
 
 const MOST_NAMED = 3;
 
@@ -17,11 +18,8 @@ const listSome = (items) => {
   return dotted(...items.slice(0, MOST_NAMED), more > 0 && `and ${more} more`);
 };
 
-const bedroomRange = ({ minBedrooms, maxBedrooms }) => {
-  if (maxBedrooms == null) return null;
-  if (minBedrooms === maxBedrooms) return countOf(maxBedrooms, "bedroom");
-  return `${minBedrooms}–${maxBedrooms} bedrooms`;
-};
+const bedroomHint = ({ minBedrooms, maxBedrooms }) =>
+  maxBedrooms == null ? null : bedroomsRange(minBedrooms, maxBedrooms);
 
 const priceHint = ({ fromPriceGbp, availableCount }) => {
   if (fromPriceGbp !== null) return `from ${formatPrice(fromPriceGbp)}`;
@@ -30,7 +28,7 @@ const priceHint = ({ fromPriceGbp, availableCount }) => {
 
 export const releaseText = (development) => ({
   title: `New development: ${development.name}`,
-  body: dotted(development.town, bedroomRange(development), priceHint(development)),
+  body: dotted(development.town, bedroomHint(development), priceHint(development)),
 });
 
 export const offerText = (development, offer, now) => {
@@ -58,7 +56,7 @@ export const savedPlotsText = (development, items) => {
   const [{ news, plot }] = items;
   return {
     title: `Plot ${plot.plotNumber} at ${development.name} ${HEADLINES[news]}`,
-    body: dotted(plot.houseTypeName, countOf(plot.bedrooms, "bedroom"), plotPriceLabel(plot)),
+    body: dotted(plot.houseTypeName, bedroomsInFull(plot.bedrooms), plotPriceLabel(plot)),
   };
 };
 

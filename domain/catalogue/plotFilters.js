@@ -1,7 +1,8 @@
 import { formatPrice, parsePrice } from "../formats/money.js";
+import { bedroomsChoice } from "./bedrooms.js";
 import { plotNumberSortKey, visiblePrice } from "./plots.js";
 import { PLOT_STATUS_LABELS } from "./plotStatus.js";
-import { countOf } from "../formats/words.js";
+import { distinctTowns, townKey } from "./towns.js";
 
 /** An empty list or a null price lets everything through. */
 export const NO_FILTERS = {
@@ -17,6 +18,22 @@ const STATUSES_BY_INTEREST = ["available", "coming_soon", "reserved", "sold"];
 const isWithinPrices = (gbp, { minPriceGbp, maxPriceGbp }) =>
   gbp !== null && gbp >= (minPriceGbp ?? 0) && gbp <= (maxPriceGbp ?? Infinity);
 
+const isSameChoice = (list, a, b) => (list === "towns" ? townKey(a) === townKey(b) : a === b);
+
+/** Whether one of the lists, such as "towns", holds that value among those `chosen`. */
+export const isChosen = (list, chosen, value) =>
+  chosen.some((other) => isSameChoice(list, other, value));
+
+/** Thousands of plots share a few spellings, so each is judged once. */
+const inTowns = (towns, townOf) => {
+  const verdicts = new Map([[undefined, false]]);
+  return (plot) => {
+    const town = townOf(plot);
+    if (!verdicts.has(town)) verdicts.set(town, isChosen("towns", towns, town));
+    return verdicts.get(town);
+  };
+};
+
 /** The plots that pass the filters, in their order. `townOf(plot)` is needed only to choose towns. */
 export const matchingPlots = (plots, filters, townOf) => {
   const { towns, bedrooms, statuses, minPriceGbp, maxPriceGbp } = filters;
@@ -25,7 +42,7 @@ export const matchingPlots = (plots, filters, townOf) => {
     bedrooms.length > 0 && ((plot) => bedrooms.includes(plot.bedrooms)),
     (minPriceGbp ?? maxPriceGbp) !== null &&
       ((plot) => isWithinPrices(visiblePrice(plot), filters)),
-    towns.length > 0 && ((plot) => towns.includes(townOf(plot))),
+    towns.length > 0 && inTowns(towns, townOf),
   ].filter(Boolean);
   return testsInForce.reduce((left, test) => left.filter(test), plots);
 };
@@ -33,8 +50,8 @@ export const matchingPlots = (plots, filters, townOf) => {
 /** Adds a value to one of the lists, or takes it out if it is there. */
 export const toggleChoice = (filters, list, value) => ({
   ...filters,
-  [list]: filters[list].includes(value)
-    ? filters[list].filter((chosen) => chosen !== value)
+  [list]: isChosen(list, filters[list], value)
+    ? filters[list].filter((chosen) => !isSameChoice(list, chosen, value))
     : [...filters[list], value],
 });
 
@@ -49,7 +66,9 @@ export const filterChoices = ({ plots, towns = [], filters = NO_FILTERS }) => {
     statuses.add(plot.status);
   }
   return {
-    towns: [...new Set([...towns, ...filters.towns])].sort(compareText),
+    towns: distinctTowns([...towns, ...filters.towns]).sort((a, b) =>
+      compareText(townKey(a), townKey(b)),
+    ),
     bedrooms: [...bedrooms].sort((a, b) => a - b),
     statuses: STATUSES_BY_INTEREST.filter((status) => statuses.has(status)),
   };
@@ -57,7 +76,7 @@ export const filterChoices = ({ plots, towns = [], filters = NO_FILTERS }) => {
 
 export const CHOICE_LABELS = {
   towns: (town) => town,
-  bedrooms: (count) => countOf(count, "bed"),
+  bedrooms: bedroomsChoice,
   statuses: (status) => PLOT_STATUS_LABELS[status],
 };
 
@@ -66,7 +85,7 @@ const PRICE_WORDS = { minPriceGbp: "From", maxPriceGbp: "Up to" };
 /** Each filter in force, as its label and the filters that remain `without` it. */
 export const activeFilters = (filters) => [
   ...Object.entries(CHOICE_LABELS).flatMap(([list, labelOf]) =>
-    filters[list].map((value) => ({
+    (list === "towns" ? distinctTowns(filters.towns) : filters[list]).map((value) => ({
       label: labelOf(value),
       without: toggleChoice(filters, list, value),
     })),
@@ -81,18 +100,23 @@ export const activeFilters = (filters) => [
 
 const UNREADABLE_PRICE = "Type a price such as 450000, £450,000 or 450k";
 
-/** Reads a typed minimum and maximum as `{range, errors}`. A bound with an error sets no limit. */
-export const readPriceRange = (typed) => {
+/**
+ * Reads a typed minimum and maximum as `{range, errors}`. What cannot be used changes nothing: it
+ * keeps its value from `before`, the range that was in force.
+ */
+export const readPriceRange = (typed, before = NO_FILTERS) => {
   const range = {};
   const errors = {};
   for (const bound of Object.keys(PRICE_WORDS)) {
     range[bound] = parsePrice(typed[bound]);
-    if (range[bound] === null && typed[bound].trim() !== "") errors[bound] = UNREADABLE_PRICE;
+    if (range[bound] !== null || typed[bound].trim() === "") continue;
+    errors[bound] = UNREADABLE_PRICE;
+    range[bound] = before[bound];
   }
   if (range.maxPriceGbp !== null && range.minPriceGbp > range.maxPriceGbp) {
     const [min, max] = [range.minPriceGbp, range.maxPriceGbp].map(formatPrice);
-    errors.maxPriceGbp = `The minimum, ${min}, is above the maximum, ${max}`;
-    range.maxPriceGbp = null;
+    errors.maxPriceGbp ??= `The minimum, ${min}, is above the maximum, ${max}`;
+    for (const bound of Object.keys(range)) range[bound] = before[bound];
   }
   return { range, errors };
 };

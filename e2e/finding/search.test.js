@@ -92,6 +92,16 @@ test("a price can be typed in any usual way, and a bad range is explained", asyn
   await seePlots(page, 7, 4);
   await see(page, "From £350,000");
   await see(page, "Up to £450,000");
+
+  // Closing on an error keeps the range from before, not the £60,000 that was typed on the way.
+  await press(page, "Filters");
+  await minimum.clear();
+  await minimum.pressSequentially("600000");
+  await see(page, "The minimum, £600,000, is above the maximum, £450,000");
+  await page.keyboard.press("Escape");
+  await seeNo(page, "Reset");
+  await see(page, "From £350,000");
+  await see(page, "Up to £450,000");
 });
 
 test("no matches offers to clear the filters, also on a small phone", async (t) => {

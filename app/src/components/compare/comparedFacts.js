@@ -1,3 +1,4 @@
+import { bedroomsFigure } from "@new-homes/domain/catalogue/bedrooms";
 import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
 import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
 import {
@@ -34,6 +35,6 @@ export const COMPARED_FACTS = [
       detail: formatSquareFeet(plot.areaM2),
     }),
   },
-  { name: "Bedrooms", of: ({ plot }) => ({ value: String(plot.bedrooms) }) },
+  { name: "Bedrooms", of: ({ plot }) => ({ value: bedroomsFigure(plot.bedrooms) }) },
   { name: "Largest room", of: describeLargestRoom },
 ];

@@ -1,3 +1,4 @@
+import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
 import { plotPriceLabel, plotTitle } from "@new-homes/domain/catalogue/plots";
 import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
@@ -31,7 +32,7 @@ const FavouriteCard = ({ plot, place, change }) => {
             <StatusPill status={plot.status} />
           </View>
           <Text variant="caption" tone="slate">
-            {dotted(place, `${plot.bedrooms} bed`)}
+            {dotted(place, bedroomsTag(plot.bedrooms))}
           </Text>
           {plot.status !== "sold" && <Text variant="price">{plotPriceLabel(plot)}</Text>}
         </View>

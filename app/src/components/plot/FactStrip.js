@@ -1,3 +1,4 @@
+import { bedroomsFigure } from "@new-homes/domain/catalogue/bedrooms";
 import { TENURE_LABELS } from "@new-homes/domain/catalogue/listingFacts";
 import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/formats/units";
 import { View } from "react-native";
@@ -18,7 +19,11 @@ const Fact = ({ icon, value, label }) => (
 
 const FactStrip = ({ plot: { bedrooms, bathrooms, areaM2 }, tenure }) => (
   <View className="flex-row flex-wrap gap-1">
-    <Fact icon="bed-outline" value={bedrooms} label={bedrooms === 1 ? "Bedroom" : "Bedrooms"} />
+    <Fact
+      icon="bed-outline"
+      value={bedroomsFigure(bedrooms)}
+      label={bedrooms === 1 ? "Bedroom" : "Bedrooms"}
+    />
     <Fact
       icon="water-outline"
       value={bathrooms}

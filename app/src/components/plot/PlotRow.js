@@ -1,3 +1,4 @@
+import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
 import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { formatSquareFeet } from "@new-homes/domain/formats/units";
 import { dotted } from "@new-homes/domain/formats/words";
@@ -29,7 +30,7 @@ const PlotRow = ({ plot, place }) => {
           )}
           <Text variant="caption" tone="slate">
             {dotted(
-              `${plot.bedrooms} bed`,
+              bedroomsTag(plot.bedrooms),
               `${plot.bathrooms} bath`,
               formatSquareFeet(plot.areaM2),
             )}

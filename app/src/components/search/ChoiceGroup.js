@@ -1,4 +1,4 @@
-import { CHOICE_LABELS } from "@new-homes/domain/catalogue/plotFilters";
+import { CHOICE_LABELS, isChosen } from "@new-homes/domain/catalogue/plotFilters";
 import { memo } from "react";
 import { View } from "react-native";
 import Chip from "../ui/Chip";
@@ -12,7 +12,7 @@ const ChoiceGroup = ({ list, choices, chosen, onToggle, ...section }) => (
         <Chip
           key={value}
           label={CHOICE_LABELS[list](value)}
-          isChosen={chosen.includes(value)}
+          isChosen={isChosen(list, chosen, value)}
           onPress={() => onToggle(list, value)}
         />
       ))}

@@ -1,3 +1,4 @@
+import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
 import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { formatSquareFeet } from "@new-homes/domain/formats/units";
 import { dotted } from "@new-homes/domain/formats/words";
@@ -32,7 +33,7 @@ const PlotCard = ({ plot }) => {
           <Text variant="strong">{plotTitle(plot)}</Text>
           <Text variant="caption" tone="slate">
             {dotted(
-              `${plot.bedrooms} bed`,
+              bedroomsTag(plot.bedrooms),
               `${plot.bathrooms} bath`,
               formatSquareFeet(plot.areaM2),
             )}

@@ -1,3 +1,4 @@
+import { bedroomsChoices } from "@new-homes/domain/catalogue/bedrooms";
 import { formatShortPrice } from "@new-homes/domain/formats/money";
 import {
   CHOICE_LABELS,
@@ -14,11 +15,6 @@ const listOptions = (filters, list, values) =>
     result: toggleChoice(filters, list, value),
   }));
 
-const bedroomsSummary = ({ bedrooms }) =>
-  bedrooms.length > 1
-    ? `${[...bedrooms].sort((a, b) => a - b).join(", ")} beds`
-    : CHOICE_LABELS.bedrooms(bedrooms[0]);
-
 const statusSummary = ({ statuses }) =>
   statuses.length > 1 ? `${statuses.length} statuses` : CHOICE_LABELS.statuses(statuses[0]);
 
@@ -32,7 +28,7 @@ export const filterMenus = (plots, filters) => {
   return [
     {
       name: "Beds",
-      summary: filters.bedrooms.length > 0 ? bedroomsSummary(filters) : null,
+      summary: filters.bedrooms.length > 0 ? bedroomsChoices(filters.bedrooms) : null,
       options: listOptions(filters, "bedrooms", bedrooms),
     },
     {

@@ -1,6 +1,6 @@
 import { formatPrice } from "@new-homes/domain/formats/money";
 import { readPriceRange } from "@new-homes/domain/catalogue/plotFilters";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 /** "450," and a maximum of "4" are both steps towards a good price, so an error waits for a pause. */
 const PAUSE_MS = 700;
@@ -16,6 +16,8 @@ const textsOf = ({ minPriceGbp, maxPriceGbp }) => ({
 const usePriceFields = (filters, setFilters) => {
   const [typed, setTyped] = useState(() => textsOf(filters));
   const [pausedAt, setPausedAt] = useState(typed);
+  // An error falls back on the range from before this field was edited, not on a half-typed price.
+  const edit = useRef(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setPausedAt(typed), PAUSE_MS);
@@ -28,8 +30,9 @@ const usePriceFields = (filters, setFilters) => {
     value: typed[bound],
     onChangeText: (text) => {
       const next = { ...typed, [bound]: text };
+      if (edit.current?.bound !== bound) edit.current = { bound, before: filters };
       setTyped(next);
-      setFilters({ ...filters, ...readPriceRange(next).range });
+      setFilters({ ...filters, ...readPriceRange(next, edit.current.before).range });
     },
   });
 
@@ -37,7 +40,10 @@ const usePriceFields = (filters, setFilters) => {
     fieldProps,
     isValid: Object.keys(errors).length === 0,
     errors: pausedAt === typed ? errors : {},
-    resetTo: (shown) => setTyped(textsOf(shown)),
+    resetTo: (shown) => {
+      edit.current = null;
+      setTyped(textsOf(shown));
+    },
   };
 };
 

@@ -1,3 +1,4 @@
+import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
 import { formatSquareMetres } from "@new-homes/domain/formats/units";
 import { countOf, dotted } from "@new-homes/domain/formats/words";
 import RecordListPage from "../../components/editor/RecordListPage";
@@ -23,7 +24,7 @@ const HouseTypesScreen = ({ development, navigation }) => {
         <RecordRow
           title={name}
           detail={dotted(
-            `${bedrooms} bed`,
+            bedroomsTag(bedrooms),
             formatSquareMetres(areaM2),
             countOf(floorPlans.length, "floor"),
           )}
