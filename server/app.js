@@ -6,6 +6,8 @@ import accounts from "./accounts/index.js";
 import { registerTokens } from "./accounts/tokens.js";
 import alerts from "./alerts/index.js";
 import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js";
+import { logSlowCommits } from "./db/slowCommits.js";
+import { keepSweeping } from "./db/sqlite/sweep.js";
 import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
@@ -79,6 +81,8 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   allowEmptyJsonBodies(app);
   for (const plugin of plugins) await app.register(plugin);
   await app.register(swagger, OPEN_API);
+  logSlowCommits(db, app.log);
+  if (!settings.databaseUrl) keepSweeping(app);
   attachCatalogue(app);
   await registerTokens(app);
   cutOffSlowBodies(app);

@@ -84,6 +84,8 @@ export const readSettings = (env = process.env, { isSample = false } = {}) => {
     mediaDir: path.join(dataDir, "media"),
     webDir: WEB_BUILD_DIR,
     databaseUrl: isSample ? null : (given.DATABASE_URL ?? null),
+    // Less than the 15 s after which the app gives up, so that it hears why.
+    databaseWaitMs: 10_000,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, "") ?? null,
     iosAppId: given.IOS_APP_ID ?? null,
     androidApp: given.ANDROID_CERT_SHA256

@@ -17,6 +17,9 @@ Settings come from the environment, and docs/running.md has them all. The main o
   TLS_CERT, TLS_KEY   PEM files, to serve HTTPS
   TRUST_PROXY         the address of a proxy that serves HTTPS instead`;
 
+// Everything that a command writes is for its own user alone.
+process.umask(0o077);
+
 const program = new Command("new-homes")
   .description("The server behind New Homes Browser.")
   .version(VERSION)

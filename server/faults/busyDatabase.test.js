@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { sql } from "kysely";
 import { updatePlot, writeCatalogue } from "../catalogue/write/index.js";
 import { openDatabase } from "../db/index.js";
+import { readTogether } from "../db/queries.js";
 import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
@@ -25,6 +26,10 @@ const whileHolding = (db, statement, work) =>
 
 const WRITE_LOCK = sql`update "catalogueState" set version = version`;
 
+/** On SQLite, a transaction that only reads takes the server's one connection for queries. */
+const whileReadsHang = ({ db }, work) =>
+  isOnPostgres ? whileHolding(db, sql`lock table "catalogueState"`, work) : readTogether(db, work);
+
 test("buyers read on while a timed release waits for another process's lock", async (t) => {
   t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
   const server = await startServer(t);
@@ -46,10 +51,8 @@ test("no ping vouches for prices while the database hangs", async (t) => {
   t.mock.timers.enable({ apis: ["setInterval"] });
   const server = await startServer(t);
   const stream = await openStream(server);
-  // On SQLite any transaction takes the server's one connection.
-  const hang = isOnPostgres ? sql`lock table "catalogueState"` : WRITE_LOCK;
 
-  await whileHolding(server.db, hang, async () => {
+  await whileReadsHang(server, async () => {
     t.mock.timers.tick(20_000);
     server.app.catalogue.broadcast("marker", 1);
     await stream.next("marker");

@@ -11,6 +11,7 @@ const CODES = {
 
 const OUTAGES = {
   disk: [507, "disk_full", "The server has no room left to save that. Try again later."],
+  readOnly: [503, "read_only", "The server cannot save anything just now. Try again later."],
   database: [503, "unavailable", "The server cannot reach its database. Try again shortly."],
 };
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { watchWritability } from "../db/writability.js";
 import { ApiError } from "../http/errors.js";
 
 const route = (summary, shape) => ({
@@ -7,12 +8,21 @@ const route = (summary, shape) => ({
 
 export default async function serviceRoutes(app) {
   const { isSample, smtpUrl, supportContact } = app.settings;
+  const findRefusal = watchWritability(app.db);
 
-  app.get("/health", route("200 while the server can answer", { status: z.literal("ok") }), () =>
-    app.catalogue.current().then(
-      () => ({ status: "ok" }),
-      () => Promise.reject(new ApiError(503, "unavailable", "The database cannot be reached.")),
-    ),
+  app.get(
+    "/health",
+    route("200 while the database answers and takes writes", { status: z.literal("ok") }),
+    async () => {
+      await app.catalogue
+        .current()
+        .catch(() =>
+          Promise.reject(new ApiError(503, "unavailable", "The database cannot be reached.")),
+        );
+      const refusal = await findRefusal();
+      if (refusal) throw refusal;
+      return { status: "ok" };
+    },
   );
 
   app.get(

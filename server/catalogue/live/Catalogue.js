@@ -19,7 +19,7 @@ export class Catalogue {
   streams = new Streams();
   #db;
   #log;
-  #databaseUrl;
+  #settings;
   #reader;
   #mirror = null;
   #writeListeners = [];
@@ -36,8 +36,8 @@ export class Catalogue {
   constructor({ db, log, settings }) {
     this.#db = db;
     this.#log = log;
-    this.#databaseUrl = settings.databaseUrl;
-    this.#reader = openReader(db, this.#databaseUrl);
+    this.#settings = settings;
+    this.#reader = openReader(db, settings);
   }
 
   /** The mirror, checked against the database after this call was made, so it is never stale. */
@@ -78,8 +78,8 @@ export class Catalogue {
         PING_EVERY_MS,
       ),
     ];
-    if (!this.#databaseUrl) return;
-    this.#stopListening = await listenForWakeUps(this.#databaseUrl, () => this.#look(), this.#log);
+    if (!this.#settings.databaseUrl) return;
+    this.#stopListening = await listenForWakeUps(this.#settings, () => this.#look(), this.#log);
   }
 
   async stop() {

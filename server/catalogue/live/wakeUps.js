@@ -1,6 +1,5 @@
 import { sql } from "kysely";
-import pg from "pg";
-import { CONNECTION_OPTIONS, isPostgres } from "../../db/postgres.js";
+import { connectionOptions, ImpatientClient, isPostgres } from "../../db/postgres.js";
 
 const CHANNEL = "catalogue";
 const RECONNECT_MS = 1000;
@@ -11,13 +10,13 @@ export const wakeOtherInstances = async (trx) => {
 };
 
 /** Calls `wake` after any instance commits, until the returned function is called. */
-export const listenForWakeUps = async (connectionString, wake, log) => {
+export const listenForWakeUps = async ({ databaseUrl, databaseWaitMs }, wake, log) => {
   let client, retry;
   let isStopped = false;
   const warn = ({ message }) => log.warn({ reason: message }, "not listening for other instances");
 
   const connect = () => {
-    client = new pg.Client({ connectionString, ...CONNECTION_OPTIONS });
+    client = new ImpatientClient(connectionOptions(databaseUrl, databaseWaitMs));
     client.on("notification", wake).on("error", warn);
     client.once("end", () => {
       if (!isStopped) retry = setTimeout(connect, RECONNECT_MS);
