@@ -11,6 +11,7 @@ import { pictureAtSize } from "../../domain/pictures.js";
 import { MAX_PICTURE_BYTES, MAX_VIDEO_BYTES } from "../../domain/uploads.js";
 import { startServer } from "../test/server.js";
 import { fileForm } from "../test/builders/uploads.js";
+import { makeVideo } from "../test/builders/videos.js";
 
 const picture = (width, height, background = "green") =>
   sharp({ create: { width, height, channels: 4, background } });
@@ -83,15 +84,18 @@ test("print, greyscale and 16-bit pictures keep their colours", async (t) => {
 });
 
 test("a video may exceed a picture's limit, and is served in ranges and cached", async (t) => {
-  const { server, upload } = await setUp(t);
-  const size = MAX_PICTURE_BYTES + 1;
-  const { body } = await upload(mp4(size), "../../tour.html");
+  const { server, upload, download } = await setUp(t);
+  const video = await makeVideo({ frames: 11, frameBytes: MAX_PICTURE_BYTES / 10 });
+  const { body } = await upload(video, "../../tour.html");
   assert.match(body.url, /^\/media\/[\da-f-]{36}\/video\.mp4$/);
+  const stored = await download(body.url);
+  assert.ok(stored.length > MAX_PICTURE_BYTES);
+  assert.ok(stored.indexOf("moov") < stored.indexOf("mdat"), "the index is not first");
 
-  const response = await fetch(server.origin + body.url, { headers: { range: "bytes=4-11" } });
+  const response = await fetch(server.origin + body.url, { headers: { range: "bytes=4-7" } });
   assert.equal(response.status, 206);
-  assert.equal(await response.text(), "ftypmp42");
-  assert.equal(response.headers.get("content-range"), `bytes 4-11/${size}`);
+  assert.equal(await response.text(), "ftyp");
+  assert.equal(response.headers.get("content-range"), `bytes 4-7/${stored.length}`);
   assert.equal(response.headers.get("content-type"), "video/mp4");
   assert.equal(response.headers.get("cache-control"), "public, max-age=31536000, immutable");
 });
@@ -107,6 +111,7 @@ test("anything else is refused with the reason, and leaves no file", async (t) =
   const { upload, filesLeft } = await setUp(t);
   const photo = await picture(800, 800).jpeg({ quality: 100 }).toBuffer();
   const huge = await picture(11_000, 11_000).jpeg({ optimiseCoding: false }).toBuffer();
+  const [video, webm] = [await makeVideo(), await makeVideo({ format: "webm" })];
   const refusals = [
     ["<html><script>alert(1)</script>", 415, /not a picture or a video/],
     ['<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>', 415, /not a picture/],
@@ -115,6 +120,10 @@ test("anything else is refused with the reason, and leaves no file", async (t) =
     ["", 400, /empty/],
     [photo.subarray(0, photo.length / 2), 400, /damaged or incomplete/],
     [Buffer.concat([photo], MAX_PICTURE_BYTES + 1), 413, /up to 40 MB/],
+    [mp4(5000), 400, /video is damaged or incomplete/],
+    [video.subarray(0, video.length / 2), 400, /incomplete/],
+    [webm.subarray(0, webm.length / 2), 400, /incomplete/],
+    [Buffer.from(video.toString("latin1").replace("vp08", "mp4v"), "latin1"), 415, /H\.264/],
     [huge, 413, /up to 120 megapixels/],
   ];
   for (const [content, status, reason] of refusals) {

@@ -2,6 +2,8 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import { PICTURE_SIZES } from "../../domain/pictures.js";
+import { MAX_PICTURE_PIXELS } from "../../domain/uploads.js";
+import { tooLarge } from "../http/errors.js";
 import { inNewMediaFolder } from "./mediaFolder.js";
 
 // Each picture is read once, so sharp's cache would only hold memory and open files.
@@ -13,10 +15,14 @@ const QUALITY = { list: 80, screen: 86, zoom: 90 };
 const within = (side) => ({ width: side, height: side, fit: "inside", withoutEnlargement: true });
 
 /**
- * Stores a picture (a buffer or a path) upright and in every size, and resolves to the address of
- * its `screen` copy. The copies are made from bare pixels, so no GPS position or other tag survives.
+ * Writes a picture (a buffer or a path) to `folder`, upright and in every size, and resolves to the
+ * name of its `screen` copy. The copies are made from bare pixels, so no tag survives, GPS included.
  */
-export async function savePicture(mediaDir, picture) {
+export async function writePicture(folder, picture) {
+  const { width, height } = await sharp(picture, { limitInputPixels: false }).metadata();
+  if (width * height > MAX_PICTURE_PIXELS) {
+    throw tooLarge(`A picture can be up to ${MAX_PICTURE_PIXELS / 1e6} megapixels.`);
+  }
   // Some phones write JPEGs that raise a harmless warning, which sharp refuses by default.
   const { data, info } = await sharp(picture, { autoOrient: true, failOn: "error" })
     .resize(within(PICTURE_SIZES.zoom))
@@ -39,10 +45,12 @@ export async function savePicture(mediaDir, picture) {
   ]);
   const copies = { list, screen, zoom: zoom ?? screen };
 
-  return inNewMediaFolder(mediaDir, async (folder) => {
-    for (const [size, bytes] of Object.entries(copies)) {
-      await writeFile(join(folder, `${size}.webp`), bytes, { flush: true });
-    }
-    return "screen.webp";
-  });
+  for (const [size, bytes] of Object.entries(copies)) {
+    await writeFile(join(folder, `${size}.webp`), bytes, { flush: true });
+  }
+  return "screen.webp";
 }
+
+/** Stores a picture that we made ourselves, and resolves to its address. */
+export const savePicture = (mediaDir, picture) =>
+  inNewMediaFolder(mediaDir, (folder) => writePicture(folder, picture));

@@ -4,39 +4,25 @@ import { pictureAtSize } from "../../domain/pictures.js";
 import { makePicture } from "../test/builders/pictures.js";
 import { startServer } from "../test/server.js";
 import { fileForm } from "../test/builders/uploads.js";
+import { makeVideo } from "../test/builders/videos.js";
 
 const POSITION = "+51.0632-001.3080/";
 
-const box = (type, ...parts) => {
-  const bytes = Buffer.concat([`    ${type}`, ...parts].map((part) => Buffer.from(part, "latin1")));
-  bytes.writeUInt32BE(bytes.length);
-  return bytes;
-};
+for (const format of ["mp4", "mov", "webm"]) {
+  test(`a video loses its position and keeps every frame, as ${format}`, async (t) => {
+    const server = await startServer(t);
+    const editor = await server.make.editor();
+    const video = await makeVideo({ format, frames: 10, frameBytes: 1000, position: POSITION });
+    assert.ok(video.includes(POSITION));
 
-const MP4 = box("ftyp", "mp42\0\0\0\0mp42isom");
+    const { body } = await editor.post("/editor/media", fileForm(video));
 
-test("a video loses its position, and every frame stays where it was", async (t) => {
-  const server = await startServer(t);
-  const editor = await server.make.editor();
-  const frames = "\0\0\0\x01mdat\0\0\0\0\0\0\0\x1cmeta in film";
-  const video = (tag) =>
-    Buffer.concat([
-      MP4,
-      Buffer.from(frames, "latin1"),
-      box("moov", tag("udta"), box("trak", box("tkhd", "size"), tag("udta")), tag("meta")),
-    ]);
-  const located = box("©xyz", POSITION);
-
-  const { body } = await editor.post(
-    "/editor/media",
-    fileForm(video((type) => box(type, located))),
-  );
-
-  assert.deepEqual(
-    Buffer.from(await (await fetch(server.origin + body.url)).arrayBuffer()),
-    video(() => box("free", Buffer.alloc(located.length))),
-  );
-});
+    assert.ok(body.url.endsWith(`/video.${format}`));
+    const stored = Buffer.from(await (await fetch(server.origin + body.url)).arrayBuffer());
+    assert.equal(stored.includes(POSITION), false);
+    assert.equal(stored.toString("latin1").match(/(frame){200}/g).length, 10);
+  });
+}
 
 test("deleting a picture takes its file off the server, once nothing else shows it", async (t) => {
   const server = await startServer(t);

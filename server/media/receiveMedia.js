@@ -2,14 +2,11 @@ import { randomUUID } from "node:crypto";
 import { statSync } from "node:fs";
 import { mkdir, open, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import sharp from "sharp";
-import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, MAX_VIDEO_BYTES } from "../../domain/uploads.js";
-import { invalid, tooLarge } from "../http/errors.js";
+import { MAX_PICTURE_BYTES, MAX_VIDEO_BYTES } from "../../domain/uploads.js";
 import { overLimit, readUpload } from "../http/upload.js";
+import { convert } from "./convert.js";
+import { inNewMediaFolder } from "./mediaFolder.js";
 import { judgeType, SIGNATURE_BYTES } from "./mediaTypes.js";
-import { savePicture } from "./pictureStore.js";
-import { saveVideo } from "./videoStore.js";
-import { eraseVideoTags } from "./videoTags.js";
 
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 /** More than any multipart form adds to its file. */
@@ -37,7 +34,8 @@ async function spool(request, path) {
   const checkSize = (sizeSoFar) => {
     const size = type ? Math.max(sizeSoFar, leastSize) : sizeSoFar;
     if (size > MAX_VIDEO_BYTES) throw overLimit("A video", MAX_VIDEO_BYTES);
-    if (size > MAX_PICTURE_BYTES && !type.isVideo) throw overLimit("A picture", MAX_PICTURE_BYTES);
+    if (size > MAX_PICTURE_BYTES && type.kind === "picture")
+      throw overLimit("A picture", MAX_PICTURE_BYTES);
   };
   async function* judged() {
     let head = Buffer.alloc(0);
@@ -57,28 +55,12 @@ async function spool(request, path) {
   return type;
 }
 
-async function storePicture(mediaDir, path) {
-  try {
-    const { width, height } = await sharp(path, { limitInputPixels: false }).metadata();
-    if (width * height <= MAX_PICTURE_PIXELS) return await savePicture(mediaDir, path);
-  } catch (error) {
-    // A failed system call is our disk's fault; anything else is the decoder's verdict.
-    if (error.syscall) throw error;
-    throw invalid({
-      file: "The picture is damaged or incomplete. Save it again, or choose another.",
-    });
-  }
-  throw tooLarge(`A picture can be up to ${MAX_PICTURE_PIXELS / 1e6} megapixels.`);
-}
-
 /** Stores a request's picture or video, and resolves to its address. A refusal leaves no file. */
 export async function receiveMedia(request, settings) {
   const path = join(incomingDir(settings), randomUUID());
   try {
-    const { isVideo, extension } = await spool(request, path);
-    if (!isVideo) return await storePicture(settings.mediaDir, path);
-    if (extension !== "webm") await eraseVideoTags(path);
-    return await saveVideo(settings.mediaDir, path, extension);
+    const type = await spool(request, path);
+    return await inNewMediaFolder(settings.mediaDir, (folder) => convert(folder, path, type));
   } finally {
     await rm(path, { force: true });
   }
