@@ -6,7 +6,7 @@ import { placesAround } from "../../domain/nearby.js";
 import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { DARTMOOR, loadPlaces, placeAt } from "../test/builders/places.js";
 import { startServer } from "../test/server.js";
-import { placesInReach, replaceLists } from "./placeStore.js";
+import { placesInReach, replaceLists, toPlaceRow } from "./placeStore.js";
 
 async function setUp(t, places, position = DARTMOOR) {
   const server = await startServer(t);
@@ -75,11 +75,9 @@ test("a lookup is kept for 30 days, or until an import or a move", async (t) => 
 
 test("an import that fails while storing leaves the old places", async (t) => {
   const { server, listed } = await setUp(t, [placeAt(100, "shop", "Old")]);
-  const lists = [
-    { id: "test", credit: null, places: [placeAt(1, "shop", "New")] },
-    { id: "broken", credit: null, places: [placeAt(1, "shop", null)] },
-  ];
-  await assert.rejects(replaceLists(server.db, lists), /null/i);
+  const lists = [{ id: "test", credit: null, categories: ["shop"] }];
+  const batches = ["New", null].map((name) => [toPlaceRow("test", placeAt(1, "shop", name))]);
+  await assert.rejects(replaceLists(server.db, lists, batches), /null/i);
   assert.deepEqual(await listed(), ["Old 100"]);
 });
 

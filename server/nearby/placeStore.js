@@ -7,9 +7,8 @@ const METRES_PER_DEGREE = 111_000;
 
 export const PLACE_FIELDS = ["category", "kind", "name", "lat", "lng"];
 
-async function replaceList(trx, { id, credit, places }) {
-  const categories = [...new Set(places.map((place) => place.category))].join();
-  const fields = { credit, categories, revision: randomUUID() };
+async function emptyList(trx, { id, credit, categories }) {
+  const fields = { credit, categories: [...categories].join(), revision: randomUUID() };
   // Written first, so that two imports of one list take turns.
   await trx
     .insertInto("placeLists")
@@ -17,20 +16,28 @@ async function replaceList(trx, { id, credit, places }) {
     .onConflict((conflict) => conflict.column("id").doUpdateSet(fields))
     .execute();
   await trx.deleteFrom("places").where("listId", "=", id).execute();
-  const rows = places.map(({ category, kind = null, name, lat, lng }) => {
-    return { listId: id, category, kind, name, lat, lng };
-  });
-  await insertAll(trx, "places", rows);
 }
 
-/** Stores each `{id, credit, places}` in place of the list with that id: all of them, or none. */
-export const replaceLists = (db, lists, { removeOthers = false } = {}) =>
+export const toPlaceRow = (listId, { category, kind = null, name, lat, lng }) => {
+  return { listId, category, kind, name, lat, lng };
+};
+
+/**
+ * Stores each `{id, credit, categories}` in place of the list with that id: all of them, or none.
+ * `batches` yields their rows, a few at a time.
+ */
+export const replaceLists = (db, lists, batches, { removeOthers = false } = {}) =>
   db.transaction().execute(async (trx) => {
     if (removeOthers) await trx.deleteFrom("placeLists").execute();
-    for (const list of lists) await replaceList(trx, list);
+    for (const list of lists) await emptyList(trx, list);
+    for await (const rows of batches) await insertAll(trx, "places", rows);
   });
 
-export const replacePlaces = (db, source, places) => replaceLists(db, [{ ...source, places }]);
+export function replacePlaces(db, source, places) {
+  const categories = new Set(places.map((place) => place.category));
+  const rows = places.map((place) => toPlaceRow(source.id, place));
+  return replaceLists(db, [{ ...source, categories }], [rows]);
+}
 
 export async function loadedLists(db) {
   const lists = await db.selectFrom("placeLists").selectAll().orderBy("id").execute();

@@ -123,6 +123,7 @@ test("a file that could be misread is refused with the cause", async () => {
     "Plot,Status,Was price\n1,sold,3": /not clear whether "Was price"/,
     "Plot,Price (£000s)\n1,450": /whole pounds/,
     'Plot,Price\n1,450000\n2,"450000\n3,450000': /Row 3 has a quotation mark/,
+    [`Plot,Price\n1${",".repeat(1_000_000)}1`]: /Row 2 .* far too long/,
   };
   for (const [content, cause] of Object.entries(causes))
     await assert.rejects(rowsOf(content), cause);

@@ -1,9 +1,13 @@
-import { text } from "node:stream/consumers";
+import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import TextDecoderStream from "autodetect-decoder-stream";
-import { CsvError, parse } from "csv-parse/sync";
+import { CsvError, parse as parseStream } from "csv-parse";
+import { parse } from "csv-parse/sync";
+import { peek } from "./peek.js";
 import { UnreadableFileError } from "./UnreadableFileError.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
+const BETWEEN_CELLS = new Set(Buffer.from(`${SEPARATORS.join("")}\r\n `));
 
 const FORGIVING = {
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -12,47 +16,52 @@ const FORGIVING = {
   ltrim: true,
 };
 
-const TOP_BYTES = 2 ** 18;
-
-/** The decoder needs thirty times the memory of what it examines, and downloads reach 100 MB. */
-const EXAMINED_BYTES = 2 ** 23;
-
-/** The default is what Excel on Windows saves. */
-function decode(bytes, defaultEncoding = "windows-1252") {
-  const decoder = new TextDecoderStream({ defaultEncoding, minConfidence: 0.96 });
-  decoder.write(bytes.subarray(0, EXAMINED_BYTES));
-  return text(decoder.end(bytes.subarray(EXAMINED_BYTES)));
-}
+/** The parser is given this much at a time. No row of a real list is as long. */
+const PIECE_BYTES = 2 ** 18;
 
 /** Excel saves every row that was ever formatted, which can be a million empty ones. */
-function withoutEmptyEnd(content) {
-  let end = content.length;
-  while (end > 0 && ",;\t|\r\n ".includes(content[end - 1])) end -= 1;
-  return content.slice(0, end);
+async function* withoutEmptyEnd(blocks) {
+  let last = Buffer.alloc(0);
+  for await (const block of blocks) {
+    yield last;
+    last = block;
+  }
+  yield last.subarray(0, last.findLastIndex((byte) => !BETWEEN_CELLS.has(byte)) + 1);
+}
+
+async function forEachRow(blocks, delimiter, visit) {
+  let index = 0;
+  const unending = () =>
+    new UnreadableFileError(
+      `Row ${index + 1} has a quotation mark that is never closed, or is far too long.`,
+    );
+  // The parser holds a row until it ends, so one that never does would fill the memory.
+  async function* pieces() {
+    for await (const bytes of withoutEmptyEnd(blocks)) {
+      for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+        const [piece, indexBefore] = [bytes.subarray(at, at + PIECE_BYTES), index];
+        yield piece;
+        if (piece.length === PIECE_BYTES && index === indexBefore) throw unending();
+      }
+    }
+  }
+  const on_record = (cells) => void visit(cells, index++);
+  try {
+    await pipeline(pieces, parseStream({ ...FORGIVING, delimiter, on_record }).resume());
+  } catch (error) {
+    throw error instanceof CsvError ? unending() : error;
+  }
 }
 
 /** A CSV file as one candidate sheet for each separator: the one with a heading is the right one. */
-export async function csvSheets(bytes) {
-  const top = await decode(bytes.subarray(0, TOP_BYTES));
+export async function csvSheets(blocks) {
+  const asUtf8 = Readable.from(blocks).compose(new TextDecoderStream());
+  const { first, all } = await peek(asUtf8);
+  const top = first.subarray(0, PIECE_BYTES);
   return SEPARATORS.map((delimiter) => ({
     // Under the wrong separator a quote can seem to be left open, which is no fault of the file.
     topRows: (count) =>
       parse(top, { ...FORGIVING, delimiter, to: count, skip_records_with_error: true }),
-    async forEachRow(visit, usualEncoding) {
-      const content = withoutEmptyEnd(await decode(bytes, usualEncoding));
-      let index = 0;
-      try {
-        parse(content, {
-          ...FORGIVING,
-          delimiter,
-          on_record: (cells) => void visit(cells, index++),
-        });
-      } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        throw new UnreadableFileError(
-          `Row ${index + 1} has a quotation mark that is never closed.`,
-        );
-      }
-    },
+    forEachRow: (visit) => forEachRow(all, delimiter, visit),
   }));
 }

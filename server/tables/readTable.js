@@ -1,6 +1,8 @@
+import { Readable } from "node:stream";
 import { fileTypeFromBuffer } from "file-type";
 import { formatNumber } from "../../domain/formats/money.js";
 import { csvSheets } from "./csv.js";
+import { peek } from "./peek.js";
 import { UnreadableFileError } from "./UnreadableFileError.js";
 import { workbookSheets } from "./workbook.js";
 
@@ -18,11 +20,12 @@ const tidy = (cell) =>
     .trim()
     .normalize();
 
-async function sheetsOf(bytes, maxUnpackedBytes) {
+async function sheetsOf(source, maxUnpackedBytes) {
+  const { first, all: blocks } = await peek(Readable.from(source));
   // Text has no signature, but UTF-16's byte-order mark passes for that of an MPEG audio frame.
-  const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};
-  if (ext === undefined || ext === "mp1") return csvSheets(bytes);
-  if (["xlsx", "xlsm", "zip"].includes(ext)) return workbookSheets(bytes, maxUnpackedBytes);
+  const { ext } = (await fileTypeFromBuffer(first)) ?? {};
+  if (ext === undefined || ext === "mp1") return csvSheets(blocks);
+  if (["xlsx", "xlsm", "zip"].includes(ext)) return workbookSheets(blocks, maxUnpackedBytes);
   const what = ext === "cfb" ? "an old or password-protected Office file" : `a .${ext} file`;
   throw new UnreadableFileError(`This is ${what}. Save the list as CSV or XLSX.`, {
     isWrongType: true,
@@ -39,15 +42,15 @@ function findHeading(sheet, readHeading) {
 }
 
 /**
- * Finds the table in a CSV file or a workbook: under the first row for which `readHeading(titles)`
- * returns something. Resolves to null if there is none.
+ * Finds the table in a CSV file or a workbook, given as bytes or a stream: under the first row for
+ * which `readHeading(titles)` returns something. Resolves to null if there is none.
  *
- * `forEachRow(visit, usualEncoding?)` visits each row that holds anything, bar repeats of the
+ * `forEachRow(visit)`, called once, visits each row that holds anything, bar repeats of the
  * heading. `row` is the number that a spreadsheet shows, and `overflows` marks a row with cells
  * beyond the heading's last.
  */
-export async function readTable(bytes, { readHeading, maxUnpackedBytes, lastRow }) {
-  const sheets = await sheetsOf(bytes, maxUnpackedBytes);
+export async function readTable(source, { readHeading, maxUnpackedBytes, lastRow }) {
+  const sheets = await sheetsOf(source, maxUnpackedBytes);
   const found = sheets.flatMap((sheet) => findHeading(sheet, readHeading));
   if (found.length === 0) return null;
 
@@ -59,7 +62,7 @@ export async function readTable(bytes, { readHeading, maxUnpackedBytes, lastRow 
     );
   }
 
-  const forEachRow = async (visit, usualEncoding) =>
+  const forEachRow = async (visit) =>
     sheet.forEachRow((rawCells, index) => {
       if (index >= lastRow) {
         const message = `The list must end by row ${formatNumber(lastRow)}, counting empty rows.`;
@@ -69,6 +72,6 @@ export async function readTable(bytes, { readHeading, maxUnpackedBytes, lastRow 
       const cells = rawCells.map(tidy);
       if (!cells.some(Boolean) || titles.every((title, at) => title === (cells[at] ?? ""))) return;
       visit({ row: index + 1, cells, overflows: cells.slice(titles.length).some(Boolean) });
-    }, usualEncoding);
+    });
   return { heading, forEachRow };
 }

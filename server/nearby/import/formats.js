@@ -22,7 +22,6 @@ const SCHOOL_PHASES = new Map([
 
 const schools = {
   name: "Get Information About Schools",
-  encoding: "windows-1252",
   needs: ["EstablishmentName", "EstablishmentStatus (name)"],
   positionHint: 'Download "Establishment fields" (edubasealldata), which has Easting and Northing.',
   source: () => ({ id: "gias", credit: `Department for Education. ${OPEN_GOVERNMENT_LICENCE}` }),
@@ -50,7 +49,6 @@ const STOP_TYPES = new Map([
 
 const stops = {
   name: "NaPTAN",
-  encoding: "utf8",
   needs: ["ATCOCode", "CommonName", "StopType"],
   // NaPTAN is also published area by area, and Dorset's file must not replace Hampshire's.
   source: (cell) => ({

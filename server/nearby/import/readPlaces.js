@@ -5,6 +5,9 @@ import { FORMATS } from "./formats.js";
 import { readPosition } from "./position.js";
 
 export const MAX_PLACES_BYTES = 300 * 2 ** 20;
+/** A workbook is read whole, at many times its unpacked size. A CSV file is not. */
+const MAX_WORKBOOK_BYTES = 25 * 2 ** 20;
+const LONGEST_NAME = 200;
 const LAST_ROW = 2_000_000;
 const PROGRESS_EVERY_ROWS = 25_000;
 
@@ -37,6 +40,7 @@ function readPlace(cell, { format, position }) {
   const { leftOut, category, kind = null, name } = format.read(cell);
   if (leftOut) return { leftOut };
   if (!name) return { fault: "no name" };
+  if (name.length > LONGEST_NAME) return { fault: `a name of over ${LONGEST_NAME} characters` };
   const texts = position.map(([field, title]) => [field, title ? cell(title) : ""]);
   return { category, kind, name, ...readPosition(Object.fromEntries(texts)) };
 }
@@ -49,13 +53,13 @@ export const describeSkipped = (skipped) =>
   });
 
 /**
- * Reads a file of places in any known format. Resolves to the format's name, the `lists` that the
- * file holds (`{id, credit, places}`), their `placeCount`, and the `skipped` row numbers by reason.
+ * Reads a file of places in any known format, and calls `keep({id, credit}, place)` for each with
+ * its list. Resolves to the format's name, the `placeCount`, and the `skipped` row numbers by reason.
  */
-export async function readPlaces(bytes, { fileName, credit = null, onProgress }) {
-  const table = await readTable(bytes, {
+export async function readPlaces(source, { fileName, credit = null, keep, onProgress }) {
+  const table = await readTable(source, {
     readHeading,
-    maxUnpackedBytes: MAX_PLACES_BYTES,
+    maxUnpackedBytes: MAX_WORKBOOK_BYTES,
     lastRow: LAST_ROW,
   });
   if (!table) {
@@ -66,9 +70,8 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
   }
 
   const { format, indexOf } = table.heading;
-  const lists = new Map();
   const skipped = new Map();
-  let faultCount = 0;
+  let [placeCount, faultCount] = [0, 0];
   const takeRow = ({ row, cells, overflows }) => {
     if (row % PROGRESS_EVERY_ROWS === 0) onProgress?.(row);
     const cell = (title) => cells[indexOf(title)] ?? "";
@@ -82,17 +85,15 @@ export async function readPlaces(bytes, { fileName, credit = null, onProgress })
       skipped.get(reason).push(row);
       return;
     }
-    const source = format.source(cell, { fileName, credit });
-    if (!lists.has(source.id)) lists.set(source.id, { ...source, places: [] });
-    lists.get(source.id).places.push(place);
+    placeCount += 1;
+    keep(format.source(cell, { fileName, credit }), place);
   };
-  await table.forEachRow(takeRow, format.encoding);
+  await table.forEachRow(takeRow);
 
   // A garbled file must not replace a good list with the few rows that survived.
-  const placeCount = [...lists.values()].reduce((sum, list) => sum + list.places.length, 0);
   if (placeCount === 0 || faultCount > placeCount) {
     const verdict = placeCount ? "Most rows cannot be read." : "The file holds no usable places.";
     throw new UnreadableFileError([verdict, ...describeSkipped(skipped)].join("\n  "));
   }
-  return { formatName: format.name, lists: [...lists.values()], placeCount, skipped };
+  return { formatName: format.name, placeCount, skipped };
 }

@@ -3,8 +3,13 @@ import { test } from "node:test";
 import { distanceBetween } from "../../../domain/formats/distance.js";
 import { describeSkipped, readPlaces } from "./readPlaces.js";
 
-const read = (lines, encoding = "utf8") =>
-  readPlaces(Buffer.from(lines.join("\r\n"), encoding), { fileName: "Places.csv" });
+async function read(lines, encoding = "utf8") {
+  const lists = {};
+  const keep = (list, place) => (lists[list.id] ??= { ...list, places: [] }).places.push(place);
+  const source = Buffer.from(lines.join("\r\n"), encoding);
+  const result = await readPlaces(source, { fileName: "Places.csv", keep });
+  return { ...result, lists: Object.values(lists) };
+}
 
 const namesAndKinds = ({ lists }) =>
   lists.flatMap((list) => list.places.map(({ name, kind }) => [name, kind]));
@@ -96,6 +101,7 @@ test("a faulty row is skipped with its cause, and a mostly faulty file is refuse
     "shop,A,51.06,": "unreadable position",
     "shop,A,,,547.372,179.055": "unreadable position",
     "shop,,51.06,-1.3": "no name",
+    [`shop,${"A".repeat(201)},51.06,-1.3`]: "a name of over 200 characters",
     "shop,A,B,51.06,-1.3,1,2": "more cells than headings",
   };
   for (const [row, cause] of Object.entries(faults)) {
