@@ -11,8 +11,13 @@ export const plotPriceLabel = (plot) => {
 
 export const plotTitle = (plot) => `Plot ${plot.plotNumber} · ${plot.houseTypeName}`;
 
+const PLOT_WORDS = /^(?:plot(?![a-z])[\s.:-]*(?:(?:no|number)(?![a-z])[\s.:]*)?|#\s*)+/i;
+
+/** Screens put "Plot" before a number, so "Plot 7", "Plot no. 7" and "#7" are all kept as "7". */
+export const barePlotNumber = (typed) => typed.trim().replace(PLOT_WORDS, "");
+
 /** "12a" and "12A" are the same plot. */
-export const plotNumberKey = (plotNumber) => plotNumber.trim().toLowerCase();
+export const plotNumberKey = (plotNumber) => barePlotNumber(plotNumber).toLowerCase();
 
 /** Sorts as people count: 2, 12, 12A, 100. Hermes's collator is too slow for whole catalogues. */
 export const plotNumberSortKey = (plotNumber) =>
@@ -22,10 +27,6 @@ export const comparePlotNumbers = (a, b) => {
   const [keyA, keyB] = [plotNumberSortKey(a), plotNumberSortKey(b)];
   return Number(keyA > keyB) - Number(keyA < keyB);
 };
-
-/** A change of over 20% is more often a slip than a decision, so editors confirm it. */
-export const isBigPriceChange = (fromGbp, toGbp) =>
-  Boolean(fromGbp && toGbp) && Math.abs(toGbp - fromGbp) * 5 > fromGbp;
 
 /** What a screen reader says when a plot changes in front of it. */
 export const speakPlotChange = (plot) => {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { emailForm } from "./text.js";
 
 export const SHORTEST_PASSWORD = 8;
 const LONGEST_PASSWORD = 200;
@@ -9,11 +10,7 @@ export const emailAddress = z
   .toLowerCase()
   .min(1, "Enter your e-mail address.")
   .max(254, "That e-mail address is too long.")
-  // The browsers' own rule: zod's default refuses real addresses such as "r&d@example.com".
-  .pipe(
-    z.email({ pattern: z.regexes.html5Email, error: "Enter an address like name@example.com." }),
-  )
-  .refine((address) => /@.+\./.test(address), "Enter an address like name@example.com.");
+  .pipe(emailForm);
 
 const typedPassword = z
   .string("Enter your password.")

@@ -1,9 +1,12 @@
 import { z } from "zod";
 import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../catalogue/listingFacts.js";
 import { formatNumber } from "../formats/money.js";
+import { barePlotNumber } from "../catalogue/plots.js";
 import { PLOT_STATUSES } from "../catalogue/plotStatus.js";
+import { isInUk, isSwapped } from "../catalogue/position.js";
+import { LOWEST_PRICE_GBP } from "../catalogue/prices.js";
 import { toUkE164 } from "../formats/ukPhone.js";
-import { id, optionalText, text } from "./text.js";
+import { emailForm, id, optionalText, text } from "./text.js";
 
 export const MEDIA_KINDS = ["tour_panorama", "tour_web", "video", "image"];
 
@@ -13,7 +16,7 @@ const number = (label, min, max) =>
   within(z.number, `${label} must be a number from ${min} to ${max}.`, min, max);
 
 const wholeNumber = (label, min, max) => {
-  const message = `${label} must be a whole number from ${min} to ${formatNumber(max)}.`;
+  const message = `${label} must be a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
   return within(z.int, message, min, max);
 };
 
@@ -54,7 +57,24 @@ const listingFacts = {
 const unlessSavedSince = { expectedUpdatedAt: instant("expectedUpdatedAt").optional() };
 const changesTo = (schema) => schema.partial().extend(unlessSavedSince);
 
-export const developmentSchema = z.object({
+export const deletionSchema = z.object(unlessSavedSince);
+
+// A rule between two fields also has to hold when only one of them is changed, so each is a
+// function of the whole record that gives `{field: message}`, or null when all is well.
+const obeying = (findProblem) => (record, context) => {
+  for (const [field, message] of Object.entries(findProblem(record) ?? {})) {
+    context.addIssue({ code: "custom", path: [field], message });
+  }
+};
+
+export const findPositionProblem = (position) => {
+  if (isInUk(position)) return null;
+  if (isSwapped(position)) return { lat: "Latitude and longitude are the wrong way round." };
+  const message = "That position is outside the UK.";
+  return { lat: message, lng: message };
+};
+
+const developmentFields = z.object({
   name: text("Name", { max: 120 }),
   town: text("Town", { max: 80 }),
   county: text("County", { max: 80 }),
@@ -67,9 +87,11 @@ export const developmentSchema = z.object({
   ...listingFacts,
 });
 
+export const developmentSchema = developmentFields.superRefine(obeying(findPositionProblem));
+
 export const releaseTimeSchema = z.object({ publishAt: instant("The release time") });
 
-export const developmentChangesSchema = changesTo(developmentSchema).extend({
+export const developmentChangesSchema = changesTo(developmentFields).extend({
   status: z
     .enum(["draft", "published", "archived"], "Choose draft, published or archived.")
     .optional(),
@@ -81,7 +103,7 @@ export const salesSuiteSchema = z.object({
   phone: text("Phone", { max: 40 })
     .transform(toUkE164)
     .pipe(z.string("Enter a UK phone number, such as 01962 496000.")),
-  email: text("E-mail", { max: 254 }).pipe(z.email("Enter an e-mail address.")),
+  email: text("E-mail", { max: 254 }).pipe(emailForm),
   openingHours: text("Opening hours", { max: 500 }),
   address: text("Address", { max: 500 }),
   ...unlessSavedSince,
@@ -112,9 +134,11 @@ export const houseTypeChangesSchema = changesTo(houseTypeSchema);
 
 export const plotSchema = z.object({
   houseTypeId: id("Choose a house type."),
-  plotNumber: text("Plot number", { max: 20 }),
+  plotNumber: text("Plot number", { max: 20 })
+    .overwrite(barePlotNumber)
+    .min(1, "Plot number is required."),
   status: z.enum(PLOT_STATUSES, "Choose coming soon, available, reserved or sold."),
-  priceGbp: wholeNumber("Price", 1, 100_000_000).nullish(),
+  priceGbp: wholeNumber("Price", LOWEST_PRICE_GBP, 100_000_000).nullish(),
   hotspotX: number("The place across the plan", 0, 1).nullish(),
   hotspotY: number("The place down the plan", 0, 1).nullish(),
   completionNote: optionalText("Completion note", { max: 300 }),
@@ -122,14 +146,6 @@ export const plotSchema = z.object({
 });
 
 export const plotChangesSchema = changesTo(plotSchema);
-
-// A rule between two fields also has to hold when only one of them is changed, so each is a
-// function of the whole record that gives `{field: message}`, or null when all is well.
-const obeying = (findProblem) => (record, context) => {
-  for (const [field, message] of Object.entries(findProblem(record) ?? {})) {
-    context.addIssue({ code: "custom", path: [field], message });
-  }
-};
 
 export const findOfferProblem = ({ startsAt, endsAt }) =>
   endsAt <= startsAt ? { endsAt: "The end must be after the start." } : null;
@@ -158,3 +174,5 @@ const mediaFields = z.object({
 
 export const mediaSchema = mediaFields.superRefine(obeying(findMediaProblem));
 export const mediaChangesSchema = changesTo(mediaFields);
+
+export const mediaPlaceSchema = z.object({ beforeId: id().nullable() });

@@ -20,4 +20,11 @@ export const optionalText = (label, { max }) =>
     .transform((value) => value || null)
     .nullish();
 
+const EMAIL_RULE = "Enter an address like name@example.com.";
+
+/** The browsers' own rule: zod's default refuses real addresses such as "r&d@example.com". */
+export const emailForm = z
+  .email({ pattern: z.regexes.html5Email, error: EMAIL_RULE })
+  .refine((address) => /@.+\./.test(address), EMAIL_RULE);
+
 export const id = (message = "That is not a valid id.") => z.guid(message).toLowerCase();

@@ -83,7 +83,7 @@ test("a price change of over 20% asks first", async (t) => {
   const { page, storedPlot } = await openPlot(t);
   await fill(page, { [PRICE]: "45000" });
   await press(page, "Save");
-  await see(page, "Plot 1 would go from £450,000 to £45,000.");
+  await see(page, "Plot 1 drops 90%, from £450,000 to £45,000.");
   await answer(page, "Cancel");
   assert.equal((await storedPlot()).priceGbp, 450_000);
 

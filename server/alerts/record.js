@@ -7,7 +7,8 @@ const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...aler
   await trx
     .insertInto("alerts")
     .values({ ...alert, plotIds: JSON.stringify(plotIds), epoch, version, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+    // An offer that a wrong clock started early is announced again at its true start.
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ epoch, version, createdAt: now }))
     .execute();
 };
 

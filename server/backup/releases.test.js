@@ -55,7 +55,7 @@ const assertAllStillWorks = async (server) => {
     ["saved_plot", "offer"],
   );
   assert.equal((await editor.get("/editor/viewing-requests")).body[0].phone, "+447700900123");
-  assert.equal((await editor.patch(`/editor/plots/${plot.id}`, { priceGbp: 1 })).status, 200);
+  assert.equal((await editor.patch(`/editor/plots/${plot.id}`, { priceGbp: 430_000 })).status, 200);
 };
 
 test("this release has a fixture", () => assert.ok(releases.includes(VERSION)));

@@ -1,3 +1,5 @@
+import { isPostgres } from "./postgres.js";
+
 // Both engines limit the values in one statement, SQLite to 32,766.
 const ROWS_PER_STATEMENT = 500;
 
@@ -21,6 +23,18 @@ export const deleteById = (db, table, id) => db.deleteFrom(table).where("id", "=
 /** Runs several queries against one moment of the database, without blocking writers. */
 export const readTogether = (db, read) =>
   db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(read);
+
+/** Finds a row, and keeps it from being deleted until `trx` ends. SQLite's one writer needs no lock. */
+export const holdById = (trx, table, id) =>
+  trx
+    .selectFrom(table)
+    .selectAll()
+    .where("id", "=", id)
+    .$if(isPostgres(trx), (query) => query.forKeyShare())
+    .executeTakeFirst();
+
+export const isForeignKeyViolation = ({ code }) =>
+  ["23503", "SQLITE_CONSTRAINT_FOREIGNKEY"].includes(code);
 
 export const isUniqueViolation = ({ code }) =>
   ["23505", "SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY"].includes(code);

@@ -1,5 +1,6 @@
+import { isForeignKeyViolation } from "../db/queries.js";
 import { outageOf } from "../outages.js";
-import { ApiError, invalid } from "./errors.js";
+import { ApiError, conflict, invalid } from "./errors.js";
 
 const CODES = {
   401: "unauthorised",
@@ -28,6 +29,10 @@ const toApiError = (error) => {
   if (error.validation) return fromValidation(error);
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, CODES[error.statusCode] ?? "invalid", error.message);
+  }
+  // Routes check what a write refers to, so the database only refuses one that a deletion overtook.
+  if (isForeignKeyViolation(error)) {
+    return conflict("Something that this needs has just been deleted, so nothing was saved.");
   }
   const outage = outageOf(error);
   if (outage) return new ApiError(...OUTAGES[outage]);

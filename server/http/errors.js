@@ -20,6 +20,10 @@ export const notFound = (what) => new ApiError(404, "not_found", `${what} was no
 
 export const conflict = (message, details) => new ApiError(409, "conflict", message, details);
 
+/** A conflict that a form shows beside one field. */
+export const fieldConflict = (field, message) =>
+  conflict(message, { fields: { [field]: message } });
+
 export const tooLarge = (message) => new ApiError(413, "too_large", message);
 
 export const unsupportedType = (message) => new ApiError(415, "unsupported_type", message);

@@ -1,10 +1,10 @@
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { formatPrice } from "../../domain/formats/money.js";
-import { isBigPriceChange, plotNumberKey } from "../../domain/catalogue/plots.js";
+import { plotNumberKey } from "../../domain/catalogue/plots.js";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
 import { plotSchema } from "../../domain/schemas/catalogue.js";
 import { wordKey } from "../tables/readTable.js";
+import { findWarnings } from "./warnings.js";
 
 const listedPlotSchema = plotSchema.pick({
   plotNumber: true,
@@ -14,7 +14,7 @@ const listedPlotSchema = plotSchema.pick({
 
 /** Spreadsheets drop and add zeros, and people add spaces: "007", "7.0" and "7" are one plot. */
 const loosePlotKey = (plotNumber) =>
-  plotNumberKey(plotNumber).replace(/^plot\b|\s|\.0+$|(?<![\d.])0+(?=\d)/g, "");
+  plotNumberKey(plotNumber).replace(/\s|\.0+$|(?<![\d.])0+(?=\d)/g, "");
 
 const looseHouseTypeKey = (name) => wordKey(name.replace(/^the /i, ""));
 
@@ -61,32 +61,6 @@ function statusError({ status }, plot) {
   return `Plot ${plot.plotNumber} is ${statusWord(plot.status)}, and cannot become ${statusWord(status)}.`;
 }
 
-function* warningsFor(row, plot, after) {
-  const name = `Plot ${plot.plotNumber}`;
-  if (isBigPriceChange(plot.priceGbp, after.priceGbp)) {
-    const percent = Math.round((after.priceGbp / plot.priceGbp - 1) * 100);
-    const change = percent < 0 ? `drops ${-percent}%` : `rises ${percent}%`;
-    const prices = `from ${formatPrice(plot.priceGbp)} to ${formatPrice(after.priceGbp)}`;
-    yield { kind: "big_price_change", message: `${name} ${change}, ${prices}.` };
-  }
-  if (plot.status === "reserved" && after.status === "available") {
-    yield { kind: "frees_reserved", message: `${name} is reserved, and would go back on sale.` };
-  }
-  if (row.isPriceWithheld && plot.priceGbp !== null && after.status !== "sold") {
-    const message = `${name} has no price in the list, and keeps ${formatPrice(plot.priceGbp)}.`;
-    yield { kind: "price_kept", message };
-  }
-  if (
-    !row.status &&
-    row.priceGbp &&
-    row.priceGbp !== plot.priceGbp &&
-    plot.status !== "available"
-  ) {
-    const message = `${name} has a new price but no status, and stays ${statusWord(plot.status)}.`;
-    yield { kind: "status_kept", message };
-  }
-}
-
 /**
  * Sets a list's rows against a development's plots and house types. The `cursor` stands for this
  * plan and for the listed plots as they are now, so it differs once either does.
@@ -97,6 +71,7 @@ export function planChanges(rows, { plots, houseTypes }) {
   const plan = { changes: [], warnings: [], errors: [], unchangedCount: 0 };
   const firstRows = new Map();
   const versions = [];
+  const goodLines = [];
 
   const repeatError = ({ row, plotNumber }, plot) => {
     const key = plot?.id ?? loosePlotKey(plotNumber);
@@ -124,13 +99,12 @@ export function planChanges(rows, { plots, houseTypes }) {
     }
 
     const [before, after] = [plot ? valuesOf(plot) : null, valuesAfter(row, plot)];
-    const warnings = plot ? warningsFor(row, plot, after) : [];
-    for (const warning of warnings) plan.warnings.push({ ...place, ...warning });
+    const houseType = plot ? houseTypes.find(({ id }) => id === plot.houseTypeId) : namedTypes[0];
+    goodLines.push({ row, plot, after: { ...place, ...after, houseTypeId: houseType.id } });
     if (isDeepStrictEqual(before, after)) {
       plan.unchangedCount += 1;
       continue;
     }
-    const houseType = plot ? houseTypes.find(({ id }) => id === plot.houseTypeId) : namedTypes[0];
     plan.changes.push({
       ...place,
       plotId: plot?.id ?? null,
@@ -140,5 +114,6 @@ export function planChanges(rows, { plots, houseTypes }) {
       after,
     });
   }
+  plan.warnings = findWarnings(goodLines, plots, houseTypes);
   return { ...plan, cursor: hash("sha256", JSON.stringify([plan, versions]), "base64url") };
 }

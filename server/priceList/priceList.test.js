@@ -103,6 +103,19 @@ test("the preview sets apart what an editor may not have meant", async (t) => {
   });
 });
 
+test("the preview doubts a first price far from its house type's, and a reserved plot's new one", async (t) => {
+  const { preview } = await setUp(t, [{ status: "reserved" }, { priceGbp: null }]);
+  const rows = ["1,,451000", "2,,45000", "3,Alder,4500000", "4,Alder,460000"];
+  const ofNewType = ["5,Rowan,600000", "6,Rowan,61000", "7,Rowan,620000"];
+  const { warnings } = await preview(["Plot,Type,Price", ...rows, ...ofNewType].join("\n"));
+  assert.deepEqual(byRow(warnings, "kind"), {
+    2: "reserved_price_change",
+    3: "unusual_first_price",
+    4: "unusual_first_price",
+    7: "unusual_first_price",
+  });
+});
+
 test("a row must fit its plot, and a new plot must name a house type of this development", async (t) => {
   const { server, preview } = await setUp(t, [{}, { plotNumber: "07" }, { plotNumber: "007" }]);
   await server.make.development({ houseTypes: [{ name: "The Oak" }] });

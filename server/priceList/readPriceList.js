@@ -1,5 +1,7 @@
 import { formatNumber, formatPrice, parsePrice } from "../../domain/formats/money.js";
+import { barePlotNumber } from "../../domain/catalogue/plots.js";
 import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
+import { LOWEST_PRICE_GBP } from "../../domain/catalogue/prices.js";
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
 import { readTable, wordKey } from "../tables/readTable.js";
 import { UnreadableFileError } from "../tables/UnreadableFileError.js";
@@ -13,9 +15,6 @@ const STATUS_WORDS = new Map([
   ["unreleased", "coming_soon"],
 ]);
 
-/** Anything less is a price in thousands, or a figure from another column. */
-const LOWEST_LIKELY_GBP = 10_000;
-
 const EMPTY = /^([-–—]*|n\/a)$/i;
 const NO_PRICE_YET = /^(tbc|tba|poa)$/;
 const PHASE_OR_SENTENCE = /^phase \w+$|^(?!plot|\d)(\S+ ){3}/i;
@@ -28,7 +27,7 @@ const shown = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}
 function readPriceCell(cell) {
   if (!cell) return {};
   const priceGbp = parsePrice(cell);
-  if (priceGbp >= LOWEST_LIKELY_GBP) return { priceGbp };
+  if (priceGbp >= LOWEST_PRICE_GBP) return { priceGbp };
   if (priceGbp !== null) {
     return { error: `The price ${shown(cell)} is too low for a home. Write it in full.` };
   }
@@ -71,7 +70,7 @@ function readRow({ cells, overflows }, columns) {
   if (SPREADSHEET_ERROR.test(line.plotNumber)) {
     return { error: `The plot number is the spreadsheet error ${shown(line.plotNumber)}.` };
   }
-  const plotNumber = line.plotNumber.replace(/^plot\b\s*(no\b\.?|#)?\s*|^#\s*/i, "");
+  const plotNumber = barePlotNumber(line.plotNumber);
   if (!plotNumber) return { error: "The plot number is missing." };
   if (overflows) {
     return {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { fromNow } from "./builders/catalogue.js";
+import { DEVELOPMENT, fromNow } from "./builders/catalogue.js";
 import { fillEveryTable } from "./installation.js";
 import { dayFromToday, viewingRequest } from "./builders/viewings.js";
 
@@ -34,7 +34,8 @@ export const prepareRecords = async (server) => {
     const { cursor } = (await server.app.catalogue.current()).position;
     const ids = {
       developments: development.id,
-      "house-types": (await make.houseType(development, { name: "The Unused" })).id,
+      draft: (await make.development({ status: "draft" })).id,
+      "house-types": (await make.houseType(development)).id,
       plots: plot.id,
       favourites: plot.id,
       accounts: editor.id,
@@ -61,6 +62,10 @@ const knownValues = ({ ids, pushToken, cursor }) => ({
   plotId: ids.plots,
   plotIds: [ids.plots],
   plotNumber: newPlotNumber(),
+  name: `Name ${randomUUID()}`,
+  lat: DEVELOPMENT.lat,
+  lng: DEVELOPMENT.lng,
+  beforeId: null,
   email: `${randomUUID()}@example.com`,
   password: "correct horse battery",
   phone: "07700 900123",
@@ -90,10 +95,11 @@ const exampleOf = (schema, name, known) => {
 };
 
 /** A request that `route` should accept, with every optional field of its body filled in. */
-export const exampleRequest = ({ path, bodySchema }, records) => {
+export const exampleRequest = ({ method, path, bodySchema }, records) => {
   const [, collection] = /([\w-]+)\/\{/.exec(path) ?? [];
+  const needsDraft = method === "DELETE" && collection === "developments";
   return {
-    id: records.ids[collection],
+    id: records.ids[needsDraft ? "draft" : collection],
     headers: {
       ...fromAnywhere(),
       authorization: `Bearer ${records.token}`,

@@ -1,12 +1,27 @@
 import { inScope } from "../accounts/guards.js";
 
+const COLUMNS = [
+  "id",
+  "developmentId",
+  "plotId",
+  "userId",
+  "name",
+  "phone",
+  "preferredDate",
+  "message",
+  "state",
+  "createdAt",
+];
+
 const withNames = (db) =>
   db
     .selectFrom("viewingRequests as request")
     .innerJoin("developments", "developments.id", "request.developmentId")
     .leftJoin("plots", "plots.id", "request.plotId")
-    .selectAll("request")
-    .select(["developments.name as developmentName", "plots.plotNumber"]);
+    .select(COLUMNS.map((column) => `request.${column}`))
+    .select("developments.name as developmentName")
+    // A deleted plot is still named, by the number that it had when the request came.
+    .select((eb) => eb.fn.coalesce("plots.plotNumber", "request.plotNumber").as("plotNumber"));
 
 export const findInboxRow = (db, id) =>
   withNames(db).where("request.id", "=", id).executeTakeFirst();

@@ -3,20 +3,13 @@ import { isVisibleToBuyers } from "../../domain/catalogue/developments.js";
 import { viewingRequestSchema } from "../../domain/schemas/viewings.js";
 import { RESEND_GAP_MS } from "../../domain/viewings.js";
 import { optionalUser } from "../accounts/guards.js";
-import { findById } from "../db/queries.js";
+import { findById, holdById } from "../db/queries.js";
 import { conflict, invalid, notFound } from "../http/errors.js";
-import { networkOf } from "../http/network.js";
-import { throttle } from "../http/throttle.js";
 import { wasDeleted } from "./deletions.js";
-
-const REQUESTS_FROM_ONE_NETWORK = {
-  limit: 50,
-  windowMs: 10 * 60 * 1000,
-  message: "Too many requests have come from this network. Try again in ten minutes.",
-};
+import { limitFlooding } from "./flooding.js";
 
 /** Answers carry only what the sender gave, never what editors have done since. */
-const receipt = ({ userId, ...row }) => ({ ...row, state: "new" });
+const receipt = ({ userId, plotNumber, ...row }) => ({ ...row, state: "new" });
 
 /** The same id again is a resend. Without an id, so are the same words within 30 seconds. */
 const findEarlierCopy = async (db, { id, developmentId, plotId = null, writtenAt, ...typed }) => {
@@ -35,28 +28,32 @@ const findEarlierCopy = async (db, { id, developmentId, plotId = null, writtenAt
     .executeTakeFirst();
 };
 
-/** A plot deleted while the request was queued is no reason to lose the request. */
-const linkedPlotId = async (db, { developmentId, plotId }) => {
-  const plot = plotId && (await findById(db, "plots", plotId));
+/** A plot deleted while the request was queued is no reason to lose the request, or its number. */
+const askedPlot = async (trx, { developmentId, plotId }) => {
+  if (!plotId) return { plotId: null };
+  const listed = await holdById(trx, "plots", plotId);
+  const plot = listed ?? (await findById(trx, "removedPlots", plotId));
   if (plot && plot.developmentId !== developmentId) {
     throw invalid({ plotId: "That plot is not in this development." });
   }
-  return plot?.id ?? null;
+  return { plotId: listed?.id ?? null, plotNumber: plot?.plotNumber };
 };
 
-const storeRequest = async (db, { id = randomUUID(), writtenAt, ...fields }, user) => {
-  const development = await findById(db, "developments", fields.developmentId);
+const storeRequest = async (trx, { id = randomUUID(), writtenAt, ...fields }, user) => {
+  const development = await findById(trx, "developments", fields.developmentId);
   if (!development || !isVisibleToBuyers(development)) throw notFound("That development");
+  // An account deleted this moment leaves a guest's request, as it would have a moment later.
+  const sender = user && (await holdById(trx, "users", user.id));
   const row = {
     ...fields,
+    ...(await askedPlot(trx, fields)),
     id,
-    plotId: await linkedPlotId(db, fields),
-    userId: user?.id ?? null,
+    userId: sender?.id ?? null,
     state: "new",
     createdAt: new Date().toISOString(),
   };
   // A resend can overtake a slow first attempt.
-  await db
+  await trx
     .insertInto("viewingRequests")
     .values(row)
     .onConflict((onConflict) => onConflict.column("id").doNothing())
@@ -75,12 +72,9 @@ export default async function requestRoutes(app) {
       const { body, user } = request;
       const earlier = await findEarlierCopy(app.db, body);
       if (earlier) return receipt(earlier);
-      await throttle(
-        app.db,
-        `viewing requests from ${networkOf(request)}`,
-        REQUESTS_FROM_ONE_NETWORK,
-      );
-      return reply.code(201).send(receipt(await storeRequest(app.db, body, user)));
+      await limitFlooding(request);
+      const row = await app.db.transaction().execute((trx) => storeRequest(trx, body, user));
+      return reply.code(201).send(receipt(row));
     },
   );
 }

@@ -111,7 +111,7 @@ test("only developments that buyers can see take requests, sold-out ones include
   assert.equal((await send({ developmentId: randomUUID() })).status, 404);
 });
 
-test("a deleted plot costs no request, and another development's plot is refused", async (t) => {
+test("a deleted plot is still named in its requests, and another development's plot is refused", async (t) => {
   const { server, development, send, inbox } = await setUp(t);
   const plotId = development.plots[0].id;
   await send({ id: randomUUID(), plotId });
@@ -121,8 +121,8 @@ test("a deleted plot costs no request, and another development's plot is refused
 
   assert.equal((await send({ plotId: other.plots[0].id })).status, 400);
   assert.deepEqual(
-    (await inbox()).map((request) => request.plotId),
-    [null, null],
+    (await inbox()).map((request) => request.plotNumber),
+    ["1", "1"],
   );
 });
 

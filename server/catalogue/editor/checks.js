@@ -21,10 +21,16 @@ export const recordRoute = (table, schema) => ({
   },
 });
 
-/** Refuses to overwrite a colleague's save, and sends it back so that both can be shown. */
-export const assertNotSavedSince = async (expectedUpdatedAt, row, readCurrent) => {
-  if (expectedUpdatedAt === undefined || expectedUpdatedAt === row.updatedAt) return;
-  throw conflict("Someone else has saved this since you opened it.", {
-    current: await readCurrent(),
-  });
+/**
+ * Refuses to overwrite or delete a colleague's save. `readDetails()` gives the refusal's `current`,
+ * which is their version, so that both can be shown.
+ */
+export const assertNotSavedSince = async (
+  { expectedUpdatedAt, expectedVersion },
+  row,
+  readDetails,
+) => {
+  const holds = (expected, stored) => expected === undefined || expected === stored;
+  if (holds(expectedUpdatedAt, row.updatedAt) && holds(expectedVersion, row.version)) return;
+  throw conflict("Someone else has saved this since you opened it.", await readDetails());
 };

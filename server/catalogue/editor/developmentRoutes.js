@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  deletionSchema,
   developmentChangesSchema,
   developmentSchema,
   salesSuiteSchema,
@@ -8,11 +9,25 @@ import { assertInScope } from "../../accounts/guards.js";
 import { insertAll, readTogether } from "../../db/queries.js";
 import { editorDetailShape, editorSummaryShape, salesSuiteShape } from "../shapes.js";
 import { findSalesSuite } from "../write/developments.js";
-import { createDevelopment, saveSalesSuite, updateDevelopment } from "../write/index.js";
+import {
+  createDevelopment,
+  deleteDevelopment,
+  saveSalesSuite,
+  updateDevelopment,
+} from "../write/index.js";
 import { mustFind } from "../write/records.js";
 import { assertNotSavedSince, editorRoute, recordRoute } from "./checks.js";
 import { listDevelopments, readDevelopment } from "./queries.js";
 import { readRepeat, repeatableHeaders } from "./repeats.js";
+
+const draftDeletionSchema = deletionSchema.extend({
+  expectedVersion: z.coerce.number("expectedVersion must be a number.").optional(),
+});
+
+const assertUnchanged = async ({ trx }, id, expected) =>
+  assertNotSavedSince(expected, await mustFind(trx, "developments", id), async () => ({
+    current: editorDetailShape.parse(await readDevelopment(trx, id)),
+  }));
 
 export default async function developmentRoutes(app) {
   const { catalogue, db } = app;
@@ -70,13 +85,26 @@ export default async function developmentRoutes(app) {
     }),
     async ({ user, params: { id }, body: { expectedUpdatedAt, ...fields } }) => {
       await catalogue.write(user.id, async (change) => {
-        const row = await mustFind(change.trx, "developments", id);
-        await assertNotSavedSince(expectedUpdatedAt, row, async () =>
-          editorDetailShape.parse(await readDevelopment(change.trx, id)),
-        );
+        await assertUnchanged(change, id, { expectedUpdatedAt });
         await updateDevelopment(change, id, fields);
       });
       return read(id);
+    },
+  );
+
+  app.delete(
+    "/developments/:id",
+    recordRoute("developments", {
+      summary: "Delete a development that was never released, with all its parts",
+      querystring: draftDeletionSchema,
+      response: { 204: z.null() },
+    }),
+    async ({ user, params: { id }, query }, reply) => {
+      await catalogue.write(user.id, async (change) => {
+        await assertUnchanged(change, id, query);
+        await deleteDevelopment(change, id);
+      });
+      return reply.code(204).send();
     },
   );
 
@@ -90,7 +118,7 @@ export default async function developmentRoutes(app) {
     ({ user, params: { id }, body: { expectedUpdatedAt, ...fields } }) =>
       catalogue.write(user.id, async (change) => {
         const row = await findSalesSuite(change.trx, id);
-        if (row) await assertNotSavedSince(expectedUpdatedAt, row, () => row);
+        if (row) await assertNotSavedSince({ expectedUpdatedAt }, row, () => ({ current: row }));
         return saveSalesSuite(change, id, fields);
       }),
   );

@@ -92,7 +92,7 @@ test("of two saves from the same reading, the second gets the first one's record
   const { editor, development, site, plot } = await setUp(t);
   const [houseType] = development.houseTypes;
   const races = [
-    [plot, development.plots[0], [{ priceGbp: 1 }, { priceGbp: 2 }]],
+    [plot, development.plots[0], [{ priceGbp: 410_000 }, { priceGbp: 420_000 }]],
     [site, development, [{ town: "Romsey" }, { town: "Alton" }]],
     [`/editor/house-types/${houseType.id}`, houseType, [{ bedrooms: 4 }, { bedrooms: 5 }]],
   ];
@@ -117,8 +117,8 @@ test("bad input is refused by field and changes nothing", async (t) => {
   const cases = [
     [plot, { priceGbp: 0 }, 400, "priceGbp"],
     [plot, { priceGbp: "450000" }, 400, "priceGbp"],
-    [plot, { priceGbp: 1, hotspotX: 1.1 }, 400, "hotspotX"],
-    [plot, { priceGbp: 1, plotNumber: " 12A " }, 409, "plotNumber"],
+    [plot, { priceGbp: 410_000, hotspotX: 1.1 }, 400, "hotspotX"],
+    [plot, { priceGbp: 410_000, plotNumber: " 12A " }, 409, "plotNumber"],
     [plot, [], 400, "body"],
     [site, { name: "a\u0000b", lat: 91 }, 400, "name", "lat"],
     [site, { name: null }, 400, "name"],

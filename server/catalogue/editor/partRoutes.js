@@ -5,9 +5,10 @@ import { discardUpload } from "../../media/discardUpload.js";
 import { historyShape, houseTypeShape, mediaShape, offerShape, plotShape } from "../shapes.js";
 import * as writes from "../write/index.js";
 import { mustFind } from "../write/records.js";
+import { loadParts } from "../read/parts.js";
 import { assertNotSavedSince, recordRoute } from "./checks.js";
 import { readHouseType, readMedia, readOffer, readPlot, readPlotHistory } from "./queries.js";
-import { readRepeat, repeatableHeaders } from "./repeats.js";
+import { findRivalMove, readRepeat, repeatableHeaders, saveKeyOf } from "./repeats.js";
 
 // The four things that a development has many of are added, changed and deleted in the same way.
 const PARTS = [
@@ -34,6 +35,7 @@ const PARTS = [
     create: writes.createPlot,
     update: writes.updatePlot,
     remove: writes.deletePlot,
+    findClashes: findRivalMove,
   },
   {
     name: "an offer",
@@ -61,8 +63,16 @@ const PARTS = [
 ];
 
 const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true, ...actions }) => {
-  const { read, create, update, remove, afterRemoval } = actions;
+  const { read, create, update, remove, findClashes, afterRemoval } = actions;
   const { catalogue } = app;
+
+  const assertUnchanged = async (change, request, expected) => {
+    const row = await mustFind(change.trx, table, request.params.id);
+    await assertNotSavedSince(expected, row, async () => ({
+      current: shape.parse(await read(change.trx, row.id)),
+      fields: await findClashes?.(change, row, request),
+    }));
+  };
 
   app.post(
     `/developments/:id/${path}`,
@@ -92,24 +102,31 @@ const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true
     recordRoute(table, {
       summary: `Change ${name}`,
       body: schemas.update,
+      headers: repeatableHeaders,
       response: { 200: shape },
     }),
-    ({ user, params: { id }, body: { expectedUpdatedAt, ...fields } }) =>
-      catalogue.write(user.id, async (change) => {
-        const row = await mustFind(change.trx, table, id);
-        await assertNotSavedSince(expectedUpdatedAt, row, async () =>
-          shape.parse(await read(change.trx, id)),
-        );
-        await update(change, id, fields);
+    (request) =>
+      catalogue.write(request.user.id, async (change) => {
+        const { id } = request.params;
+        const { expectedUpdatedAt, ...fields } = request.body;
+        await assertUnchanged(change, request, { expectedUpdatedAt });
+        await update(change, id, fields, { saveKey: saveKeyOf(request) });
         return read(change.trx, id);
       }),
   );
 
   app.delete(
     `/${path}/:id`,
-    recordRoute(table, { summary: `Delete ${name}`, response: { 204: z.null() } }),
-    async ({ user, params }, reply) => {
-      const removed = await catalogue.write(user.id, (change) => remove(change, params.id));
+    recordRoute(table, {
+      summary: `Delete ${name}`,
+      querystring: inputs.deletionSchema,
+      response: { 204: z.null() },
+    }),
+    async (request, reply) => {
+      const removed = await catalogue.write(request.user.id, async (change) => {
+        await assertUnchanged(change, request, request.query);
+        return remove(change, request.params.id);
+      });
       await afterRemoval?.(app, removed);
       return reply.code(204).send();
     },
@@ -118,6 +135,30 @@ const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true
 
 export default async function partRoutes(app) {
   for (const part of PARTS) addRoutes(app, part);
+
+  app.post(
+    "/offers/:id/end",
+    recordRoute("offers", { summary: "End a running offer now", response: { 200: offerShape } }),
+    ({ user, params: { id } }) =>
+      app.catalogue.write(user.id, async (change) => {
+        await writes.endOffer(change, id);
+        return readOffer(change.trx, id);
+      }),
+  );
+
+  app.put(
+    "/media/:id/place",
+    recordRoute("media", {
+      summary: "Put a picture, video or tour before another, or last",
+      body: inputs.mediaPlaceSchema,
+      response: { 200: z.array(mediaShape) },
+    }),
+    ({ user, params, body }) =>
+      app.catalogue.write(user.id, async (change) => {
+        const { developmentId } = await writes.placeMedia(change, params.id, body.beforeId);
+        return (await loadParts(change.trx, [developmentId])).get(developmentId).media;
+      }),
+  );
 
   app.get(
     "/plots/:id/history",

@@ -105,7 +105,7 @@ test("ids that a body has no place for change nothing in another development", a
     ["post", "developments", { ...DEVELOPMENT, id: theirs.id }],
     ["patch", site, { id: theirs.id }],
     ["put", `${site}/sales-suite`, theirs.salesSuite],
-    ["post", `${site}/house-types`, theirs.houseTypes[0]],
+    ["post", `${site}/house-types`, { ...theirs.houseTypes[0], name: "The Oak" }],
     ["patch", `house-types/${mine.houseTypes[0].id}`, theirs.houseTypes[0]],
     ["post", `${site}/plots`, { ...plot, plotNumber: "9" }],
     ["patch", `plots/${mine.plots[0].id}`, plot],

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { loadChanges, loadMirror } from "../read/load.js";
-import { runSchedule } from "../write/schedule.js";
+import { isScheduleDue, runSchedule } from "../write/schedule.js";
 import { writeCatalogue } from "../write/transaction.js";
 import { coalesce } from "./coalesce.js";
 import { openReader } from "./reader.js";
@@ -118,9 +118,9 @@ export class Catalogue {
     return this.#mirror;
   }
 
-  #shouldRunSchedule({ nextDueAt }) {
-    if (nextDueAt === null || this.#isRunningSchedule) return false;
-    return Math.max(Date.parse(nextDueAt), this.#retryScheduleAt) <= Date.now();
+  #shouldRunSchedule(state) {
+    if (this.#isRunningSchedule || !isScheduleDue(state, Date.now())) return false;
+    return this.#retryScheduleAt <= performance.now();
   }
 
   // A full disk must not stop buyers reading, so a failure here only puts the schedule off.
@@ -128,7 +128,7 @@ export class Catalogue {
     this.#isRunningSchedule = true;
     await this.#inBackground(this.write(null, runSchedule), ({ message }) => {
       this.#log.error({ reason: message }, "cannot run the schedule");
-      this.#retryScheduleAt = Date.now() + RETRY_SCHEDULE_MS;
+      this.#retryScheduleAt = performance.now() + RETRY_SCHEDULE_MS;
     });
     this.#isRunningSchedule = false;
   }

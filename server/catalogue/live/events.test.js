@@ -92,7 +92,7 @@ test("stopping finishes the save in hand and ends the streams", async (t) => {
   const editor = await server.make.editor();
   const stream = await openStream(server);
   server.faults.add({ method: "PATCH", delayMs: 100 });
-  const saving = editor.patch(`/editor/plots/${plots[0].id}`, { priceGbp: 1 });
+  const saving = editor.patch(`/editor/plots/${plots[0].id}`, { priceGbp: 430_000 });
   while (!server.faults.requests.some(({ method }) => method === "PATCH")) await nextTurn();
 
   await Promise.all([server.stop(), stream.ended]);

@@ -7,7 +7,10 @@ import { openPool } from "../../db/postgres.js";
  * take the whole pool. On SQLite no query ever waits for a write.
  */
 export const openReader = (db, { databaseUrl, databaseWaitMs }) => {
-  const query = db.selectFrom("catalogueState").select(["epoch", "version", "nextDueAt"]).compile();
+  const query = db
+    .selectFrom("catalogueState")
+    .select(["epoch", "version", "lastDueAt", "nextDueAt"])
+    .compile();
   const stateFrom = (run) => async () => (await run()).rows[0];
   if (!databaseUrl) return { db, readState: stateFrom(() => db.executeQuery(query)) };
 

@@ -1,5 +1,7 @@
 import { isVisibleToBuyers } from "../../../domain/catalogue/developments.js";
-import { invalid } from "../../http/errors.js";
+import { findPositionProblem } from "../../../domain/schemas/catalogue.js";
+import { deleteById } from "../../db/queries.js";
+import { conflict, invalid } from "../../http/errors.js";
 import { figuresOf } from "../figures.js";
 import { insertRecord, mustFind, touchDetail, updateRecord } from "./records.js";
 
@@ -31,10 +33,24 @@ const publication = (row, { status = row.status, publishAt }, now) => {
 export const updateDevelopment = async (change, id, fields) => {
   await touchDetail(change, id);
   const row = await mustFind(change.trx, "developments", id);
+  const { lat = row.lat, lng = row.lng } = fields;
+  // A wrong position that is already stored must not block other changes, such as archiving.
+  const problem = (lat !== row.lat || lng !== row.lng) && findPositionProblem({ lat, lng });
+  if (problem) throw invalid(problem);
   return updateRecord(change, "developments", row, {
     ...fields,
     ...publication(row, fields, change.now),
   });
+};
+
+/** Only before its first release: after that, phones, favourites and requests refer to it. */
+export const deleteDevelopment = async (change, id) => {
+  const { name, releasedAt } = await touchDetail(change, id);
+  if (releasedAt) throw conflict(`${name} has been released, so it can only be archived.`);
+  // Before their house types go. The foreign keys take everything else.
+  await change.trx.deleteFrom("plots").where("developmentId", "=", id).execute();
+  await deleteById(change.trx, "developments", id);
+  change.touched.delete(id);
 };
 
 export const findSalesSuite = (db, developmentId) =>

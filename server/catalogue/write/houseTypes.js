@@ -1,8 +1,21 @@
 import { randomUUID } from "node:crypto";
+import { houseTypeKey } from "../../../domain/catalogue/houseTypes.js";
 import { countOf } from "../../../domain/formats/words.js";
 import { deleteById, insertAll } from "../../db/queries.js";
-import { conflict } from "../../http/errors.js";
+import { conflict, fieldConflict } from "../../http/errors.js";
 import { insertRecord, mustFind, resendPlots, touchDetail, updateRecord } from "./records.js";
+
+// No unique index does this, since a development may already hold two of one name.
+const assertNameIsFree = async ({ trx }, developmentId, name) => {
+  const houseTypes = await trx
+    .selectFrom("houseTypes")
+    .select("name")
+    .where("developmentId", "=", developmentId)
+    .execute();
+  if (houseTypes.some((other) => houseTypeKey(other.name) === houseTypeKey(name))) {
+    throw fieldConflict("name", "This development already has a house type with that name.");
+  }
+};
 
 const replaceFloorPlans = async ({ trx }, houseTypeId, floorPlans) => {
   const replaced = await trx
@@ -27,6 +40,7 @@ const replaceFloorPlans = async ({ trx }, houseTypeId, floorPlans) => {
 
 export const createHouseType = async (change, developmentId, { floorPlans = [], ...fields }) => {
   await touchDetail(change, developmentId);
+  await assertNameIsFree(change, developmentId, fields.name);
   const row = await insertRecord(change, "houseTypes", { ...fields, developmentId });
   await replaceFloorPlans(change, row.id, floorPlans);
   return row;
@@ -35,6 +49,9 @@ export const createHouseType = async (change, developmentId, { floorPlans = [], 
 export const updateHouseType = async (change, id, { floorPlans, ...fields }) => {
   const row = await mustFind(change.trx, "houseTypes", id);
   await touchDetail(change, row.developmentId);
+  if (fields.name && houseTypeKey(fields.name) !== houseTypeKey(row.name)) {
+    await assertNameIsFree(change, row.developmentId, fields.name);
+  }
   if (floorPlans) await replaceFloorPlans(change, id, floorPlans);
   await resendPlots(change, "houseTypeId", id);
   return updateRecord(change, "houseTypes", row, fields);

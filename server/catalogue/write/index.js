@@ -1,6 +1,11 @@
-export { createDevelopment, saveSalesSuite, updateDevelopment } from "./developments.js";
+export {
+  createDevelopment,
+  deleteDevelopment,
+  saveSalesSuite,
+  updateDevelopment,
+} from "./developments.js";
 export { createHouseType, deleteHouseType, updateHouseType } from "./houseTypes.js";
-export { createMedia, deleteMedia, updateMedia } from "./media.js";
-export { createOffer, deleteOffer, updateOffer } from "./offers.js";
+export { createMedia, deleteMedia, placeMedia, updateMedia } from "./media.js";
+export { createOffer, deleteOffer, endOffer, updateOffer } from "./offers.js";
 export { createPlot, createPlots, deletePlot, updatePlot, updatePlots } from "./plots.js";
 export { changedSince, writeCatalogue } from "./transaction.js";

@@ -63,10 +63,21 @@ export const deleteOffer = async (change, id) => {
   await deleteById(change.trx, "offers", id);
 };
 
-/** Starts or ends an offer whose time has come. That is no edit, so `updatedAt` stays. */
-export const advanceOffer = async (change, row) => {
+/** By the server's clock, since an editor's may be wrong. Ending it again changes nothing. */
+export const endOffer = async (change, id) => {
+  const row = await mustFind(change.trx, "offers", id);
+  const { phase } = timing(row, change.now);
+  if (phase === "scheduled") throw conflict("This offer has not started. Delete it instead.");
+  if (phase === "active") await updateOffer(change, id, { endsAt: change.now });
+};
+
+/** Puts an offer in the phase that the clock gives it. That is no edit, so `updatedAt` stays. */
+export const retimeOffer = async (change, row) => {
   await touchDetail(change, row.developmentId);
-  noteStart(change, row, await updateById(change.trx, "offers", row.id, timing(row, change.now)));
+  const fields = timing(row, change.now);
+  // A clock that ran ahead started it, and most buyers have yet to hear of it.
+  if (fields.phase === "scheduled") fields.announcedAt = null;
+  noteStart(change, row, await updateById(change.trx, "offers", row.id, fields));
 };
 
 /** An offer that names no plots covers them all, so it must never lose its last one this way. */

@@ -3,11 +3,9 @@ import { plotNumberKey } from "../../../domain/catalogue/plots.js";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/catalogue/plotStatus.js";
 import { rememberPrice } from "../../../domain/catalogue/reductions.js";
 import { deleteById, inBatches, insertAll, isUniqueViolation } from "../../db/queries.js";
-import { conflict, invalid, notFound } from "../../http/errors.js";
+import { fieldConflict, invalid, notFound } from "../../http/errors.js";
 import { removePlotFromOffers } from "./offers.js";
 import { mustFind, toColumns, touch, updateRecord } from "./records.js";
-
-const fieldConflict = (field, message) => conflict(message, { fields: { [field]: message } });
 
 const explainDuplicate = (error) => {
   if (!isUniqueViolation(error)) throw error;
@@ -35,7 +33,7 @@ const checkMove = ({ status: from }, { status: to = from }, options) => {
 };
 
 /** Records who changed a price or a status and when, and tells the write's listeners. */
-const recordHistory = (change, saves) => {
+const recordHistory = (change, saves, saveKey = null) => {
   const news = saves.filter(
     ({ before, after }) => before?.status !== after.status || before.priceGbp !== after.priceGbp,
   );
@@ -44,6 +42,7 @@ const recordHistory = (change, saves) => {
     id: randomUUID(),
     plotId: after.id,
     userId: change.userId,
+    saveKey,
     priceGbp: after.priceGbp,
     status: after.status,
     previousPriceGbp: before?.priceGbp ?? null,
@@ -84,8 +83,8 @@ const findPlots = async ({ trx }, developmentId, plots) => {
   return found;
 };
 
-/** Each of `plots` is an `id` and the fields to change. */
-export const updatePlots = async (change, developmentId, plots, { skipForward = false } = {}) => {
+/** Each of `plots` is an `id` and the fields to change. `saveKey` marks the save in their history. */
+export const updatePlots = async (change, developmentId, plots, { skipForward, saveKey } = {}) => {
   const { visibleSince } = await touch(change, developmentId);
   await checkHouseTypes(change, developmentId, plots);
   const stored = await findPlots(change, developmentId, plots);
@@ -104,16 +103,16 @@ export const updatePlots = async (change, developmentId, plots, { skipForward = 
     stored.set(id, after);
     saves.push({ before, after });
   }
-  await recordHistory(change, saves);
+  await recordHistory(change, saves, saveKey);
   return saves.map(({ after }) => after);
 };
 
 export const createPlot = async (change, developmentId, fields) =>
   (await createPlots(change, developmentId, [fields]))[0];
 
-export const updatePlot = async (change, id, fields) => {
+export const updatePlot = async (change, id, fields, options) => {
   const { developmentId } = await mustFind(change.trx, "plots", id);
-  return (await updatePlots(change, developmentId, [{ ...fields, id }]))[0];
+  return (await updatePlots(change, developmentId, [{ ...fields, id }], options))[0];
 };
 
 export const deletePlot = async (change, id) => {
@@ -122,6 +121,7 @@ export const deletePlot = async (change, id) => {
   await removePlotFromOffers(change, plot);
   await deleteById(change.trx, "plots", id);
   if (releasedAt !== null) {
-    await insertAll(change.trx, "removedPlots", [{ id, developmentId, version: change.version }]);
+    const removed = { id, developmentId, plotNumber: plot.plotNumber, version: change.version };
+    await insertAll(change.trx, "removedPlots", [removed]);
   }
 };

@@ -6,7 +6,7 @@ import { wakeOtherInstances } from "../live/wakeUps.js";
 import { toDevelopment } from "../rows.js";
 import { markOffersAnnounced } from "./offers.js";
 import { mustFind, resendPlots } from "./records.js";
-import { findNextDueAt } from "./schedule.js";
+import { findDueTimes } from "./schedule.js";
 
 const settleDevelopment = async (change, before) => {
   const { trx, version } = change;
@@ -83,7 +83,7 @@ export const writeCatalogue = (db, work, { userId = null, listeners = [], now } 
     if (change.touchedDetails.size > 0) {
       await trx
         .updateTable("catalogueState")
-        .set({ nextDueAt: await findNextDueAt(trx) })
+        .set(await findDueTimes(trx))
         .execute();
     }
     await wakeOtherInstances(trx);

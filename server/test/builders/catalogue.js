@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readTogether } from "../../db/queries.js";
 import {
   readDevelopment,
@@ -82,7 +83,8 @@ export const catalogueBuilders = (server) => {
       if (salesSuite) await writes.saveSalesSuite(change, id, { ...SALES_SUITE, ...salesSuite });
       const types = [];
       for (const houseType of houseTypes) {
-        types.push(await writes.createHouseType(change, id, { ...HOUSE_TYPE, ...houseType }));
+        const name = types.length === 0 ? HOUSE_TYPE.name : `Type ${types.length + 1}`;
+        types.push(await writes.createHouseType(change, id, { ...HOUSE_TYPE, name, ...houseType }));
       }
       const toPlot = ({ houseType = 0, ...plot }, index) => plotAt(index, types[houseType], plot);
       await writes.createPlots(change, id, plots.map(toPlot));
@@ -97,7 +99,10 @@ export const catalogueBuilders = (server) => {
   return {
     make: {
       development,
-      houseType: add(writes.createHouseType, readHouseType, () => HOUSE_TYPE),
+      houseType: add(writes.createHouseType, readHouseType, () => ({
+        ...HOUSE_TYPE,
+        name: `The ${randomUUID().slice(0, 8)}`,
+      })),
       plot: async ({ id }, fields) => {
         const { plots, houseTypes } = await read(id);
         return save(writes.createPlot, readPlot)(id, plotAt(plots.length, houseTypes[0], fields));

@@ -1,14 +1,21 @@
-import { formatPrice } from "@new-homes/domain/formats/money";
-import { isBigPriceChange } from "@new-homes/domain/catalogue/plots";
+import { doubtsAboutPrice, usualPrice } from "@new-homes/domain/catalogue/prices";
 
-/** What to ask before saving a plot as `after`. A new plot has no `before`. */
-export const plotQuestions = (after, before) =>
+const priceQuestion = (after, before, plots) => {
+  const usualGbp = usualPrice(plots.filter((plot) => plot.houseTypeId === after.houseTypeId));
+  const doubts = doubtsAboutPrice(after, before, usualGbp);
+  return (
+    doubts.length > 0 && {
+      title: "Is that the right price?",
+      message: doubts.map(({ message }) => message).join(" "),
+      confirmLabel: before?.priceGbp ? "Change the price" : "Set the price",
+    }
+  );
+};
+
+/** What to ask before saving one of a development's `plots` as `after`. A new plot has no `before`. */
+export const plotQuestions = (after, before, plots) =>
   [
-    isBigPriceChange(before?.priceGbp, after.priceGbp) && {
-      title: "Change the price by over 20%?",
-      message: `Plot ${after.plotNumber} would go from ${formatPrice(before.priceGbp)} to ${formatPrice(after.priceGbp)}.`,
-      confirmLabel: "Change the price",
-    },
+    priceQuestion(after, before, plots),
     after.status === "sold" &&
       before?.status !== "sold" && {
         title: `Mark plot ${after.plotNumber} as sold?`,

@@ -24,7 +24,7 @@ const PlotFormScreen = ({ development, record }) => {
       status: "coming_soon",
       houseTypeId: houseTypes.length === 1 ? houseTypes[0].id : null,
     },
-    questions: plotQuestions,
+    questions: (after, before) => plotQuestions(after, before, development.plots),
   });
   const from = state.form.formState.defaultValues.status;
   const statuses = Object.entries(PLOT_STATUS_LABELS).filter(

@@ -1,0 +1,2 @@
+/** "The Alder" and "the  alder" are the same house type. */
+export const houseTypeKey = (name) => name.trim().replace(/\s+/g, " ").toLowerCase();
