@@ -1,3 +1,4 @@
+const { privacyManifest, purposeStrings } = require("./config/applePrivacy");
 const { hasFirebase, isHttps, readBuildSettings } = require("./config/buildSettings");
 const { pluginsFor } = require("./config/plugins");
 const { version } = require("./package.json");
@@ -11,6 +12,8 @@ const LINKS = [
 // Libraries and Expo's template ask for these. "Near me" needs no more than a rough position.
 const UNUSED_PERMISSIONS = [
   "ACCESS_FINE_LOCATION",
+  "CAMERA",
+  "RECORD_AUDIO",
   "READ_EXTERNAL_STORAGE",
   "WRITE_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
@@ -19,6 +22,7 @@ const UNUSED_PERMISSIONS = [
 module.exports = () => {
   const settings = readBuildSettings();
   const { serverUrl, buildNumber, ios, android } = settings;
+  const hasCrashlytics = hasFirebase(settings);
   // The systems hand an app its site's links only over https.
   const host = isHttps(serverUrl) ? new URL(serverUrl).hostname : undefined;
   return {
@@ -27,14 +31,17 @@ module.exports = () => {
     scheme: "newhomes",
     version,
     icon: "./assets/icon.png",
-    userInterfaceStyle: "light",
     ios: {
       bundleIdentifier: ios.id,
+      appleTeamId: ios.teamId,
       buildNumber,
+      userInterfaceStyle: "light",
       supportsTablet: true,
       googleServicesFile: ios.firebaseFile,
       associatedDomains: host && [`applinks:${host}`, `webcredentials:${host}`],
       config: { usesNonExemptEncryption: false },
+      infoPlist: { ...purposeStrings },
+      privacyManifests: privacyManifest({ hasCrashlytics }),
     },
     android: {
       package: android.id,
@@ -60,7 +67,7 @@ module.exports = () => {
     extra: {
       serverUrl,
       hasMapsKey: { ios: Boolean(ios.mapsKey), android: Boolean(android.mapsKey) },
-      hasCrashlytics: hasFirebase(settings),
+      hasCrashlytics,
     },
     plugins: pluginsFor(settings),
   };

@@ -1,6 +1,6 @@
-const { withEntitlementsPlist } = require("expo/config-plugins");
 const { colours } = require("../src/constants/theme");
 const { hasFirebase } = require("./buildSettings");
+const { templateChanges } = require("./templateChanges");
 
 const fonts = Object.entries({ 400: "Regular", 500: "Medium", 600: "SemiBold", 700: "Bold" }).map(
   ([weight, name]) => ({
@@ -9,23 +9,20 @@ const fonts = Object.entries({ 400: "Regular", 500: "Medium", 600: "SemiBold", 7
   }),
 );
 
-/** expo-notifications asks for Apple's push service, which we do not use. */
-const withoutApplePush = (config) =>
-  withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults["aps-environment"];
-    return mod;
-  });
+const FIREBASE = ["@react-native-firebase/app", "@react-native-firebase/crashlytics"];
 
-const FIREBASE = [
-  "@react-native-firebase/app",
-  "@react-native-firebase/crashlytics",
-  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
-];
+const buildProperties = (settings) => ({
+  ios: {
+    // An app built with the iOS 27 SDK is stopped at launch without it.
+    enableSceneSupport: true,
+    ...(hasFirebase(settings) && { useFrameworks: "dynamic" }),
+  },
+});
 
-// A permission set to false is left out of the build.
 const pluginsFor = (settings) => [
   // Expo applies these changes last to first.
-  withoutApplePush,
+  ...templateChanges,
+  ["expo-build-properties", buildProperties(settings)],
   [
     "expo-font",
     {
@@ -37,25 +34,10 @@ const pluginsFor = (settings) => [
     "expo-splash-screen",
     { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: colours.paper },
   ],
-  [
-    "expo-location",
-    {
-      locationWhenInUsePermission:
-        "Your position is used to show the developments near you. It never leaves this device.",
-      locationAlwaysAndWhenInUsePermission: false,
-      locationAlwaysPermission: false,
-      motionUsagePermission: false,
-    },
-  ],
-  [
-    "expo-image-picker",
-    {
-      photosPermission: "Sales editors choose the pictures and videos that a development shows.",
-      cameraPermission: false,
-      microphonePermission: false,
-    },
-  ],
-  ["expo-secure-store", { faceIDPermission: false }],
+  // Set to false, a purpose string is left out. This one is for systems older than iOS 11.
+  ["expo-location", { locationAlwaysPermission: false }],
+  "expo-image-picker",
+  "expo-secure-store",
   ["expo-notifications", { icon: "./assets/notification-icon.png", color: colours.pine }],
   "expo-background-task",
   [
