@@ -3,4 +3,5 @@ import { installedPackages } from "./setup/packages.js";
 import { ensureWebBuild } from "./setup/webBuild.js";
 
 installedPackages().save();
-await ensureWebBuild();
+// `npm start` and the like go on to build it themselves, where the steps can be seen.
+if (!process.env.NEW_HOMES_INSTALL_ONLY) await ensureWebBuild();

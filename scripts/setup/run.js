@@ -18,23 +18,25 @@ export const findOnPath = (...names) =>
     .flatMap((name) => process.env.PATH.split(path.delimiter).map((dir) => path.join(dir, name)))
     .find((file) => existsSync(file));
 
-/** Runs a command in view and says whether it succeeded. */
-export const run = async (command, args, { cwd = ROOT, env } = {}) => {
+/** Runs a command and says whether it succeeded. It is in view, unless `onOutput` takes its output. */
+export const run = async (command, args, { cwd = ROOT, env, onOutput } = {}) => {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: "inherit",
+    stdio: onOutput ? ["ignore", "pipe", "pipe"] : "inherit",
     // npm is a batch file on Windows.
     shell: command === "npm" && process.platform === "win32",
   });
-  const [code] = await once(child, "exit");
+  for (const stream of [child.stdout, child.stderr]) stream?.on("data", onOutput);
+  const [code] = await once(child, "close");
   return code === 0;
 };
 
 export const runNode = (args, options) => run(process.execPath, args, options);
 
-export const runExpo = (args, env) =>
+export const runExpo = (args, env, options) =>
   runNode([fromRoot("node_modules/expo/bin/cli"), ...args], {
     cwd: fromRoot("app"),
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
+    ...options,
   });

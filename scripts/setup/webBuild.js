@@ -4,7 +4,8 @@ import path from "node:path";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { fingerprint } from "./fingerprint.js";
-import { fail, fromRoot, runExpo, runNode } from "./run.js";
+import { fromRoot, runExpo, runNode } from "./run.js";
+import { step } from "./step.js";
 
 const SOURCE_FOLDERS = ["app/src", "app/public", "app/assets", "app/config", "domain"];
 const NOT_A_SOURCE = /\.test\.js$|backdrop\.json$/;
@@ -41,16 +42,21 @@ const listOfflineFiles = async () => {
   await writeFile(worker, source.replace("FILES = []", `FILES = ${JSON.stringify(urls)}`));
 };
 
-export const ensureWebBuild = async () => {
-  const build = fingerprint("app/dist/.built", sources());
-  if (build.isCurrent) return;
-  console.log("Building the browser version…");
-  await rm(fromRoot("app/dist"), { recursive: true, force: true });
-  const isBuilt =
-    (await runNode(["scripts/mapBackdrop.js"])) && (await runExpo(["export", "--platform", "web"]));
-  if (!isBuilt) fail("Building the browser version failed; the reason is above.");
+const compressBuild = async () => {
   await listOfflineFiles();
   const files = filesIn("app/dist").filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(fromRoot(file))));
+  return true;
+};
+
+export const ensureWebBuild = async () => {
+  const build = fingerprint("app/dist/.built", sources());
+  if (build.isCurrent) return;
+  await rm(fromRoot("app/dist"), { recursive: true, force: true });
+  await step("Drawing the map", (quietly) => runNode(["scripts/mapBackdrop.js"], quietly));
+  await step("Building the browser version", (quietly) =>
+    runExpo(["export", "--platform", "web"], {}, quietly),
+  );
+  await step("Compressing it", compressBuild);
   build.save();
 };
