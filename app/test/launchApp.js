@@ -1,7 +1,8 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, render, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
-import { AppState, Linking } from "react-native";
+import { holdLink } from "expo-linking";
+import { AppState, Linking, Platform } from "react-native";
 import createSignal from "../src/utils/createSignal";
 import { beginLaunch, createDevice } from "./createDevice";
 import { closeServers, stopHost } from "./server/startServer";
@@ -78,7 +79,10 @@ export const launchApp = async (server, path = "/", options = {}) => {
     await earlier.kill();
   }
   const app = startProcess(server, device);
-  Linking.getInitialURL.mockResolvedValue(`newhomes://${path.slice(1)}`);
+  const link = `newhomes://${path.slice(1)}`;
+  // On iOS the background task may have started the runtime, and then only Expo knows the link.
+  Linking.getInitialURL.mockResolvedValue(Platform.OS === "ios" ? null : link);
+  holdLink(link);
   const App = require("../App").default;
   const { unmount } = render(<App />);
   app.onKill = unmount;

@@ -1,4 +1,6 @@
+import { Platform } from "react-native";
 import { SERVER_URL } from "../constants/api";
+import { iosLinks } from "./iosLinks";
 
 const DEVELOPMENT = "developments/:developmentId";
 
@@ -23,6 +25,7 @@ const editorScreens = {
 
 /** The same paths open the phone app and the browser build. */
 export const linking = {
+  ...(Platform.OS === "ios" && iosLinks),
   prefixes: ["newhomes://", SERVER_URL],
   // A development build is launched by a link of its own, which names no screen.
   filter: (url) => !url.includes("expo-development-client"),
