@@ -50,12 +50,21 @@ export const askPermission = async () => {
 
 export const openSettings = async () => Linking.openSettings();
 
+/** iOS keeps a notification's data as a property list, which has no null. */
+const withoutNulls = (data) =>
+  JSON.parse(JSON.stringify(data, (_key, value) => value ?? undefined));
+
 /** Showing the same notice again replaces it. */
 export const show = async (notice) => {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: notice.id,
-    content: { title: notice.title, body: notice.body, sound: true, data: { notice } },
+    content: {
+      title: notice.title,
+      body: notice.body,
+      sound: true,
+      data: withoutNulls({ notice }),
+    },
     trigger: { channelId: CHANNEL },
   });
 };
