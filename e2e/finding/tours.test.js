@@ -5,7 +5,7 @@ import { saveVideo } from "../../server/media/videoStore.js";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
-import { press, see } from "../support/see.js";
+import { press, see, seeNo } from "../support/see.js";
 import { drawPicture } from "../support/sitePlan.js";
 
 const SAMPLE_CLIP = fileURLToPath(new URL("../../demo/videos/larkfield-rise.mp4", import.meta.url));
@@ -88,3 +88,41 @@ test("a video opened by its link waits for a press, since a browser would refuse
   await page.getByRole("progressbar").waitFor({ state: "detached" });
   assert.ok(await page.locator("video").evaluate((element) => element.paused));
 });
+
+const HANGING = {
+  video: async (server) => [await saveVideo(server.settings.mediaDir, SAMPLE_CLIP), "**/video.mp4"],
+  tour_panorama: async (server) => [
+    await drawPicture(server, { width: 1024, height: 512 }),
+    "**/zoom.webp",
+  ],
+  tour_web: async () => ["https://tours.example.com/alder", "https://tours.example.com/*"],
+};
+
+for (const [kind, makeMedia] of Object.entries(HANGING)) {
+  test(`a ${kind} that hangs offers Retry, and the offer goes once it has loaded`, async (t) => {
+    const server = await startServer(t);
+    const [url, pattern] = await makeMedia(server);
+    let isHanging = true;
+    const page = await openTour(server, { kind, url }, async (opening) => {
+      await opening.clock.install();
+      await opening.route(pattern, (route) => {
+        if (isHanging) return;
+        return kind === "tour_web" ? route.fulfill({ body: "Welcome in" }) : route.continue();
+      });
+    });
+    const waitLong = async () => {
+      await page.locator("video, iframe").waitFor();
+      await page.clock.runFor(15_000);
+      await see(page, /is slow to load/);
+    };
+    await waitLong();
+    await press(page, "Retry");
+    await seeNo(page, /is slow to load/);
+
+    await waitLong();
+    isHanging = false;
+    await press(page, "Retry");
+    await page.clock.runFor(15_000);
+    await seeNo(page, /is slow to load|couldn’t load/);
+  });
+}

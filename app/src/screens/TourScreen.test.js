@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 
 const PANORAMA = { kind: "tour_panorama", url: "/media/green/screen.webp", title: "The green" };
@@ -42,11 +42,12 @@ test("a panorama opens in our own viewer, which reports a failure that Retry cle
 });
 
 test("a tour page gets no bridge, stays on https, and closes under another screen", async () => {
-  const { app } = await openTours(TOUR_PAGE);
+  const { app, server } = await openTours(TOUR_PAGE);
   await press(/Show home/);
 
   const { props } = await screen.findByTestId("web-view");
-  expect(props.source).toEqual({ uri: TOUR_PAGE.url });
+  expect(props.source).toEqual({ uri: TOUR_PAGE.url, headers: { Referer: `${server.origin}/` } });
+  expect(props.mediaCapturePermissionGrantType).toBe("deny");
   expect(props.onMessage).toBeUndefined();
   const mayOpen = (url) => props.onShouldStartLoadWithRequest({ url });
   const others = ["http://tours.example.com/", "newhomes://account", "file:///data", "tel:0123"];
@@ -66,8 +67,17 @@ test("a failed video offers Retry, then plays until its screen is left", async (
   expect(screen.getByText("We couldn’t load this video")).toBeOnTheScreen();
   await press("Retry");
   act(() => player().become("readyToPlay"));
-  expect(player()).toMatchObject({ playing: true, muted: false });
+  expect(player()).toMatchObject({ playing: true, muted: false, keepScreenOnWhilePlaying: true });
 
   await coverScreen(app);
   expect(player().playing).toBe(false);
+});
+
+test("the hero's looping video lets the screen sleep", async () => {
+  const server = await startServer();
+  const { id } = await server.make.development({ heroMediaUrl: VIDEO.url });
+  await launchApp(server, `/developments/${id}`);
+  await waitFor(() =>
+    expect(player()).toMatchObject({ loop: true, keepScreenOnWhilePlaying: false }),
+  );
 });

@@ -1,15 +1,20 @@
-/** Shows the picture named by `?picture=`, and tells the app if it cannot. */
+/**
+ * Shows the picture named by `?picture=`, and tells the app if it cannot. It tells of success only
+ * with `&reportLoad`, because apps up to 1.0.1 take any message for a failure.
+ */
 
-const reportFailure = () => {
-  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage("failed");
-  else window.parent.postMessage("failed", window.location.origin);
+const query = new URLSearchParams(window.location.search);
+
+const report = (message) => {
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(message);
+  else window.parent.postMessage(message, window.location.origin);
 };
 
 const wantsStillness = window.matchMedia("(prefers-reduced-motion: reduce)").matches;
 
 window.pannellum
   .viewer("panorama", {
-    panorama: new URLSearchParams(window.location.search).get("picture"),
+    panorama: query.get("picture"),
     autoLoad: true,
     // A slow turn shows that the picture can be dragged. It stops at the first touch.
     autoRotate: wantsStillness ? false : -3,
@@ -18,4 +23,5 @@ window.pannellum
     showControls: false,
     escapeHTML: true,
   })
-  .on("error", reportFailure);
+  .on("load", () => query.has("reportLoad") && report("loaded"))
+  .on("error", () => report("failed"));

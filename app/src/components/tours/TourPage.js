@@ -6,13 +6,11 @@ const isAllowed = (url, isOurs) =>
 
 const ignoreNewWindow = () => {};
 
-/**
- * A web page with no way into the app: it has no stored cookies, files or, unless `isOurs`, bridge.
- * Our own page posts a message when it has failed.
- */
-const TourPage = ({ url, title, isOurs, onFail }) => (
+/** A web page with no way into the app: it has no stored cookies, files or, unless `isOurs`, bridge. */
+const TourPage = ({ url, title, isOurs, onMessage, onLoad, onFail }) => (
   <WebView
-    source={{ uri: url }}
+    // Embedded video players refuse a request that does not say which site it is for.
+    source={{ uri: url, headers: { Referer: `${SERVER_URL}/` } }}
     aria-label={title}
     incognito
     // An address outside this list would be handed to the system, which could open any app.
@@ -20,9 +18,11 @@ const TourPage = ({ url, title, isOurs, onFail }) => (
     onShouldStartLoadWithRequest={(request) => isAllowed(request.url, isOurs)}
     // Otherwise Android gives a link with a target to the system, unchecked.
     onOpenWindow={ignoreNewWindow}
+    mediaCapturePermissionGrantType="deny"
     allowsInlineMediaPlayback
     startInLoadingState
-    onMessage={isOurs ? onFail : undefined}
+    onMessage={isOurs ? ({ nativeEvent }) => onMessage(nativeEvent.data) : undefined}
+    onLoad={onLoad}
     onError={onFail}
     onHttpError={onFail}
     onRenderProcessGone={onFail}

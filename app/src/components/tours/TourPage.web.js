@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
  * The web view's browser twin. A tour page keeps its own origin, which cannot read ours, and the
  * sandbox stops it opening windows or steering this one.
  */
-const TourPage = ({ url, title, isOurs, onFail }) => {
+const TourPage = ({ url, title, isOurs, onMessage, onLoad, onFail }) => {
   const frame = useRef(null);
 
   useEffect(() => {
@@ -16,10 +16,10 @@ const TourPage = ({ url, title, isOurs, onFail }) => {
       (response) => response.status >= 400 && onFail(),
       () => signal.aborted || onFail(),
     );
-    const onMessage = ({ source }) => source === frame.current.contentWindow && onFail();
-    if (isOurs) window.addEventListener("message", onMessage, { signal });
+    const receive = ({ source, data }) => source === frame.current.contentWindow && onMessage(data);
+    if (isOurs) window.addEventListener("message", receive, { signal });
     return () => leaving.abort();
-  }, [url, isOurs, onFail]);
+  }, [url, isOurs, onMessage, onFail]);
 
   return (
     <iframe
@@ -27,6 +27,7 @@ const TourPage = ({ url, title, isOurs, onFail }) => {
       data-testid="tour-page"
       src={url}
       title={title}
+      onLoad={onLoad}
       sandbox="allow-scripts allow-same-origin"
       allow="autoplay; fullscreen; accelerometer; gyroscope"
       style={{ flex: 1, width: "100%", border: 0 }}

@@ -6,21 +6,25 @@ import { useReducedMotion } from "react-native-reanimated";
 import { colours } from "../../constants/theme";
 import { mediaUrl } from "../../utils/mediaUrl";
 import Retryable from "../states/Retryable";
+import SlowToLoad from "./SlowToLoad";
 
 // Until its page has been touched, as on a direct link, a browser refuses to start any sound.
 const mayPlaySound = () => globalThis.navigator?.userActivation?.hasBeenActive ?? true;
 
-const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
+const Video = ({ url, label, isActive, isBackdrop, onFail, onRetry }) => {
   const player = useVideoPlayer(mediaUrl(url), (created) => {
     created.loop = isBackdrop;
     created.muted = isBackdrop;
+    created.keepScreenOnWhilePlaying = !isBackdrop;
     // A silent backdrop must not stop the buyer's own music.
     if (isBackdrop) created.audioMixingMode = "mixWithOthers";
   });
 
   const [hasLoaded, setHasLoaded] = useState(false);
+  const [isBuffering, setBuffering] = useState(false);
   useEffect(() => {
     const follow = ({ status }) => {
+      setBuffering(status === "loading");
       if (status === "readyToPlay") setHasLoaded(true);
       if (status === "error") onFail();
     };
@@ -59,18 +63,19 @@ const Video = ({ url, label, isActive, isBackdrop, onFail }) => {
           style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
         />
       )}
+      {(!hasLoaded || isBuffering) && <SlowToLoad what="video" onRetry={onRetry} />}
     </>
   );
 };
 
 /**
- * Plays while `isActive` and its screen is in front. A backdrop is muted, loops and has no
- * controls. `style` gives the size.
+ * Plays while `isActive` and its screen is in front. A backdrop is muted, loops, has no
+ * controls and lets the screen sleep. `style` gives the size.
  */
 const VideoPlayer = ({ url, label, isActive = true, isBackdrop = false, style }) => (
   <View className="overflow-hidden bg-ink" style={style}>
     <Retryable key={url} what="this video">
-      {(onFail) => <Video {...{ url, label, isActive, isBackdrop, onFail }} />}
+      {(onFail, onRetry) => <Video {...{ url, label, isActive, isBackdrop, onFail, onRetry }} />}
     </Retryable>
   </View>
 );
