@@ -51,7 +51,10 @@ const unlessDiskIsFull = (error) => {
   if (outageOf(error) !== "disk") throw error;
 };
 
-/** A development's nearby `places`, the `categories` that have any data loaded, and its `credits`. */
+/**
+ * A development's nearby `places`, the `categories` that have any data loaded, whether transport
+ * `hasOnlyStations`, and the `credits`.
+ */
 export async function findNearby(db, development) {
   const { lists, basis, cached, inReach } = await readTogether(db, async (trx) => {
     const lists = [...(await loadedLists(trx)), bundledStations];
@@ -67,6 +70,9 @@ export async function findNearby(db, development) {
   return {
     places,
     categories: PLACE_CATEGORIES.filter((name) => lists.some((l) => l.categories.includes(name))),
+    hasOnlyStations: !lists.some(
+      (l) => l !== bundledStations && l.categories.includes("transport"),
+    ),
     credits: [...new Set(lists.map((list) => list.credit).filter(Boolean))],
   };
 }

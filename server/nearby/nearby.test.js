@@ -37,10 +37,12 @@ test("railway stations need no import, and give way to imported ones", async (t)
   const names = async () => (await get()).body.map((place) => place.name);
   assert.deepEqual(await names(), ["Romsey"]);
   assert.equal((await get()).headers.get("x-loaded-categories"), "transport");
+  assert.equal((await get()).headers.get("x-only-stations"), "true");
 
   const station = { category: "transport", kind: "rail", lat: 50.99253, lng: -1.49314 };
   await loadPlaces(server, [{ ...station, name: "Romsey Rail Station" }]);
   assert.deepEqual(await names(), ["Romsey Rail Station"]);
+  assert.equal((await get()).headers.get("x-only-stations"), "false");
 });
 
 test("stops across a road are one row, but distant namesakes and stations are not", async (t) => {

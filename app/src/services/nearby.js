@@ -7,15 +7,22 @@ const INCOMPLETE_CACHE_MS = 24 * 60 * 60 * 1000;
 const listIn = (header) => (header ? header.split(",").map(decodeURIComponent) : []);
 
 const fetchNearby = async (id) => {
-  const { data, headers } = await client.get(`/developments/${id}/nearby`, { signedInAs: null });
+  const { data, headers } = await client.get(`/developments/${id}/nearby`, {
+    signedInAs: null,
+    // Its failure is told in its own tab, and says nothing about prices.
+    failsAlone: true,
+  });
   return {
     places: data,
     categories: listIn(headers["x-loaded-categories"]),
+    hasOnlyStations: headers["x-only-stations"] === "true",
     credits: listIn(headers["x-credits"]),
   };
 };
 
-const isComplete = (nearby) => PLACE_CATEGORIES.every((name) => nearby?.categories.includes(name));
+const isComplete = (nearby) =>
+  nearby?.hasOnlyStations === false &&
+  PLACE_CATEGORIES.every((name) => nearby?.categories.includes(name));
 
 /** The position is in the key, so a development that is moved gets its new neighbours. */
 export const nearbyQuery = ({ id, lat, lng }) => ({

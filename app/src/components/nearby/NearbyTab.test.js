@@ -53,14 +53,27 @@ test("bus stops do not bury the station, and a group with no data says so", asyn
   expect(screen.getByText("Stop 6")).toBeVisible();
 });
 
-test("a failure with no saved copy offers Retry", async () => {
+test("with no stops imported, transport does not claim that there are none", async () => {
+  await (await setUp([SCHOOL, SHOP])).open();
+  await screen.findByText(
+    "No railway station within 2 km. Information about buses is unavailable.",
+  );
+  expect(screen.queryByText(/None on record/)).toBeNull();
+});
+
+test("a failure with no saved copy offers Retry, and does not put the app offline", async () => {
   const { server, open } = await setUp();
   await server.faults.add({ path: "/nearby", drop: true });
-  await open();
+  const { getConnection, subscribeToConnection } = (await open()).require(
+    "services/api/connection",
+  );
+  const failures = [];
+  subscribeToConnection(() => failures.push(getConnection().failure));
   await screen.findByText(UNAVAILABLE);
   await server.faults.clear();
   await userEvent.press(screen.getByRole("button", { name: "Retry" }));
   expect(await screen.findByText("Village Stores")).toBeVisible();
+  expect(failures.filter(Boolean)).toEqual([]);
 });
 
 test("places are kept for 30 days, and still shown after that if the server fails", async () => {

@@ -6,12 +6,15 @@ import { noteFailure } from "./connection";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Rejects with an ApiError. services/session adds the token, and the `signedInAs` option. */
+/**
+ * Rejects with an ApiError. services/session adds the token, and the `signedInAs` option. No answer
+ * means that the app is offline, unless the request `failsAlone`.
+ */
 const client = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
 
 const fail = (config, response) => {
   const error = new ApiError(config, response);
-  if (error.status === null) noteFailure(error);
+  if (error.status === null && !config.failsAlone) noteFailure(error);
   if (error.status >= 500) reportError(error, `${config.method} ${config.url}`);
   throw error;
 };
