@@ -100,9 +100,80 @@ test("a date that the server refuses keeps the form open, ready to correct at on
   assert.equal((await inbox()).length, 1);
 });
 
-test("with nothing available, the form is for registering interest", async (t) => {
-  const { server, contactPath } = await setUp(t, { plots: [{ status: "sold" }] });
+test("with nothing available, registering interest takes only a name and a number", async (t) => {
+  const { server, contactPath, inbox } = await setUp(t, { plots: [{ status: "sold" }] });
   const page = await openApp(server, contactPath);
   await page.getByRole("heading", { name: "Register interest" }).waitFor();
   await seeNo(page, "Arrange a viewing");
+
+  await page.getByLabel("Your name").fill(NAME);
+  await page.getByLabel("Phone number").fill("07700900123");
+  await press(page, "Send");
+  await press(page, "Send another request");
+  assert.equal((await inbox())[0].preferredDate, dayFromToday(0));
+  assert.equal(await page.getByLabel("Preferred date").inputValue(), dayFromToday(0));
+});
+
+test("correcting the middle of a phone number leaves the caret there", async (t) => {
+  const { server, contactPath } = await setUp(t);
+  const page = await openApp(server, contactPath);
+  const phone = page.getByLabel("Phone number");
+  await phone.pressSequentially("07811900123");
+  for (const key of [...Array(7).fill("ArrowLeft"), ...Array(3).fill("Backspace"), ..."700"]) {
+    await phone.press(key);
+  }
+  assert.equal(await phone.inputValue(), "07700 900123");
+});
+
+const askAboutPlot = async (t) => {
+  const made = await setUp(t, { plots: [{ status: "reserved" }, {}] });
+  const [plot] = made.development.plots;
+  const page = await openApp(made.server, `/plots/${plot.id}`);
+  await press(page, "Arrange a viewing");
+  await see(page, "About Plot 1 · The Alder · Reserved");
+  return { ...made, plot, page };
+};
+
+test("a plot that sells while the form is open is said to be sold, and left out", async (t) => {
+  const { server, plot, page, inbox } = await askAboutPlot(t);
+  await fillIn(page);
+  await server.change.plot(plot.id, { status: "sold" });
+  await see(page, "Plot 1 · The Alder is sold");
+  await press(page, "Send");
+  await see(page, "Request sent");
+  assert.equal((await inbox())[0].plotId, null);
+});
+
+test("the next request is not about the last one's plot", async (t) => {
+  const { plot, page, inbox } = await askAboutPlot(t);
+  await fillIn(page);
+  await press(page, "Send");
+  await press(page, "Send another request");
+  await page.getByLabel("Your name").waitFor();
+  await seeNo(page, /^About Plot/);
+  assert.equal((await inbox())[0].plotId, plot.id);
+});
+
+test("coming back to Contact from another tab is not about the earlier plot", async (t) => {
+  const { page } = await askAboutPlot(t);
+  for (const name of ["Site view", "Contact"]) await page.getByRole("tab", { name }).click();
+  await page.getByRole("heading", { name: "Arrange a viewing" }).waitFor();
+  await seeNo(page, /^About Plot/);
+});
+
+test("a restored draft shows what is wrong with it, and a right one can be sent", async (t) => {
+  const { page } = await askAboutPlot(t);
+  const leaveAndReturn = async () => {
+    await press(page, "Back");
+    await page.getByLabel("Your name").waitFor({ state: "detached" });
+    await press(page, "Arrange a viewing");
+  };
+  await fillIn(page, { phone: "0770" });
+  await leaveAndReturn();
+  await see(page, PHONE_RULE);
+
+  await fillIn(page);
+  await leaveAndReturn();
+  await press(page, "Send");
+  await see(page, "Request sent");
 });

@@ -57,7 +57,11 @@ const DevelopmentScreen = ({ navigation, route }) => {
     // A hidden tab stays mounted, and on a phone its field would keep the keyboard.
     Keyboard.dismiss();
     setHasChosenTab(true);
-    navigation.setParams({ tab: name === "overview" ? undefined : name });
+    // The plot belongs to the tab that was opened for it.
+    navigation.setParams({
+      tab: name === "overview" ? undefined : name,
+      ...(name !== tab && { plotId: undefined }),
+    });
   };
   const tabs = <DevelopmentTabs tab={tab} takesFocus={hasChosenTab} onChoose={chooseTab} />;
   const share = (

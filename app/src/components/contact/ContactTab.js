@@ -45,7 +45,7 @@ const Request = ({ development, state }) => {
           onEdit={state.reopen}
         />
       )}
-      <ViewingForm development={development} state={state} />
+      <ViewingForm state={state} />
     </>
   );
 };

@@ -1,10 +1,8 @@
-import { plotTitle } from "@new-homes/domain/catalogue/plots";
 import { MESSAGE_LIMIT, viewingDays } from "@new-homes/domain/viewings";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import usePlot from "../../hooks/catalogue/usePlot";
 import useNow from "../../hooks/useNow";
 import useResendWait from "../../hooks/viewings/useResendWait";
 import DateField from "../form/DateField";
@@ -12,8 +10,8 @@ import { FieldError } from "../form/Field";
 import FormField from "../form/FormField";
 import PhoneField from "../form/PhoneField";
 import Button from "../ui/Button";
-import Pill from "../ui/Pill";
 import Text from "../ui/Text";
+import AboutPlot from "./AboutPlot";
 
 const VIEWING = {
   title: "Arrange a viewing",
@@ -57,20 +55,19 @@ const SendButton = ({ isValid, isSubmitting, submit }) => {
 };
 
 /** `state` comes from useViewingForm. */
-const ViewingForm = ({ development, state }) => {
+const ViewingForm = ({ state }) => {
   const navigation = useNavigation();
-  const { plot } = usePlot(state.aboutPlotId ?? undefined);
   const { first, last } = viewingDays(useNow());
-  const { title, intro } = development.availableCount === 0 ? INTEREST : VIEWING;
+  const { title, intro } = state.isInterest ? INTEREST : VIEWING;
   const { control, setFocus } = state.form;
   return (
     <View role="form" className="gap-4 pt-2">
-      <View className="items-start gap-1.5">
+      <View className="gap-1.5">
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
         <Text tone="slate">{intro}</Text>
-        {plot && <Pill icon="home" tone="available" label={`About ${plotTitle(plot)}`} />}
+        <AboutPlot {...state.about} />
       </View>
       <FormField
         control={control}

@@ -1,6 +1,6 @@
 import { ukPhoneMask } from "@new-homes/domain/formats/phoneMask";
 import { toUkE164 } from "@new-homes/domain/formats/ukPhone";
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import fc from "fast-check";
 import { useState } from "react";
 import { formatWithMask } from "react-native-mask-input";
@@ -36,4 +36,16 @@ test("the mask moves only spaces, so it never changes which number was meant", (
     expect(toUkE164(masked)).toBe(toUkE164(text));
   };
   fc.assert(fc.property(start, rest, keepsNumber), { seed: 1, numRuns: 500 });
+});
+
+test("an edit in the middle is left as it was made, so the caret stays, until the field is left", async () => {
+  render(<Phone />);
+  const field = screen.getByLabelText("Phone");
+  await userEvent.paste(field, "07700900123");
+  for (const edited of ["0700 900123", "07900 900123", "07900900123"]) {
+    fireEvent.changeText(field, edited);
+    expect(field).toHaveDisplayValue(edited);
+  }
+  fireEvent(field, "blur");
+  expect(field).toHaveDisplayValue("07900 900123");
 });

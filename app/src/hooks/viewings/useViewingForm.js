@@ -1,8 +1,11 @@
 import { viewingFormSchema } from "@new-homes/domain/schemas/viewings";
 import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
+import { ukDay } from "@new-homes/domain/formats/ukTime";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { clearSentDraft, getDraft } from "../../services/viewings/drafts";
+import { clearSentDraft, getDraft, setDraft } from "../../services/viewings/drafts";
 import { requestViewing } from "../../services/viewings/requests";
+import usePlot from "../catalogue/usePlot";
 import useServerForm from "../useServerForm";
 import useSharedDraft from "./useSharedDraft";
 import useUnsentRequests from "./useUnsentRequests";
@@ -17,14 +20,20 @@ const useViewingForm = (development, plotId) => {
   const [submitted, setSubmitted] = useState(null);
   const [reopened, setReopened] = useState(null);
   const isOpen = useRef(true);
-  const aboutPlotId = (reopened ? reopened.request.plotId : plotId) ?? null;
+  const navigation = useNavigation();
+  const isInterest = development.availableCount === 0;
+
+  const askedId = (reopened ? reopened.request.plotId : plotId) ?? undefined;
+  const { plot, isWithdrawn } = usePlot(askedId);
+  const isGone = isWithdrawn || plot?.status === "sold";
 
   const send = async (values) => {
     const draft = getDraft(developmentId);
-    const fields = { ...values, developmentId, plotId: aboutPlotId };
+    const fields = { ...values, developmentId, plotId: isGone ? null : (askedId ?? null) };
     const id = await requestViewing(fields, { developmentName, isFormOpen: () => isOpen.current });
     if (reopened) dismiss(reopened.id);
     setReopened(null);
+    if (isOpen.current) navigation.setParams({ plotId: undefined });
     setSubmitted({ id, ...values });
     clearSentDraft(developmentId, draft);
   };
@@ -39,6 +48,14 @@ const useViewingForm = (development, plotId) => {
 
   useSharedDraft(form, developmentId);
 
+  // Every request has a date, but someone who only registers interest need not choose one.
+  useEffect(() => {
+    const draft = getDraft(developmentId);
+    if (isInterest && !draft.preferredDate) {
+      setDraft(developmentId, { ...draft, preferredDate: ukDay(Date.now()) });
+    }
+  }, [isInterest, developmentId, submitted]);
+
   useEffect(() => {
     isOpen.current = true;
     return () => {
@@ -49,8 +66,7 @@ const useViewingForm = (development, plotId) => {
   /** Puts a refused request's words back. It stays stored until its replacement is. */
   const reopen = (refusal) => {
     const { name, phone, preferredDate, message } = refusal.request;
-    form.reset({ name, phone: formatUkPhone(phone), preferredDate, message });
-    form.trigger();
+    setDraft(developmentId, { name, phone: formatUkPhone(phone), preferredDate, message });
     setReopened(refusal);
   };
 
@@ -61,7 +77,8 @@ const useViewingForm = (development, plotId) => {
     ...state,
     form,
     isValid: form.formState.isValid,
-    aboutPlotId,
+    isInterest,
+    about: { plot, isGone },
     reopenedId: reopened?.id,
     outcome: submitted && { ...submitted, isWaiting: waiting.some(isSubmitted) },
     reopen,
