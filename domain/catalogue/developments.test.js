@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { fromPriceLabel, settleStatus, summarisePlots } from "./developments.js";
-import { isOfferActive, offerAppliesTo } from "./offers.js";
+import { isOfferActive } from "./offers.js";
 import { heroSlides } from "../pictures.js";
 import { PLOT_STATUSES } from "./plotStatus.js";
 
@@ -43,15 +43,6 @@ test("an offer runs from its start until, and not including, its end", () => {
     [999, 1000, 1999, 2000].map((now) => isOfferActive(offer, now)),
     [false, true, true, false],
   );
-});
-
-test("an offer covers the plots it names, or all that are unsold", () => {
-  const plot = { id: "a", status: "available" };
-  assert.deepEqual(
-    [null, ["a"], ["b"]].map((plotIds) => offerAppliesTo({ plotIds }, plot)),
-    [true, true, false],
-  );
-  assert.equal(offerAppliesTo({ plotIds: null }, { ...plot, status: "sold" }), false);
 });
 
 test("the hero leads the pictures, once", () => {

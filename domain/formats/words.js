@@ -6,3 +6,7 @@ export const countOf = (count, one, many = `${one}s`) =>
 
 /** Joins the parts that exist: "3 bed · 1,044 ft²". */
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** "3, 7 and 12". */
+export const listed = (items) =>
+  items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items.join("");

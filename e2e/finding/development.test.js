@@ -113,3 +113,20 @@ test("a development withdrawn while open says so", async (t) => {
   await see(page, "No longer listed");
   await seeNo(page, /£/);
 });
+
+test("an offer on chosen plots names those that can be bought, and goes with the last", async (t) => {
+  const server = await startServer(t);
+  const development = await server.make.development({ plots: [{}, {}, { status: "sold" }, {}] });
+  const [first, second, sold] = development.plots.toSorted((a, b) => a.plotNumber - b.plotNumber);
+  await server.make.offer(development, { plotIds: [second.id, first.id, sold.id] });
+  const page = await openApp(server, `/developments/${development.id}`);
+  await see(page, /^Plots 1 and 2 · Ends/);
+
+  await server.change.plot(first.id, { status: "reserved" });
+  await see(page, /^Plot 2 · Ends/);
+  await server.change.plot(second.id, { status: "reserved" });
+  await seeNo(page, "Stamp duty paid");
+  await press(page, "Back");
+  await see(page.getByTestId("development-row"), "1 available · 2 reserved");
+  await seeNo(page, "Stamp duty paid");
+});

@@ -1,4 +1,6 @@
+import { offerPlotsLabel } from "@new-homes/domain/catalogue/offers";
 import { formatDay, ukDay } from "@new-homes/domain/formats/ukTime";
+import { dotted } from "@new-homes/domain/formats/words";
 import { useState } from "react";
 import { View } from "react-native";
 import useNow from "../../hooks/useNow";
@@ -6,7 +8,9 @@ import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-/** An active offer. Pressing it unfolds the terms. */
+const MOST_NAMED = 5;
+
+/** An active offer. Pressing it unfolds the terms, and names every plot that it is on. */
 const OfferBanner = ({ offer }) => {
   const [isOpen, setIsOpen] = useState(false);
   const now = useNow();
@@ -25,7 +29,10 @@ const OfferBanner = ({ offer }) => {
             {offer.title}
           </Text>
           <Text variant="caption" tone="available-wash">
-            {`Ends ${formatDay(lastDay, now)}`}
+            {dotted(
+              offerPlotsLabel(offer, isOpen ? Infinity : MOST_NAMED),
+              `Ends ${formatDay(lastDay, now)}`,
+            )}
           </Text>
         </View>
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} tone="paper" />

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { needsDetail } from "../../services/catalogue/selectors";
+import { needsDetail, summaryOf } from "../../services/catalogue/selectors";
 import useEntry from "./useEntry";
 import useRunningOffers from "./useRunningOffers";
 import useWaiting from "./useWaiting";
@@ -10,7 +10,7 @@ import useWaiting from "./useWaiting";
  */
 const useDevelopment = (id) => {
   const { entry, isWithdrawn } = useEntry(id, needsDetail);
-  const { summary: held, detail } = entry ?? {};
+  const [held, detail] = [entry && summaryOf(entry), entry?.detail];
   const [summary] = useRunningOffers(useMemo(() => (held ? [held] : []), [held]));
   const development = useMemo(
     () => (summary ? { ...detail, ...summary } : null),

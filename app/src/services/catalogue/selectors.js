@@ -1,3 +1,4 @@
+import { openOffers } from "@new-homes/domain/catalogue/offers";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 // Only the latest result is kept: older ones would hold on to whole catalogues.
@@ -7,7 +8,20 @@ const fromEntries = (derive) =>
     argsMemoize: lruMemoize,
   });
 
-export const selectSummaries = fromEntries((entries) => entries.map((entry) => entry.summary));
+const shownSummaries = new WeakMap();
+
+/** A development's summary, with only the offers that its plots leave open. */
+export const summaryOf = (entry) => {
+  if (!shownSummaries.has(entry)) {
+    const { summary } = entry;
+    const offers = openOffers(summary, () => entry.plots);
+    const isSame = summary.offers.every((offer, index) => offer === offers[index]);
+    shownSummaries.set(entry, isSame ? summary : { ...summary, offers });
+  }
+  return shownSummaries.get(entry);
+};
+
+export const selectSummaries = fromEntries((entries) => entries.map(summaryOf));
 
 export const selectAllPlots = fromEntries((entries) => entries.flatMap(({ plots }) => plots ?? []));
 
