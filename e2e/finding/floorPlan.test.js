@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
-import { press } from "../support/see.js";
+import { press, see } from "../support/see.js";
 import { drawPicture, restingBox, zoomedBy } from "../support/sitePlan.js";
 
 test("a floor plan opens whole, zooms on its largest copy, and switches floors", async (t) => {
@@ -24,4 +24,24 @@ test("a floor plan opens whole, zooms on its largest copy, and switches floors",
 
   await press(page, "First floor", "radio");
   await page.getByRole("img", { name: "First floor plan" }).waitFor();
+});
+
+test("opening a plot keeps every floor, for when the signal goes", async (t) => {
+  const server = await startServer(t);
+  const floorPlans = [];
+  for (const [floorLabel, width] of [
+    ["Ground floor", 900],
+    ["First floor", 800],
+  ]) {
+    floorPlans.push({ floorLabel, imageUrl: await drawPicture(server, { width, height: 600 }) });
+  }
+  const { plots } = await server.make.development({ houseTypes: [{ floorPlans }] });
+  const page = await openApp(server, `/plots/${plots[0].id}`);
+  const upstairs = server.origin + floorPlans[1].imageUrl;
+  await page.waitForFunction((url) => performance.getEntriesByName(url).length > 0, upstairs);
+
+  await page.context().setOffline(true);
+  await see(page, /^Offline – /);
+  await press(page, "First floor", "radio");
+  await page.waitForFunction(() => [...document.images].some((one) => one.naturalWidth === 800));
 });

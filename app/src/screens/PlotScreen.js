@@ -12,17 +12,15 @@ import PlotDetails from "../components/plot/PlotDetails";
 import PlotSkeleton from "../components/plot/PlotSkeleton";
 import Button from "../components/ui/Button";
 import LoadFailed from "../components/states/LoadFailed";
-import useDevelopment from "../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
-import usePlot from "../hooks/catalogue/usePlot";
+import usePlotWithPlans from "../hooks/catalogue/usePlotWithPlans";
 import useMarkPlotSeen from "../hooks/favourites/useMarkPlotSeen";
 import useScreenTitle from "../hooks/useScreenTitle";
 
 const PlotScreen = ({ navigation, route }) => {
   const { plotId } = route.params;
-  const { plot, error, isWithdrawn } = usePlot(plotId);
+  const { plot, development, floorPlans, error, isWithdrawn } = usePlotWithPlans(plotId);
   const developmentId = plot?.developmentId;
-  const { development, detailError } = useDevelopment(developmentId);
   const { refresh, isRefreshing } = useLiveRefresh();
   useMarkPlotSeen(plot);
   useScreenTitle(plot && plotTitle(plot));
@@ -67,7 +65,8 @@ const PlotScreen = ({ navigation, route }) => {
         <PlotDetails
           plot={plot}
           development={development}
-          isUnreachable={Boolean(detailError)}
+          floorPlans={floorPlans}
+          isUnreachable={Boolean(error)}
           onRetry={refresh}
         />
       </ScrollView>

@@ -1,14 +1,13 @@
 import { formatRoomFeet, formatRoomMetres, speakRoom } from "@new-homes/domain/catalogue/rooms";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { softShadow } from "../../constants/theme";
 import Icon from "../ui/Icon";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 import ValueRow from "../lists/ValueRow";
 import FloorSwitch from "./FloorSwitch";
+import PlanButton from "./PlanButton";
 
 const RoomTable = ({ rooms }) => (
   <View role="list" aria-label="Rooms">
@@ -27,7 +26,6 @@ const RoomTable = ({ rooms }) => (
 
 /** One floor at a time: its plan, which opens full screen, and its room table. */
 const FloorPlans = ({ plotId, floorPlans }) => {
-  const navigation = useNavigation();
   const [chosen, setChosen] = useState(0);
   const index = Math.min(chosen, floorPlans.length - 1);
   const floor = floorPlans[index];
@@ -45,22 +43,32 @@ const FloorPlans = ({ plotId, floorPlans }) => {
         index={index}
         onChoose={setChosen}
       />
-      <Touchable
-        aria-label={`${floor.floorLabel} plan. Open full screen`}
-        className="overflow-hidden rounded-picture border border-hairline"
-        onPress={() => navigation.push("FloorPlan", { plotId, floorPlanId: floor.id })}
+      <PlanButton
+        key={floor.imageUrl}
+        plotId={plotId}
+        floorPlan={floor}
+        label={`${floor.floorLabel} plan. Open full screen`}
+        className="aspect-[9/8] max-h-[480px] w-full overflow-hidden rounded-picture border border-hairline"
       >
-        <Picture
-          url={floor.imageUrl}
-          size="screen"
-          contentFit="contain"
-          className="aspect-[9/8] max-h-[480px] w-full self-center"
-          style={floor.imageUrl && { backgroundColor: "transparent" }}
-        />
-        <View className="absolute bottom-2 right-2 rounded-full bg-paper p-2" style={softShadow}>
-          <Icon name="expand-outline" size={18} />
-        </View>
-      </Touchable>
+        {(onError) => (
+          <>
+            <Picture
+              url={floor.imageUrl}
+              size="screen"
+              contentFit="contain"
+              className="flex-1"
+              style={floor.imageUrl && { backgroundColor: "transparent" }}
+              onError={onError}
+            />
+            <View
+              className="absolute bottom-2 right-2 rounded-full bg-paper p-2"
+              style={softShadow}
+            >
+              <Icon name="expand-outline" size={18} />
+            </View>
+          </>
+        )}
+      </PlanButton>
       <RoomTable rooms={floor.rooms} />
     </View>
   );

@@ -26,19 +26,18 @@ const PlansPending = ({ isUnreachable, onRetry }) =>
   );
 
 /** The body of the Plot screen. The price can be known before the development's floor plans are. */
-const PlotDetails = ({ plot, development, isUnreachable, onRetry }) => {
+const PlotDetails = ({ plot, development, floorPlans, isUnreachable, onRetry }) => {
   const navigation = useNavigation();
   const { id: plotId, developmentId } = plot;
   const facts = factsForPlot(plot, development ?? {});
-  const houseType = development?.houseTypes?.find(({ id }) => id === plot.houseTypeId);
   const hasMoreToTell = Boolean(plot.imageUrl) || describeFacts(facts).length > 0;
   return (
     <View className="gap-4 px-4 pb-6">
       <PlotHeading plot={plot} development={development} />
       {plot.status === "coming_soon" && <AlertPrompt plot={plot} />}
       <FactStrip plot={plot} tenure={facts.tenure} />
-      {houseType ? (
-        <FloorPlans plotId={plotId} floorPlans={houseType.floorPlans} />
+      {floorPlans ? (
+        <FloorPlans plotId={plotId} floorPlans={floorPlans} />
       ) : (
         <PlansPending isUnreachable={isUnreachable} onRetry={onRetry} />
       )}

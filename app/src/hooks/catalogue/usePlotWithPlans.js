@@ -1,19 +1,17 @@
+import { floorPlansOf } from "@new-homes/domain/catalogue/floorPlans";
 import useDevelopment from "./useDevelopment";
+import useEveryFloorCached from "./useEveryFloorCached";
 import usePlot from "./usePlot";
+import useWaiting from "./useWaiting";
 
 /** A plot with its development and its `floorPlans`, which are null until they have loaded. */
 const usePlotWithPlans = (plotId) => {
   const { plot, isWithdrawn, error } = usePlot(plotId);
-  const { development, hasDetail, detailError } = useDevelopment(plot?.developmentId);
-  const houseType = development?.houseTypes?.find(({ id }) => id === plot.houseTypeId);
-  return {
-    plotId,
-    plot,
-    development,
-    floorPlans: hasDetail ? (houseType?.floorPlans ?? []) : null,
-    isWithdrawn,
-    error: error ?? detailError,
-  };
+  const { development } = useDevelopment(plot?.developmentId);
+  const floorPlans = plot && floorPlansOf(plot, development?.houseTypes);
+  const { error: plansError } = useWaiting(Boolean(plot) && !floorPlans);
+  useEveryFloorCached(floorPlans);
+  return { plotId, plot, development, floorPlans, isWithdrawn, error: error ?? plansError };
 };
 
 export default usePlotWithPlans;

@@ -4,6 +4,7 @@ import { getConnection, noteFailure, noteStream, subscribeToConnection } from ".
 import { onStreamEvent, openEventStream } from "../api/eventStream";
 import watchNetwork from "../api/watchNetwork";
 import { confirmPrices, getCatalogue, subscribeToCatalogue, updateCatalogue } from "./cache";
+import keepPlansCurrent from "./keepPlansCurrent";
 import { mergeSync } from "./merge";
 import { syncCatalogue, syncCatalogueUnless } from "./queries";
 
@@ -81,6 +82,7 @@ const keepCatalogueLive = () => {
   let hadNetwork = true;
   let stopStream = followStream();
   const stopRetrying = retryAfterFailures();
+  const stopPlans = keepPlansCurrent();
   syncCatalogue();
 
   const stopWatching = watchNetwork((hasNetwork) => {
@@ -93,7 +95,7 @@ const keepCatalogueLive = () => {
     else noteFailure(new ApiError());
   });
 
-  return () => [stopWatching, stopRetrying, stopStream].forEach((stop) => stop());
+  return () => [stopWatching, stopRetrying, stopPlans, stopStream].forEach((stop) => stop());
 };
 
 export default keepCatalogueLive;
