@@ -68,7 +68,11 @@ export const setNotificationChannelAsync = async (id, channel) => {
 export const getNotificationChannelAsync = async (id) =>
   notificationCentre().channels.get(id) ?? null;
 
+const holdsNull = (value) =>
+  value === null || (typeof value === "object" && Object.values(value).some(holdsNull));
+
 export const scheduleNotificationAsync = async ({ identifier, content, trigger }) => {
+  if (!IS_ANDROID && holdsNull(content.data)) throw new Error("A property list cannot hold null.");
   const centre = notificationCentre();
   const notification = { request: { identifier, content: JSON.parse(JSON.stringify(content)) } };
   const isAllowed =
