@@ -6,9 +6,18 @@ import { fingersOn, spread } from "../support/fingers.js";
 import { eventually } from "../support/lists.js";
 import { commitsDuring, countCommits } from "../support/renders.js";
 import { press } from "../support/see.js";
-import { centreOf, hotspotsOn, makeSite, restingBox, zoomedBy } from "../support/sitePlan.js";
+import {
+  centreOf,
+  hotspotsOn,
+  makeSite,
+  restingBox,
+  tilesOn,
+  zoomedBy,
+} from "../support/sitePlan.js";
 
 const MIDDLE = { x: 170, y: 430 };
+/** It fills the screen, so that a zoom is free to move it either way. */
+const TALL = { shape: { width: 1400, height: 2000 } };
 
 const openSite = async (t, plotCount, options) => {
   const server = await startServer(t);
@@ -42,7 +51,7 @@ const assertHeldAt = (position, before, after, tolerance) => {
 };
 
 test("a pinch zooms about the fingers, and React commits nothing until they lift", async (t) => {
-  const { page, opening, fingers } = await openSite(t, 25);
+  const { page, opening, fingers } = await openSite(t, 25, TALL);
   await fingers.down(spread(MIDDLE, 80));
   const commits = [];
   for (const gap of [130, 180, 240]) {
@@ -56,19 +65,21 @@ test("a pinch zooms about the fingers, and React commits nothing until they lift
   assertHeldAt(MIDDLE, opening, pinched, 12);
 });
 
-test("hotspots regain their size while a pinch is still held", async (t) => {
+test("hotspots regain their size when a pinch ends", async (t) => {
   const { page, opening, fingers } = await openSite(t, 25);
   const hotspot = page.getByTestId("hotspot-13");
   const { width } = await hotspot.boundingBox();
   await fingers.down(spread(MIDDLE, 80));
   await fingers.moveTo(spread(MIDDLE, 240));
+  await fingers.up();
 
   assert.ok((await restingBox(page)).width > opening.width * 1.8);
   await eventually(async () => assertNear((await hotspot.boundingBox()).width, width, 0.5));
 });
 
 test("a drag moves the plan as far as its edge, commits nothing and picks no plot", async (t) => {
-  const { page, opening, fingers } = await openSite(t, 25);
+  const { page, fingers } = await openSite(t, 25);
+  const zoomed = await zoomedBy(page, () => press(page, "Zoom in"));
   const from = await centreOf(page.getByTestId("hotspot-13"));
   const drag = async () => {
     await fingers.down([from]);
@@ -79,14 +90,14 @@ test("a drag moves the plan as far as its edge, commits nothing and picks no plo
   const commits = [];
   for (let drags = 0; drags < 5; drags++) commits.push(await commitsDuring(page, drag));
 
-  assert.ok(opening.x < -100);
+  assert.ok(zoomed.x < -100);
   assertNear((await restingBox(page)).x, 0, 0.5);
   assertGestureCommitsNothing(commits);
   assert.equal(await page.getByTestId("plot-card").count(), 0);
 });
 
 test("a double tap zooms in about the finger", async (t) => {
-  const { page, opening } = await openSite(t, 25);
+  const { page, opening } = await openSite(t, 25, TALL);
   // Sent from inside the page, so that a busy machine cannot part the two taps.
   const tapTwice = ({ x, y }) => {
     for (const type of ["pointerdown", "pointerup", "pointerdown", "pointerup"]) {
@@ -103,7 +114,7 @@ test("a double tap zooms in about the finger", async (t) => {
 });
 
 test("the wheel zooms about the pointer, and the buttons step and reset", async (t) => {
-  const { page, opening } = await openSite(t, 25);
+  const { page, opening } = await openSite(t, 25, TALL);
   await page.mouse.move(MIDDLE.x, MIDDLE.y);
   const wheeled = await zoomedBy(page, () => page.mouse.wheel(0, -200));
   assert.ok(wheeled.width > opening.width);
@@ -117,14 +128,15 @@ test("the wheel zooms about the pointer, and the buttons step and reset", async 
   assertNear(whole.width, 390, 0.5);
 });
 
-for (const [name, plotCount, shape] of [
-  ["a wide plan", 25, { width: 2400, height: 1000 }],
-  ["a tall, crowded plan", 400, { width: 1200, height: 2000 }],
+for (const [name, plotCount, number, shape] of [
+  ["a wide plan", 25, "13", { width: 2400, height: 1000 }],
+  ["a tall plan", 49, "25", { width: 1200, height: 2000 }],
 ]) {
   test(`on ${name}, a hotspot keeps its house and its size through zoom and rotation`, async (t) => {
     const { site, page } = await openSite(t, plotCount, { shape });
-    const plot = site.plots.find(({ plotNumber }) => plotNumber === "8");
-    const hotspot = page.getByTestId("hotspot-8");
+    const plot = site.plots.find(({ plotNumber }) => plotNumber === number);
+    await zoomedBy(page, () => press(page, "Zoom in"));
+    const hotspot = page.getByTestId(`hotspot-${number}`);
     const { width } = await hotspot.boundingBox();
 
     for (const move of [
@@ -141,13 +153,23 @@ for (const [name, plotCount, shape] of [
   });
 }
 
-test("a crowded plan shows dots when whole, and numbers once zoomed in", async (t) => {
-  const { page } = await openSite(t, 400);
-  const numbers = hotspotsOn(page).getByText(/\d/);
-  await zoomedBy(page, () => press(page, "Show the whole plan"));
-  await numbers.first().waitFor({ state: "detached" });
+test("a crowded plan shows few numbers when whole, and draws only what is near when zoomed in", async (t) => {
+  const { page, fingers } = await openSite(t, 900);
+  assert.ok((await hotspotsOn(page).count()) < 30);
 
   await page.mouse.move(MIDDLE.x, MIDDLE.y);
-  await page.mouse.wheel(0, -1000);
-  await numbers.nth(399).waitFor({ state: "attached" });
+  await zoomedBy(page, () => page.mouse.wheel(0, -1000));
+  await eventually(async () => assert.ok((await hotspotsOn(page).count()) > 100));
+  const drawnArea = await tilesOn(page).evaluateAll((tiles) =>
+    tiles.reduce((sum, tile) => sum + tile.clientWidth * tile.clientHeight, 0),
+  );
+  assert.ok(drawnArea < (2400 * 1800) / 3);
+
+  const leftmost = () =>
+    hotspotsOn(page).evaluateAll((all) =>
+      Math.min(...all.map((one) => one.getBoundingClientRect().x)),
+    );
+  await fingers.down([{ x: 5, y: 500 }]);
+  await fingers.moveTo([{ x: 385, y: 500 }]);
+  await eventually(async () => assert.ok((await leftmost()) < 60));
 });

@@ -1,5 +1,7 @@
+import assert from "node:assert/strict";
 import sharp from "sharp";
 import { savePicture } from "../../server/media/pictureStore.js";
+import { eventually } from "./lists.js";
 
 /** Stores an SVG drawing as an upload would be, and gives its address. */
 export const drawPicture = async (server, { width, height }, shapes = "") => {
@@ -64,8 +66,17 @@ export const zoomedBy = async (page, action) => {
 
 export const hotspotsOn = (page) => page.getByTestId(/^hotspot-/);
 
+/** The colours of the shapes under the middle of a plot's number. */
+export const fillsUnder = (page, plotNumber) =>
+  page.getByTestId(`hotspot-${plotNumber}`).evaluate((label) => {
+    const { x, y, width, height } = label.getBoundingClientRect();
+    const middle = new DOMPoint(x + width / 2, y + height / 2);
+    return [...label.parentElement.querySelectorAll("path")]
+      .filter((path) => path.isPointInFill(middle.matrixTransform(path.getScreenCTM().inverse())))
+      .map((path) => path.getAttribute("fill"));
+  });
+
 export const turnsReserved = (page, plotNumber) =>
-  page
-    .getByTestId(`hotspot-${plotNumber}`)
-    .locator("[fill='#B45309']")
-    .waitFor({ state: "attached" });
+  eventually(async () => assert.deepEqual(await fillsUnder(page, plotNumber), ["#B45309"]));
+
+export const tilesOn = (page) => page.getByTestId("marker-tile");

@@ -2,23 +2,30 @@
 
 /*
  * A frame is a picture inside a viewport. A view is `{ scale, x, y }`: at scale 1 the whole picture
- * just fits, and x and y say how far its centre lies from the viewport's. A point is `{ x, y }` on
- * the picture, from 0 to 1. The directive above lets gestures call all of this on the UI thread.
+ * just fits between the insets, and x and y say how far its centre lies from the viewport's. A point
+ * is `{ x, y }` on the picture, from 0 to 1, and an area is `{ left, top, right, bottom }` in the
+ * same terms. The directive above lets gestures call all of this on the UI thread.
  */
 
 const LEAST_MAX_SCALE = 2.5;
 const CLOSE_UP = 0.6;
 const MIDDLE = { x: 0.5, y: 0.5 };
+/** The room, in points, that a point is given when it is brought into view. */
+const MARGIN = 24;
 
 const clamp = (value, [min, max]) => Math.min(Math.max(value, min), max);
 
 /** `insets` are what floats over the viewport's edges: the picture can be pulled clear of them. */
 export const frameOf = ({ viewport, picture, insets, maxSide }) => {
-  const fit = Math.min(viewport.width / picture.width, viewport.height / picture.height);
+  // On a very low screen the insets could otherwise leave nothing.
+  const room = {
+    width: viewport.width - insets.left,
+    height: Math.max(viewport.height - insets.top - insets.bottom, viewport.height / 2),
+  };
+  const fit = Math.min(room.width / picture.width, room.height / picture.height);
   const [width, height] = [picture.width * fit, picture.height * fit];
-  const coverScale = Math.max(viewport.width / width, viewport.height / height);
   const maxScale = Math.max(LEAST_MAX_SCALE, maxSide / Math.max(width, height));
-  return { viewport, width, height, insets, maxScale, coverScale: Math.min(coverScale, maxScale) };
+  return { viewport, room, width, height, insets, maxScale };
 };
 
 const rangeOnAxis = (pictureSide, viewportSide, insetBefore, insetAfter) => {
@@ -29,12 +36,12 @@ const rangeOnAxis = (pictureSide, viewportSide, insetBefore, insetAfter) => {
 
 /** How far the picture may move at a scale. One with room to spare stays centred. */
 export const panRange = (frame, scale) => ({
-  x: rangeOnAxis(frame.width * scale, frame.viewport.width, 0, 0),
+  x: rangeOnAxis(frame.width * scale, frame.viewport.width, frame.insets.left, 0),
   y: rangeOnAxis(
     frame.height * scale,
     frame.viewport.height,
     frame.insets.top,
-    frame.insets.bottom,
+    frame.insets.bottom + frame.insets.reserve,
   ),
 });
 
@@ -57,7 +64,7 @@ export const positionOf = (frame, view, point) => ({
 
 /** The middle of what the insets leave uncovered. */
 export const centreOf = ({ viewport, insets }) => ({
-  x: viewport.width / 2,
+  x: (viewport.width + insets.left) / 2,
   y: (viewport.height + insets.top - insets.bottom) / 2,
 });
 
@@ -72,25 +79,51 @@ export const viewPlacing = (frame, point, position, wantedScale) => {
 export const zoomAbout = (frame, view, position, factor) =>
   viewPlacing(frame, pointAt(frame, view, position), position, view.scale * factor);
 
-export const closeUp = (frame, point) =>
-  viewPlacing(frame, point, centreOf(frame), Math.max(frame.coverScale, frame.maxScale * CLOSE_UP));
-
-export const openingView = (frame, { isCovering, focus }) => {
-  if (focus) return closeUp(frame, focus);
-  if (isCovering) return clampView(frame, { scale: frame.coverScale, x: 0, y: 0 });
-  return viewPlacing(frame, MIDDLE, centreOf(frame), 1);
+/** The closest view, short of full zoom, that shows all the points. With none, the whole picture. */
+export const viewShowing = (frame, points) => {
+  if (points.length === 0) return viewPlacing(frame, MIDDLE, centreOf(frame), 1);
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [left, right] = [Math.min(...xs), Math.max(...xs)];
+  const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+  const scale = Math.min(
+    (frame.room.width - 2 * MARGIN) / ((right - left) * frame.width),
+    (frame.room.height - 2 * MARGIN) / ((bottom - top) * frame.height),
+    frame.maxScale * CLOSE_UP,
+  );
+  const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
+  return viewPlacing(frame, middle, centreOf(frame), scale);
 };
 
-/** Moves the least distance that leaves a point uncovered, with a margin around it. */
-export const viewRevealing = (frame, view, point, margin) => {
+/** Moves the least distance that leaves a point uncovered, even with the reserve in use. */
+export const viewRevealing = (frame, view, point) => {
   const { viewport, insets } = frame;
   const position = positionOf(frame, view, point);
+  const lowest = viewport.height - insets.bottom - insets.reserve - MARGIN;
   const uncovered = {
-    x: clamp(position.x, [margin, viewport.width - margin]),
-    y: clamp(position.y, [insets.top + margin, viewport.height - insets.bottom - margin]),
+    x: clamp(position.x, [insets.left + MARGIN, viewport.width - MARGIN]),
+    y: clamp(position.y, [insets.top + MARGIN, lowest]),
   };
   return viewPlacing(frame, point, uncovered, view.scale);
 };
+
+/** The area of the picture that lies in the viewport, or within `margin` points of it. */
+export const areaInView = (frame, view, margin) => {
+  const { width, height } = frame.viewport;
+  const from = pointAt(frame, view, { x: -margin, y: -margin });
+  const to = pointAt(frame, view, { x: width + margin, y: height + margin });
+  return {
+    left: Math.max(0, from.x),
+    top: Math.max(0, from.y),
+    right: Math.min(1, to.x),
+    bottom: Math.min(1, to.y),
+  };
+};
+
+export const holdsArea = (outer, inner) =>
+  outer.left <= inner.left &&
+  outer.top <= inner.top &&
+  outer.right >= inner.right &&
+  outer.bottom >= inner.bottom;
 
 /** After a rotation or a resize, the same point stays in the middle. */
 export const reframe = (from, to, view) =>

@@ -1,4 +1,4 @@
-import BareView from "../ui/bare/BareView";
+import { View } from "react-native";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -9,14 +9,14 @@ const PlanNote = ({ message, action, onPress }) => (
     className="min-h-11 max-w-full justify-center self-start"
     onPress={onPress}
   >
-    <BareView className="flex-row items-center gap-3 rounded-2xl bg-ink px-3.5 py-1.5">
+    <View className="flex-row items-center gap-3 rounded-2xl bg-ink px-3.5 py-1.5">
       <Text variant="label" tone="paper" className="shrink">
         {message}
       </Text>
       <Text variant="label" tone="available-wash" className="underline">
         {action}
       </Text>
-    </BareView>
+    </View>
   </Touchable>
 );
 

@@ -8,7 +8,6 @@ import useScreenReader from "../../hooks/useScreenReader";
 import { hasHotspot } from "../../utils/hotspots";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
-import MatchingIds from "./hotspots/MatchingIds";
 import PlanNote from "./PlanNote";
 import SiteFilters from "./SiteFilters";
 import SitePlan from "./SitePlan";
@@ -92,15 +91,15 @@ const SiteBrowser = ({ development, plots, plotId, isActive, onRefresh, isRefres
           />
         </View>
       ) : (
-        <MatchingIds value={matchingIds}>
-          <SitePlan
-            development={development}
-            plots={plots}
-            plotId={plotId}
-            onTap={closeMenu}
-            onError={notePlanFailed}
-          />
-        </MatchingIds>
+        <SitePlan
+          development={development}
+          plots={plots}
+          filters={filters}
+          matchingIds={matchingIds}
+          plotId={plotId}
+          onTap={closeMenu}
+          onError={notePlanFailed}
+        />
       )}
     </View>
   );

@@ -6,13 +6,13 @@ import { getAnimatedStyle } from "react-native-reanimated";
 import { launchApp, startServer } from "../../../test/launchApp";
 import { showPicture } from "../../../test/showPicture";
 
-// The plan opens 800 × 600, so this position on screen is its middle, where plot 1 stands.
-const MIDDLE = { x: 200, y: 300 };
+// The plan opens close up on these, so plot 1 stands in the middle of what nothing covers.
+const MIDDLE = { x: 200, y: 330 };
 
 const PLOTS = [
   { hotspotX: 0.5, hotspotY: 0.5 },
-  { hotspotX: 0.55, hotspotY: 0.5, status: "reserved" },
-  { hotspotX: 0.4, hotspotY: 0.3, status: "sold" },
+  { hotspotX: 0.55, hotspotY: 0.6, status: "reserved" },
+  { hotspotX: 0.45, hotspotY: 0.4, status: "sold" },
 ];
 
 const openSite = async (fields) => {
@@ -53,7 +53,7 @@ test("a double tap zooms in, a flick glides on to the edge, and the button reset
   await openSite();
   const picture = await showPicture();
   perform("double-tap", { state: State.ACTIVE, ...MIDDLE });
-  await waitFor(() => expect(viewOf(picture).scale).toBe(5));
+  await waitFor(() => expect(viewOf(picture).scale).toBe(6));
 
   perform(
     "pan",
@@ -61,7 +61,7 @@ test("a double tap zooms in, a flick glides on to the edge, and the button reset
     { translationX: 30 },
     { translationX: 30, velocityX: 20_000 },
   );
-  await waitFor(() => expect(viewOf(picture).translateX).toBe(800));
+  await waitFor(() => expect(viewOf(picture).translateX).toBe(1000));
 
   await press("Show the whole plan");
   await waitFor(() => expect(viewOf(picture).scale).toBe(1));
@@ -74,8 +74,8 @@ test("a filter dims the other plots and says how many match", async () => {
   await press("Status");
   await press("Reserved", "checkbox");
   expect(screen.getByText("1 of 3 plots matches")).toBeOnTheScreen();
-  expect(hotspot(1)).toHaveStyle({ opacity: 0.35 });
-  expect(hotspot(2)).not.toHaveStyle({ opacity: 0.35 });
+  expect(hotspot(1)).toHaveStyle({ opacity: 0.4 });
+  expect(hotspot(2)).not.toHaveStyle({ opacity: 0.4 });
 });
 
 test("a screen reader gets the list first, and can still ask for the plan", async () => {

@@ -3,8 +3,8 @@ import { countOf } from "@new-homes/domain/formats/words";
 import { useMemo, useState } from "react";
 import { announce } from "../../utils/announce";
 
-const describe = (matches, plots) =>
-  `${matches.length} of ${countOf(plots.length, "plot")} ${matches.length === 1 ? "matches" : "match"}`;
+export const describeMatches = (matches, plots, noun = "plot") =>
+  `${matches.length} of ${countOf(plots.length, noun)} ${matches.length === 1 ? "matches" : "match"}`;
 
 /** `matchingIds` and `matchLabel` are null while no filter is in force. */
 const useSiteFilters = (plots) => {
@@ -16,13 +16,13 @@ const useSiteFilters = (plots) => {
     return {
       matches,
       matchingIds: isFiltered ? new Set(matches.map((plot) => plot.id)) : null,
-      matchLabel: isFiltered ? describe(matches, plots) : null,
+      matchLabel: isFiltered ? describeMatches(matches, plots) : null,
     };
   }, [plots, filters]);
 
   const changeFilters = (next) => {
     setFilters(next);
-    announce(describe(matchingPlots(plots, next), plots));
+    announce(describeMatches(matchingPlots(plots, next), plots));
   };
 
   return { filters, changeFilters, clearFilters: () => changeFilters(NO_FILTERS), ...outcome };

@@ -2,7 +2,6 @@ import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { mediaUrl } from "../../utils/mediaUrl";
-import { OWN_LAYER } from "./ownLayer";
 
 /** The screen-sized copy shows at once, and stays if the large one cannot be fetched. */
 const PictureCopies = ({ url }) =>
@@ -15,7 +14,7 @@ const PictureCopies = ({ url }) =>
       contentFit="fill"
       // Otherwise it is decoded at the size of its layout, and blurs as it is enlarged.
       allowDownscaling={false}
-      style={[StyleSheet.absoluteFill, OWN_LAYER]}
+      style={StyleSheet.absoluteFill}
     />
   ));
 

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Platform, View } from "react-native";
-import { centreOf, openingView, zoomAbout } from "../../utils/zoomGeometry";
+import { centreOf, viewShowing, zoomAbout } from "../../utils/zoomGeometry";
 import RoundButton from "../ui/RoundButton";
 
 const STEP = 1.8;
@@ -21,7 +21,7 @@ const ZoomButtons = ({ frame, view }) => {
       <RoundButton
         label="Show the whole plan"
         icon="scan-outline"
-        onPress={() => view.glideTo(openingView(frame, {}))}
+        onPress={() => view.glideTo(viewShowing(frame, []))}
       />
     </View>
   );

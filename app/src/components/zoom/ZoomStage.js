@@ -1,65 +1,63 @@
-import { useImperativeHandle, useMemo, useRef } from "react";
-import { View } from "react-native";
+import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from "react";
+import { PixelRatio, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { closeUp, openingView, viewRevealing } from "../../utils/zoomGeometry";
-import MarkerLayer from "./markers/MarkerLayer";
-import MovingBox from "./MovingBox";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { positionOf, viewRevealing, viewShowing } from "../../utils/zoomGeometry";
+import MarkerLayer from "./MarkerLayer";
+import { OWN_LAYER } from "./ownLayer";
 import PictureCopies from "./PictureCopies";
 import useWheelZoom from "./useWheelZoom";
 import useZoomGestures from "./useZoomGestures";
 import useZoomView from "./useZoomView";
 import ZoomButtons from "./ZoomButtons";
 
-const REVEAL_MARGIN = 28;
-
 /** A `ZoomablePicture` once both it and its parent have been measured. */
-const ZoomStage = ({
-  ref,
-  url,
-  label,
-  frame,
-  isCovering,
-  focus,
-  onTap,
-  markerCount,
-  renderMarkers,
-}) => {
+const ZoomStage = ({ ref, url, label, frame, opensOn, onTap, renderMarkers }) => {
   const viewportRef = useRef(null);
-  const { view, restingScale } = useZoomView(frame, openingView(frame, { isCovering, focus }));
-  const gesture = useZoomGestures(frame, view, onTap);
+  const { view, restingView } = useZoomView(frame, opensOn);
   useWheelZoom(viewportRef, frame, view);
 
+  // A new handler would have every gesture built, and sent to the UI thread, again.
+  const latestOnTap = useRef(onTap);
+  useLayoutEffect(() => {
+    latestOnTap.current = onTap;
+  });
+  const tap = useCallback((point, size) => latestOnTap.current?.(point, size), []);
+  const gesture = useZoomGestures(frame, view, tap);
+
   useImperativeHandle(ref, () => ({
-    closeUpOn: (point) => view.glideTo(closeUp(frame, point)),
-    reveal: (point) => view.glideTo(viewRevealing(frame, view.read(), point, REVEAL_MARGIN)),
+    show: (points) => view.glideTo(viewShowing(frame, points)),
+    reveal: (point) => view.glideTo(viewRevealing(frame, view.read(), point)),
   }));
 
-  const size = useMemo(
-    () => ({ width: frame.width * restingScale, height: frame.height * restingScale }),
-    [frame, restingScale],
-  );
-  const fitted = {
-    position: "absolute",
-    left: (frame.viewport.width - frame.width) / 2,
-    top: (frame.viewport.height - frame.height) / 2,
-    width: frame.width,
-    height: frame.height,
-    pointerEvents: "none",
-  };
+  const { width, height } = frame;
+  const fitted = { position: "absolute", width, height, pointerEvents: "none" };
+  const pixelsAPoint = PixelRatio.get();
+  const moved = useAnimatedStyle(() => {
+    const now = view.read();
+    const corner = positionOf(frame, now, { x: 0, y: 0 });
+    // Markers are sharp only if the corner that they are laid out from lies on a whole pixel.
+    const shift = (to, side) =>
+      Math.round(to * pixelsAPoint) / pixelsAPoint + (side * (now.scale - 1)) / 2;
+    return {
+      transform: [
+        { translateX: shift(corner.x, width) },
+        { translateY: shift(corner.y, height) },
+        { scale: now.scale },
+      ],
+    };
+  });
 
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} accessible role="img" aria-label={label} style={{ flex: 1 }}>
-          <View ref={viewportRef} style={{ flex: 1 }}>
-            <MovingBox testID="zoomed-picture" view={view} style={fitted}>
+          {/* A browser keeps a moving picture sharp only if its layer is the image itself. */}
+          <View ref={viewportRef} className="flex-1 web:[&_img]:will-change-transform">
+            <Animated.View testID="zoomed-picture" style={[fitted, OWN_LAYER, moved]}>
               <PictureCopies url={url} />
-              {renderMarkers && (
-                <MarkerLayer scale={view.scale} {...{ frame, restingScale, markerCount }}>
-                  {renderMarkers(size)}
-                </MarkerLayer>
-              )}
-            </MovingBox>
+              {renderMarkers && <MarkerLayer {...{ frame, view, restingView, renderMarkers }} />}
+            </Animated.View>
           </View>
         </View>
       </GestureDetector>

@@ -7,8 +7,6 @@ import { frameOf } from "../../utils/zoomGeometry";
 import Retryable from "../states/Retryable";
 import ZoomStage from "./ZoomStage";
 
-const NO_INSETS = { top: 0, bottom: 0 };
-
 /** Loads the picture unseen, because the frame needs its shape. */
 const Loader = ({ url, onLoad, onError }) => (
   <View className="flex-1 items-center justify-center">
@@ -31,21 +29,33 @@ const Loader = ({ url, onLoad, onError }) => (
  *
  * - `onTap(point, size)` gets the point in 0–1 picture coordinates (outside that range beside the
  *   picture) and the size at which the picture is shown.
- * - `renderMarkers(size)` returns `markerCount` `Marker`s. It runs again when a zoom ends.
- * - It opens whole, or with `isCovering` as large as covers its parent, or close up on `focus`.
- * - `insets` (`{top, bottom}`) are the edges that other things float over.
+ * - `renderMarkers(size, area)` draws over the picture as it is shown at `size`, at least within an
+ *   `area` (0–1). It runs again when a zoom ends, and when a gesture leaves that area.
+ * - It opens on the points of `opensOn`, or whole.
+ * - `insets` (`{top, bottom, left}`) are the edges that other things float over. Their `reserve` is
+ *   further room at the bottom, for something that comes and goes.
  * - `maxSide` is the longest side, in points, at full zoom.
  * - A picture that fails gets a message and Retry, unless `onError` takes that on.
- * - `ref` offers `closeUpOn(point)` and `reveal(point)`.
+ * - `ref` offers `show(points)` and `reveal(point)`.
  */
-const ZoomablePicture = ({ url, insets = NO_INSETS, maxSide = 2400, onError, ...stageProps }) => {
+const ZoomablePicture = ({
+  url,
+  insets = {},
+  maxSide = 2400,
+  opensOn = [],
+  onError,
+  ...stageProps
+}) => {
   const [viewport, setViewport] = useState(null);
   const [picture, setPicture] = useState(null);
 
-  const { top, bottom } = insets;
+  const { top = 0, bottom = 0, left = 0, reserve = 0 } = insets;
   const frame = useMemo(
-    () => viewport && picture && frameOf({ viewport, picture, insets: { top, bottom }, maxSide }),
-    [viewport, picture, top, bottom, maxSide],
+    () =>
+      viewport &&
+      picture &&
+      frameOf({ viewport, picture, insets: { top, bottom, left, reserve }, maxSide }),
+    [viewport, picture, top, bottom, left, reserve, maxSide],
   );
 
   const measure = ({ nativeEvent }) => {
@@ -58,7 +68,7 @@ const ZoomablePicture = ({ url, insets = NO_INSETS, maxSide = 2400, onError, ...
   return (
     <View testID="zoomable-picture" className="flex-1 overflow-hidden" onLayout={measure}>
       {frame ? (
-        <ZoomStage url={url} frame={frame} {...stageProps} />
+        <ZoomStage url={url} frame={frame} opensOn={opensOn} {...stageProps} />
       ) : (
         <Retryable what="this picture">
           {(onFail) => <Loader url={url} onLoad={setPicture} onError={onError ?? onFail} />}

@@ -63,7 +63,7 @@ const useZoomGestures = (frame, view, onTap) => {
       .onStart(({ x, y }) => {
         const now = view.read();
         const size = { width: frame.width * now.scale, height: frame.height * now.scale };
-        if (onTap) scheduleOnRN(onTap, pointAt(frame, now, { x, y }), size);
+        scheduleOnRN(onTap, pointAt(frame, now, { x, y }), size);
       });
 
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap));

@@ -1,19 +1,19 @@
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { reframe } from "../../utils/zoomGeometry";
+import { reframe, viewShowing } from "../../utils/zoomGeometry";
 
 const GLIDE = { duration: 260 };
 
 /**
  * Holds the view in shared values, so that moving it renders nothing. React learns only
- * `restingScale`, the scale at which the last zoom ended.
+ * `restingView`: where the last zoom ended, or where `rest` was last called.
  */
-const useZoomView = (frame, openingView) => {
-  const scale = useSharedValue(openingView.scale);
-  const x = useSharedValue(openingView.x);
-  const y = useSharedValue(openingView.y);
-  const [restingScale, setRestingScale] = useState(openingView.scale);
+const useZoomView = (frame, opensOn) => {
+  const [restingView, setRestingView] = useState(() => viewShowing(frame, opensOn));
+  const scale = useSharedValue(restingView.scale);
+  const x = useSharedValue(restingView.x);
+  const y = useSharedValue(restingView.y);
 
   const view = useMemo(() => {
     const read = () => {
@@ -28,7 +28,7 @@ const useZoomView = (frame, openingView) => {
     };
     const rest = () => {
       "worklet";
-      scheduleOnRN(setRestingScale, scale.get());
+      scheduleOnRN(setRestingView, read());
     };
     const glideTo = (next) => {
       "worklet";
@@ -45,10 +45,10 @@ const useZoomView = (frame, openingView) => {
     const next = reframe(lastFrame.current, frame, view.read());
     lastFrame.current = frame;
     view.jumpTo(next);
-    setRestingScale(next.scale);
+    setRestingView(next);
   }, [frame, view]);
 
-  return { view, restingScale };
+  return { view, restingView };
 };
 
 export default useZoomView;

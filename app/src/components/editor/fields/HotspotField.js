@@ -4,11 +4,10 @@ import { View } from "react-native";
 import { hasHotspot, hotspotPoint } from "../../../utils/hotspots";
 import Field from "../../form/Field";
 import Hotspots from "../../site/hotspots/Hotspots";
+import { hotspotOf, placesOf } from "../../site/hotspots/places";
 import ZoomablePicture from "../../zoom/ZoomablePicture";
 import RecordFormContext from "../form/RecordFormContext";
 import PointPicker from "./PointPicker";
-
-const EDITED_ID = "edited";
 
 const isOnPlan = ({ x, y }) => Math.min(x, y) >= 0 && Math.max(x, y) <= 1;
 
@@ -22,16 +21,15 @@ const Plan = ({ url, plot, others }) => {
     },
     [setValue],
   );
-  const placed = [plot, ...others].filter(hasHotspot);
+  const hotspots = placesOf([plot, ...others].filter(hasHotspot)).map((at) => hotspotOf(at, null));
   return (
     <View className="flex-1 bg-available-wash">
       <ZoomablePicture
         key={url}
         url={url}
         label="Site plan"
-        focus={hasHotspot(plot) ? hotspotPoint(plot) : undefined}
-        markerCount={placed.length}
-        renderMarkers={(size) => <Hotspots plots={placed} size={size} selectedId={EDITED_ID} />}
+        opensOn={hasHotspot(plot) ? [hotspotPoint(plot)] : []}
+        renderMarkers={(size, area) => <Hotspots {...{ hotspots, size, area }} selected={plot} />}
         onTap={place}
       />
     </View>
@@ -45,7 +43,7 @@ const HotspotField = ({ development: { sitePlanImageUrl, plots }, plotId }) => {
     name: ["hotspotX", "hotspotY", "plotNumber", "status"],
   });
   const others = useMemo(() => plots.filter(({ id }) => id !== plotId), [plots, plotId]);
-  const plot = { id: EDITED_ID, hotspotX, hotspotY, plotNumber, status };
+  const plot = { id: "edited", hotspotX, hotspotY, plotNumber, status };
 
   if (!sitePlanImageUrl) {
     return <Field label="Site plan" hint="Add a site plan under Details to place this plot." />;

@@ -1,36 +1,39 @@
-import { memo, use, useCallback, useDeferredValue, useMemo } from "react";
-import FadingMarkers from "../../zoom/markers/FadingMarkers";
-import { badgeCandidates, numberedPlotIds } from "./badges";
-import Hotspot from "./Hotspot";
-import MatchingIds from "./MatchingIds";
+import { memo, useMemo } from "react";
+import { layOutMarkers, selectedMarker } from "./markers";
+import MarkerTile from "./MarkerTile";
 
-const DIMMED_OPACITY = 0.35;
+// Android gives an SVG a bitmap of its whole size, which for a plan at full zoom would be over
+// 100 MB. Tiles cover only the area in view, and a pan or a live change draws only those it touches.
+const TILE_SIDE = 200;
 
-/** The plots on a plan shown at `size`. Those that a filter leaves out are dimmed. */
-const Hotspots = ({ plots, size, selectedId }) => {
-  const matchingIds = use(MatchingIds);
-  const opacityOf = ({ id }) =>
-    id === selectedId || (matchingIds?.has(id) ?? true) ? 1 : DIMMED_OPACITY;
+const tileAt = (points) => Math.floor(points / TILE_SIDE);
 
-  const candidates = useMemo(() => badgeCandidates(plots, size), [plots, size]);
-  const isContested = candidates.some(({ rivalIds }) => rivalIds.length > 0);
-  // The matches stand out at once. Handing them their neighbours' badges can follow.
-  const preferredIds = useDeferredValue(isContested ? matchingIds : null);
-  const numberedIds = useMemo(
-    () => numberedPlotIds(candidates, preferredIds),
-    [candidates, preferredIds],
+const tilesIn = (area, size, markers) => {
+  const [left, right] = [area.left, area.right].map((x) => tileAt(x * size.width));
+  const [top, bottom] = [area.top, area.bottom].map((y) => tileAt(y * size.height));
+  const tiles = {};
+  for (const marker of markers) {
+    const column = tileAt(marker.x);
+    const row = tileAt(marker.y);
+    if (column < left || column > right || row < top || row > bottom) continue;
+    (tiles[`${column} ${row}`] ??= []).push(marker);
+  }
+  return Object.entries(tiles);
+};
+
+/** The hotspots in an `area` (0–1) of a plan shown at `size`. The plan reports taps itself. */
+const Hotspots = ({ hotspots, size, area, selected }) => {
+  const markers = useMemo(() => layOutMarkers(hotspots, size), [hotspots, size]);
+  const chosen = selected && hotspots.find(({ plots }) => plots.includes(selected));
+  const others = markers.filter(({ hotspot }) => hotspot !== chosen);
+  return (
+    <>
+      {tilesIn(area, size, others).map(([key, inTile]) => (
+        <MarkerTile key={key} markers={inTile} />
+      ))}
+      {chosen && <MarkerTile markers={[selectedMarker(chosen, size, selected)]} />}
+    </>
   );
-
-  const renderHotspot = useCallback(
-    (plot, opacity) => {
-      const unselectedLook = numberedIds.has(plot.id) ? "badge" : "dot";
-      const look = plot.id === selectedId ? "selected" : unselectedLook;
-      return <Hotspot key={plot.id} plot={plot} look={look} opacity={opacity} />;
-    },
-    [numberedIds, selectedId],
-  );
-
-  return <FadingMarkers items={plots} renderMarker={renderHotspot} opacityOf={opacityOf} />;
 };
 
 export default memo(Hotspots);

@@ -15,7 +15,7 @@ const Legend = () => (
   >
     {STATUSES.map((status) => (
       <View key={status} className="flex-row items-center gap-1">
-        <StatusShape status={status} width={10} />
+        <StatusShape status={status} />
         <Text variant="tag" style={{ fontSize: 11 }}>
           {PLOT_STATUS_LABELS[status]}
         </Text>
