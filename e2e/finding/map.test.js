@@ -29,13 +29,17 @@ const colourOf = (pin) =>
 const firstRowIs = (page, pattern) =>
   eventually(async () => assert.match((await rowsOf(page, "development-row"))[0], pattern));
 
-/** Drags by a pin or a row, and holds still at the end so that nothing glides on. */
+/**
+ * Drags by a pin or a row, so that nothing glides on. Gesture Handler takes the speed from a curve
+ * through the latest moves, and a pause counts only if a move follows it. Without the pause before
+ * the last small move, that curve can point backwards and throw the sheet the other way.
+ */
 const dragTo = async (page, grip, { x, y }) => {
   await grip.hover();
   await page.mouse.down();
   await page.mouse.move(x, y, { steps: 4 });
-  await page.mouse.move(x, y + 1);
   await page.waitForTimeout(150);
+  await page.mouse.move(x, y + 1);
   await page.mouse.up();
 };
 
