@@ -1,4 +1,5 @@
 import { formatPrice } from "../formats/money.js";
+import { dotted } from "../formats/words.js";
 
 export const DEVELOPMENT_STATUSES = ["draft", "published", "sold_out", "archived"];
 export const VISIBLE_STATUSES = ["published", "sold_out"];
@@ -33,11 +34,13 @@ export const fromPriceLabel = ({ fromPriceGbp, availableCount }) => {
 };
 
 export const availabilityLabel = ({ status, availableCount, reservedCount, comingSoonCount }) => {
-  const counts = `${availableCount} available · ${reservedCount} reserved`;
   if (status === "sold_out")
     return reservedCount > 0 ? `Sold out · ${reservedCount} reserved` : "Sold out";
-  if (availableCount + reservedCount > 0) return counts;
-  return comingSoonCount > 0 ? `${comingSoonCount} coming soon` : "Coming soon";
+  const counts = dotted(
+    availableCount + reservedCount > 0 && `${availableCount} available · ${reservedCount} reserved`,
+    comingSoonCount > 0 && `${comingSoonCount} coming soon`,
+  );
+  return counts || "Coming soon";
 };
 
 export const isNewRelease = ({ releasedAt }, now) =>

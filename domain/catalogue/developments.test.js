@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { fromPriceLabel, settleStatus, summarisePlots } from "./developments.js";
+import { availabilityLabel, fromPriceLabel, settleStatus, summarisePlots } from "./developments.js";
 import { isOfferActive } from "./offers.js";
 import { heroSlides } from "../pictures.js";
 import { PLOT_STATUSES } from "./plotStatus.js";
@@ -57,4 +57,16 @@ test("the hero leads the pictures, once", () => {
   assert.deepEqual(urls("/c.mp4"), ["/c.mp4", "/a.webp", "/b.webp"]);
   assert.equal(heroSlides({ imageUrl: "/a.webp", media })[0].isCgi, true);
   assert.deepEqual(heroSlides({ heroMediaUrl: null, imageUrl: null }), []);
+});
+
+test("plots that are coming soon are counted, whatever has become of the others", () => {
+  const label = (...statuses) =>
+    availabilityLabel({
+      status: "published",
+      ...summarisePlots(statuses.map((status) => ({ status }))),
+    });
+  assert.equal(label(), "Coming soon");
+  assert.equal(label("coming_soon", "coming_soon"), "2 coming soon");
+  assert.equal(label("coming_soon", "reserved"), "0 available · 1 reserved · 1 coming soon");
+  assert.equal(label("available", "sold"), "1 available · 0 reserved");
 });
