@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { readCamera } from "react-native-maps";
 import { launchApp, startServer } from "../../test/launchApp";
 import { listRows } from "../../test/listRows";
 import { setScreenReader } from "../../test/screenReader";
@@ -96,6 +97,22 @@ test("the list re-sorts when the map settles, and Back from a pin returns to the
   await pin(/^Harbour Reach, Poole, From £450k/);
   expect(camera()).toEqual(before);
   await expectFirstRow(/Larkfield Rise/);
+});
+
+test("a map that cannot give its camera is reported, and the next move is followed", async () => {
+  const [server] = await serverWith(WINCHESTER, POOLE);
+  await launchApp(server);
+  await pin(/^Harbour Reach/);
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  const refusal = new Error("Cannot get camera position because map view is null");
+  readCamera.mockRejectedValueOnce(refusal);
+
+  dragTo(WINCHESTER);
+  await waitFor(() => expect(warn).toHaveBeenCalledWith("Reading the map's camera", refusal));
+  warn.mockRestore();
+
+  dragTo(POOLE);
+  await expectFirstRow(/Poole, Dorset · under a mile/);
 });
 
 test("Android keeps no map under another screen, and a release made meanwhile comes into view", async () => {

@@ -11,6 +11,9 @@ import { Platform, View } from "react-native";
 
 export const PROVIDER_GOOGLE = "google";
 
+/** The real `getCamera` rejects while there is no native map to ask, which a test can imitate. */
+export const readCamera = jest.fn(async (camera) => camera);
+
 const TapMarker = createContext(null);
 
 /**
@@ -36,7 +39,7 @@ const MapView = ({
     setCamera((from) => ({ ...from, ...target }));
   };
   useImperativeHandle(ref, () => ({
-    getCamera: async () => camera,
+    getCamera: () => readCamera(camera),
     setCamera: move(false),
     animateCamera: move(false),
   }));

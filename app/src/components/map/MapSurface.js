@@ -3,6 +3,7 @@ import { useCallback, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
 import useScreenReader from "../../hooks/useScreenReader";
+import { reportError } from "../../services/crashReports";
 import { MAX_ZOOM, MIN_ZOOM } from "./camera";
 import MAP_COLOURS from "./mapColours";
 import { HasScreenReader } from "./MapPin";
@@ -54,13 +55,19 @@ const MapSurface = ({ ref, camera, insets, label, reducesMotion, rings = [], chi
     setReady(true);
   };
 
-  const handleRest = async (_region, { isGesture }) => {
+  const settleAt = ({ center, zoom }) => {
+    destination.current = { ...toPosition(center), zoom };
+    on.onSettle(destination.current);
+  };
+
+  const handleRest = (_region, { isGesture }) => {
     if (isGesture) on.onGesture();
     if (!isReady) return;
     // The region that comes with the event has no zoom level.
-    const { center, zoom } = await map.current.getCamera();
-    destination.current = { ...toPosition(center), zoom };
-    on.onSettle(destination.current);
+    map.current?.getCamera().then(settleAt, (error) => {
+      // The question is refused when the map has gone meanwhile, which is no fault.
+      if (map.current) reportError(error, "Reading the map's camera");
+    });
   };
 
   return (
