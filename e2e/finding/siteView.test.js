@@ -165,9 +165,9 @@ test("a block of flats says how many match, and lets the buyer choose among them
   const plots = [{}, flat("sold"), flat("available"), flat("reserved"), flat("available")];
   const { page } = await openSite(t, { plots });
   const block = page.getByTestId(/^block-\d/);
-  await see(block, "4 flats");
+  await block.filter({ hasText: "4 flats" }).waitFor();
   await chooseStatus(page, "Available");
-  await see(block, "2 flats");
+  await block.filter({ hasText: "2 flats" }).waitFor();
 
   await tap(page, block);
   await see(page, "2 of 4 flats match in this block");
