@@ -9,7 +9,7 @@ import { describeMatches } from "./useSiteFilters";
 const BlockChooser = ({ block: { plots, choices, isDimmed }, isFiltered, selected, onChoose }) => (
   <View
     testID="block-chooser"
-    className="max-w-md rounded-picture bg-paper pt-2"
+    className="max-w-md overflow-hidden rounded-picture bg-paper pt-2"
     style={softShadow}
   >
     <Text variant="tag" tone="slate" className="px-4">
