@@ -224,11 +224,12 @@ for (const viewport of [SMALL_PHONE, PHONE, TABLET, DESKTOP]) {
 }
 
 test("a mouse drags the sheet without opening a row, and the keyboard raises it", async (t) => {
-  const [server] = await serverWith(t, WINCHESTER, POOLE);
+  // One row, so that it is the top one: from a lower row the drag would end short of the low stop.
+  const [server] = await serverWith(t, WINCHESTER);
   const page = await openApp(server, "/", { reducedMotion: "reduce" });
   const handle = page.getByRole("button", { name: "Show the whole list" });
 
-  await dragTo(page, page.getByTestId("development-row").first(), { x: 195, y: 840 });
+  await dragTo(page, page.getByTestId("development-row"), { x: 195, y: 840 });
   await eventually(async () => assert.ok((await handle.boundingBox()).y > 700));
   assert.equal(new URL(page.url()).pathname, "/");
 
