@@ -1,5 +1,8 @@
 import { readPosition } from "./position.js";
 
+// About 10 KB. Past it each stream is greeted afresh, on which every device asks for its alerts.
+const MOST_PLOTS_NAMED = 250;
+
 /**
  * Returns the function to call after any commit. It names each new alert on this instance's
  * streams, whichever instance recorded it, and the devices concerned then ask for their alerts.
@@ -19,7 +22,9 @@ export const announceOnStream = async ({ db, catalogue }) => {
       .execute();
     announced = position;
     for (const alert of alerts) {
-      catalogue.broadcast("alerts", { ...alert, plotIds: JSON.parse(alert.plotIds) });
+      const plotIds = JSON.parse(alert.plotIds);
+      if (plotIds.length <= MOST_PLOTS_NAMED) catalogue.broadcast("alerts", { ...alert, plotIds });
+      else catalogue.broadcast("hello", (await catalogue.current()).position);
     }
   };
 };

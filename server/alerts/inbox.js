@@ -3,6 +3,7 @@ import { wasListening } from "../../domain/alerts/audience.js";
 import { offerText, releaseText } from "../../domain/alerts/wording.js";
 import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
 import { toCursor } from "../catalogue/cursor.js";
+import { gather } from "./gather.js";
 import { NEVER_SET, toPreferences } from "./preferences.js";
 import { readSavedPlotAlerts } from "./savedPlotAlerts.js";
 
@@ -42,6 +43,8 @@ export const createInbox = (db) => {
     ignoreFetchAbort: true,
     fetchMethod: () => readPublicAlerts(db),
   });
+  // Devices that were looked up together arrive here together, so there is nothing to wait for.
+  const savedPlotAlerts = gather(0, (devices) => readSavedPlotAlerts(db, devices));
 
   return async (device) => {
     const cursor = toCursor(device.epoch, device.version);
@@ -53,7 +56,7 @@ export const createInbox = (db) => {
       wasListening(listeningSince, alert);
 
     const hasPlotNews = device.latestSavedPlotNews > device.cursor;
-    const personal = hasPlotNews ? await readSavedPlotAlerts(db, device) : [];
+    const personal = hasPlotNews ? await savedPlotAlerts(device) : [];
     const alerts = [...(await publicAlerts.fetch(cursor)), ...personal]
       .filter(isDue)
       .sort((a, b) => a.version - b.version)

@@ -2,8 +2,9 @@ import { newsThatHolds } from "../../domain/alerts/savedPlots.js";
 import { savedPlotsText } from "../../domain/alerts/wording.js";
 import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
 import { comparePlotNumbers } from "../../domain/catalogue/plots.js";
+import { inBatches } from "../db/queries.js";
 
-const selectNews = (db, { userId, cursor, version }) =>
+const selectNews = (db, devices) =>
   db
     .selectFrom("savedPlotNews as news")
     .innerJoin("favourites", (join) =>
@@ -17,16 +18,19 @@ const selectNews = (db, { userId, cursor, version }) =>
     .select(["news.news", "news.alertId", "news.version", "news.priceGbp as priceThenGbp"])
     .select(["plots.id", "plots.developmentId", "plotNumber", "plots.status", "plots.priceGbp"])
     .select(["houseTypes.name as houseTypeName", "bedrooms", "developments.name as place"])
-    .select("savedPriceGbp")
-    .where("news.userId", "=", userId)
-    .where("news.version", ">", cursor)
-    .where("news.version", "<=", version)
+    .select(["news.userId", "savedPriceGbp"])
+    .where(
+      "news.userId",
+      "in",
+      devices.map(({ userId }) => userId),
+    )
+    .where("news.version", ">", Math.min(...devices.map(({ cursor }) => cursor)))
     .where("developments.status", "in", VISIBLE_STATUSES)
     .execute();
 
-/** The device's unacknowledged news of saved plots, where that news still holds. */
-export const readSavedPlotAlerts = async (db, device) => {
-  const waiting = (await selectNews(db, device))
+const toAlerts = (news, device) => {
+  const waiting = news
+    .filter(({ version }) => version > device.cursor && version <= device.version)
     .sort((a, b) => comparePlotNumbers(a.plotNumber, b.plotNumber))
     .map((row) => ({ ...row, plot: row }));
   const held = newsThatHolds(waiting);
@@ -42,4 +46,15 @@ export const readSavedPlotAlerts = async (db, device) => {
       ...savedPlotsText({ name: place }, items),
     };
   });
+};
+
+/** For each device, its unacknowledged news of saved plots, where that news still holds. */
+export const readSavedPlotAlerts = async (db, devices) => {
+  const alerts = [];
+  for (const batch of inBatches(devices)) {
+    const newsOf = new Map(batch.map(({ userId }) => [userId, []]));
+    for (const row of await selectNews(db, batch)) newsOf.get(row.userId).push(row);
+    alerts.push(...batch.map((device) => toAlerts(newsOf.get(device.userId), device)));
+  }
+  return alerts;
 };

@@ -4,6 +4,8 @@ import { updatePlots } from "../catalogue/write/index.js";
 import { optIn } from "../test/builders/alerts.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
+import { findDevices } from "./devices.js";
+import { readSavedPlotAlerts } from "./savedPlotAlerts.js";
 
 const save = (buyer, plot) =>
   buyer.put(`/favourites/${plot.id}`, { savedPriceGbp: plot.priceGbp, savedStatus: plot.status });
@@ -136,4 +138,37 @@ test("buyers who leave during a save do not make it fail", async (t) => {
   );
   const kept = await server.db.selectFrom("savedPlotNews").select("userId").execute();
   assert.equal(kept.length, 1);
+});
+
+test("devices that collect together each get their own news, from one query", async (t) => {
+  const { server, phone, development } = await watching(t, [{}, {}]);
+  const [first, second] = development.plots;
+  const other = await optIn(server, { savedPlots: true });
+  await save(other.buyer, second);
+  await server.change.plot(first.id, { status: "reserved" });
+  await phone.collect();
+  await server.change.plot(second.id, { status: "reserved" });
+  await server.change.plot(first.id, { status: "available" });
+  const devices = await findDevices(server.db, [phone.pushToken, other.pushToken]);
+
+  const queries = t.mock.method(server.db, "selectFrom");
+  const alerts = await readSavedPlotAlerts(server.db, Array(250).fill(devices).flat());
+
+  const [mine, theirs] = alerts.slice(-2).map((each) => each.map(({ title }) => title));
+  const reserved = "Plot 2 at Larkfield Rise has been reserved";
+  assert.deepEqual(mine, ["Plot 1 at Larkfield Rise is available again", reserved]);
+  assert.deepEqual(theirs, [reserved]);
+  const ofNews = queries.mock.calls.filter((call) => /^savedPlotNews/.test(call.arguments[0]));
+  assert.equal(ofNews.length, 1);
+});
+
+test("news of hundreds of saved plots is not listed to every stream", async (t) => {
+  const { server, phone, development } = await watching(t, Array(251).fill({}));
+  const stream = await openStream(server);
+  const prices = development.plots.map(({ id }) => ({ id, priceGbp: 440_000 }));
+  await server.app.catalogue.write(null, (change) => updatePlots(change, development.id, prices));
+
+  assert.notEqual((await stream.next("hello")).cursor, stream.hello.cursor);
+  assert.ok(!stream.events.some(({ name }) => name === "alerts"));
+  assert.equal((await phone.collect()).length, 1);
 });
