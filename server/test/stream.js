@@ -7,8 +7,8 @@ import { createInterface } from "node:readline";
  * Opens a server's event stream and waits for its greeting, kept as `hello`. `next(name)` gives
  * the data of the next event of that name; `events` holds all so far; `ended` resolves at its end.
  */
-export const openStream = async ({ apiUrl, ca }) => {
-  const request = (ca ? https : http).get(`${apiUrl}/events`, { agent: false, ca });
+export const openStream = async ({ apiUrl, ca }, { headers } = {}) => {
+  const request = (ca ? https : http).get(`${apiUrl}/events`, { agent: false, ca, headers });
   const [response] = await once(request, "response");
   const events = [];
   const taken = new Set();

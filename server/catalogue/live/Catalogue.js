@@ -11,8 +11,8 @@ const LOOK_EVERY_MS = 250;
 const PING_EVERY_MS = 20_000;
 const WAIT_FOR_SCHEDULE_MS = 500;
 const RETRY_SCHEDULE_MS = 1000;
-// More than this is cheaper to fetch, compressed, than to push to every phone.
-const MAX_PLOTS_IN_EVENT = 1000;
+// About 10 KB. More is cheaper to fetch, compressed, than to queue for every phone at once.
+const MAX_PLOTS_IN_EVENT = 25;
 
 /** One instance's hold on the catalogue: it writes, follows everyone's writes and tells streams. */
 export class Catalogue {
@@ -158,8 +158,10 @@ export class Catalogue {
   #announce(since, version) {
     if (this.#mirror.position.cursor === since || this.streams.size === 0) return;
     const news = this.#mirror.changesSince(since);
-    if (news.plots.length > MAX_PLOTS_IN_EVENT) this.broadcast("hello", this.#mirror.position);
-    else this.broadcast("plots", { ...news, since });
+    const isSmall = news.plots.length + news.removedIds.length <= MAX_PLOTS_IN_EVENT;
+    // No phone's cursor is null, so each sees a gap and fetches what lies in it.
+    const position = { ...this.#mirror.position, since: null };
+    this.broadcast("plots", isSmall ? { ...news, since } : position);
     for (const detail of this.#mirror.detailsChangedAfter(version))
       this.broadcast("catalogue", detail);
   }

@@ -5,6 +5,8 @@ import { test } from "node:test";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { startServer } from "../../test/server.js";
 import { openStream } from "../../test/stream.js";
+import { until } from "../../test/until.js";
+import { Streams } from "./Streams.js";
 
 test("a price change reaches another instance's stream with all that a phone needs", async (t) => {
   const writer = await startServer(t);
@@ -39,12 +41,35 @@ test("a draft is silent until its release, and a withdrawal removes its plots", 
   assert.deepEqual([removedIds, removedDevelopmentIds, developments], [[plots[0].id], [id], []]);
 });
 
-test("a very large change is left for phones to fetch", async (t) => {
+test("a large change, or a large withdrawal, sends only its position", async (t) => {
   const server = await startServer(t);
   const stream = await openStream(server);
-  await server.make.development({ plots: Array(1001).fill({}) });
-  assert.notEqual((await stream.next("hello")).cursor, stream.hello.cursor);
-  assert.ok(!stream.events.some(({ name }) => name === "plots"));
+  const hearPosition = async () => {
+    const event = await stream.next("plots");
+    const { cursor, epoch, version } = (await server.guest.get("/plots")).body;
+    assert.deepEqual(event, { cursor, epoch, version, since: null });
+  };
+  const { id } = await server.make.development({ plots: Array(26).fill({}) });
+  await hearPosition();
+  await server.change.development(id, { status: "archived" });
+  await hearPosition();
+});
+
+test("one address may hold half of the streams, and gets back those that it closes", async (t) => {
+  const server = await startServer(t, { env: { TRUST_PROXY: "true" } });
+  const streams = (server.app.catalogue.streams = new Streams(4));
+  const from = (address) => ({ headers: { "x-forwarded-for": address } });
+  const [greedy, other] = [from("192.0.2.1"), from("192.0.2.2")];
+  const first = await openStream(server, greedy);
+  await openStream(server, greedy);
+  assert.equal((await server.guest.get("/events", greedy)).status, 429);
+  await openStream(server, other);
+
+  first.close();
+  await until(() => streams.size === 2);
+  await openStream(server, greedy);
+  await openStream(server, other);
+  assert.equal((await server.guest.get("/events", from("192.0.2.3"))).status, 503);
 });
 
 test("a quiet stream is pinged with where the catalogue stands", async (t) => {
