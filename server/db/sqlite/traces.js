@@ -30,7 +30,11 @@ export const erasingTraces = (database, run) => {
     }
     if (hasDeleted && !database.inTransaction) {
       hasDeleted = false;
-      emptyLog(database);
+      try {
+        emptyLog(database);
+      } catch {
+        // The deletion is committed, and must not seem to have failed. The sweep retries and reports.
+      }
     }
     if (query.sql === "vacuum" && emptyLog(database)) database.pragma(`user_version = ${CLEAN}`);
     return result;
