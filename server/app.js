@@ -11,11 +11,12 @@ import { keepSweeping } from "./db/sqlite/sweep.js";
 import favourites from "./favourites/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
-import { trustedProxies } from "./http/connections/proxies.js";
+import { trustedProxies, warnOfUnnamedClients } from "./http/connections/proxies.js";
 import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { closeConnectionsOnShutdown } from "./http/connections/shutdown.js";
 import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/connections/slowClients.js";
 import { readCertificate } from "./http/connections/tls.js";
+import { createMailer } from "./mail/index.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
@@ -48,6 +49,7 @@ const logWrite = async ({ method, routeOptions, user, log }, { statusCode, elaps
 const features = async (app) => {
   app.addHook("onRequest", addSecurityHeaders);
   app.addHook("onResponse", logWrite);
+  warnOfUnnamedClients(app);
   app.register(
     async (api) => {
       await api.register(compress, { globalDecompression: false });
@@ -75,6 +77,7 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   });
   app.decorate("db", db);
   app.decorate("settings", settings);
+  app.decorate("mailer", createMailer(settings));
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(errorHandler);

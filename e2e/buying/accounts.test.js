@@ -60,7 +60,12 @@ test("a forgotten password is replaced with an e-mailed code", async (t) => {
   await assertAccessible(page);
 
   await press(page, "Forgotten your password?");
+  const mend = mailbox.refuseAt("onConnect");
   await press(page, "Send me a code");
+  await see(page, "We couldn’t send e-mail just now. Try again later.");
+  mend();
+  await press(page, "Send me a code");
+  await see(page, /a code is on its way/);
   await page.getByRole("textbox", { name: "Code" }).fill((await mailbox.next()).code);
   await page.getByRole("textbox", { name: "New password" }).fill(changed.password);
   await assertAccessible(page);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startServer } from "../test/server.js";
-import { saveAccount } from "./users.js";
+import { changePassword, findUserByEmail, saveAccount } from "./users.js";
 
 const SAM = { email: "sam@example.com", password: "correct horse battery" };
 const WRONG = { ...SAM, password: "a guess" };
@@ -62,4 +62,19 @@ test("the addresses of one IPv6 connection count as one", async (t) => {
   const server = await withSam(t);
   assert.equal(answered(await together(12, (_, n) => signIn(server, WRONG, `2001:db8::${n}`))), 10);
   assert.equal(await signIn(server, SAM, "2001:db8:0:1::1"), 200);
+});
+
+test("right passwords use up nothing, however many come at once", async (t) => {
+  const server = await withSam(t);
+  assert.equal(answered(await together(101, () => signIn(server, SAM, HOME))), 101);
+  assert.equal(answered(await together(11, () => signIn(server, WRONG, HOME))), 10);
+});
+
+test("a new password is not refused for the guesses at the old one", async (t) => {
+  const server = await withSam(t);
+  await together(11, () => signIn(server, WRONG, HOME));
+  const changed = { ...SAM, password: "a different sentence" };
+  const { id } = await findUserByEmail(server.db, SAM.email);
+  await changePassword(server.db, id, changed.password);
+  assert.equal(await signIn(server, changed, HOME), 200);
 });

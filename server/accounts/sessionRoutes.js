@@ -7,7 +7,7 @@ import { limitGuesses } from "./guessing.js";
 import { isPasswordOf } from "./passwords.js";
 import { endSignIn } from "./signIns.js";
 import { signToken } from "./tokens.js";
-import { createBuyer, findUserByEmail } from "./users.js";
+import { createBuyer } from "./users.js";
 
 const tags = ["Accounts"];
 // Room for a launch day's visitors behind one mobile network address.
@@ -36,10 +36,11 @@ export default async function sessionRoutes(app) {
     "/auth/session",
     { schema: { summary: "Sign in", tags, body: signInSchema } },
     async (request) => {
-      const user = await limitGuesses(request, "password", async () => {
-        const named = await findUserByEmail(db, request.body.email);
-        return (await isPasswordOf(named, request.body.password)) && named;
-      });
+      const user = await limitGuesses(
+        request,
+        "password",
+        async (named) => (await isPasswordOf(named, request.body.password)) && named,
+      );
       if (!user) throw unauthorised("That e-mail address and password do not match.");
       return { token: signToken(app, user) };
     },

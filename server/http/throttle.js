@@ -11,13 +11,25 @@ const digest = (key) => createHash("sha256").update(key).digest("base64url");
  */
 export const throttle = async (db, key, { limit, windowMs, message }) => {
   const now = Date.now();
-  await db.deleteFrom("throttles").where("resetAt", "<=", new Date(now).toISOString()).execute();
+  const fresh = { count: 1, resetAt: new Date(now + windowMs).toISOString() };
+  const countOn = (eb) => {
+    const isOver = eb("throttles.resetAt", "<=", new Date(now).toISOString());
+    const unlessOver = (name, value) =>
+      eb
+        .case()
+        .when(isOver)
+        .then(eb.ref(`excluded.${name}`))
+        .else(value)
+        .end();
+    return {
+      count: unlessOver("count", eb("throttles.count", "+", 1)),
+      resetAt: unlessOver("resetAt", eb.ref("throttles.resetAt")),
+    };
+  };
   const { count, resetAt } = await db
     .insertInto("throttles")
-    .values({ key: digest(key), count: 1, resetAt: new Date(now + windowMs).toISOString() })
-    .onConflict((onConflict) =>
-      onConflict.column("key").doUpdateSet((eb) => ({ count: eb("throttles.count", "+", 1) })),
-    )
+    .values({ key: digest(key), ...fresh })
+    .onConflict((onConflict) => onConflict.column("key").doUpdateSet(countOn))
     .returning(["count", "resetAt"])
     .executeTakeFirstOrThrow();
   if (count > limit) throw tooManyRequests(Math.ceil((Date.parse(resetAt) - now) / 1000), message);
@@ -25,3 +37,12 @@ export const throttle = async (db, key, { limit, windowMs, message }) => {
 
 export const clearThrottle = (db, key) =>
   db.deleteFrom("throttles").where("key", "=", digest(key)).execute();
+
+/** Takes back one attempt, which turned out not to be what the limit is for. */
+export const refundAttempt = (db, key) =>
+  db
+    .updateTable("throttles")
+    .set((eb) => ({ count: eb("count", "-", 1) }))
+    .where("key", "=", digest(key))
+    .where("count", ">", 0)
+    .execute();

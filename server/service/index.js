@@ -7,7 +7,7 @@ const route = (summary, shape) => ({
 });
 
 export default async function serviceRoutes(app) {
-  const { isSample, smtpUrl, supportContact } = app.settings;
+  const { isSample, supportContact } = app.settings;
   const findRefusal = watchWritability(app.db);
 
   app.get(
@@ -30,9 +30,15 @@ export default async function serviceRoutes(app) {
     route("What the app should say about this server", {
       isSample: z.boolean(),
       canResetByEmail: z.boolean(),
+      printsMail: z.boolean(),
       supportContact: z.string().nullable(),
     }),
-    async () => ({ isSample, canResetByEmail: Boolean(smtpUrl), supportContact }),
+    async () => ({
+      isSample,
+      canResetByEmail: Boolean(app.mailer),
+      printsMail: Boolean(app.mailer?.isPrinting),
+      supportContact,
+    }),
   );
 
   app.get("/openapi.json", route("This API, as OpenAPI"), async () => app.swagger());

@@ -29,8 +29,11 @@ export const startMailbox = async (t) => {
   return {
     mails,
     smtpUrl: `smtp://homes%40example.com:secret@127.0.0.1:${smtp.server.address().port}`,
-    refuseRecipients: () => {
-      smtp.onRcptTo = ({ address }, _session, done) => done(new Error(`No such user ${address}`));
+    /** Fails each mail at a step such as "onConnect" or "onRcptTo". Returns what puts that right. */
+    refuseAt: (step) => {
+      const usual = smtp[step];
+      smtp[step] = (...args) => args.at(-1)(new Error(`Not for ${args[0].address}`));
+      return () => (smtp[step] = usual);
     },
     /** The next unread mail, as `{from, to, code}`. */
     next: async () => {

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import client from "../services/api/client";
 
-const UNKNOWN = { isSample: false, canResetByEmail: null, supportContact: null };
+const UNKNOWN = { isSample: false, canResetByEmail: null, printsMail: false, supportContact: null };
 
 const aboutQuery = {
   queryKey: ["about"],

@@ -21,3 +21,27 @@ const isNearestAndPrivate = (address, hop) =>
  * client begins. Ours believes only the last entry, and only from a private address.
  */
 export const trustedProxies = (setting) => (setting === true ? isNearestAndPrivate : setting);
+
+const WARN_EVERY_MS = 60 * 60 * 1000;
+const FORWARDING_HEADERS = ["x-forwarded-for", "forwarded", "x-real-ip", "x-forwarded-proto"];
+
+/**
+ * Says so in the log when buyers arrive through a proxy that does not name them, or is not believed.
+ * Believing it unasked would be worse: a proxy may pass on whatever address a client claims.
+ */
+export const warnOfUnnamedClients = (app) => {
+  const { tls, trustProxy, publicUrl } = app.settings;
+  const mustHaveProxy = !tls && (trustProxy || publicUrl?.startsWith("https:"));
+  let nextWarningAt = 0;
+  app.addHook("onRequest", async ({ method, headers, ip, socket }) => {
+    // A load balancer's own health checks name nobody, but they only read.
+    const isProxied =
+      FORWARDING_HEADERS.some((name) => name in headers) || (mustHaveProxy && method === "POST");
+    if (!isProxied || ip !== socket.remoteAddress || performance.now() < nextWarningAt) return;
+    nextWarningAt = performance.now() + WARN_EVERY_MS;
+    app.log.warn(
+      { proxy: ip },
+      "everyone behind this proxy shares one throttle: name it in TRUST_PROXY, and have it send X-Forwarded-For",
+    );
+  });
+};

@@ -36,3 +36,24 @@ test("a TRUST_PROXY that names no proxy is refused", () => {
     assert.throws(() => readSettings({ TRUST_PROXY }), { message: /^TRUST_PROXY must be true/ });
   }
 });
+
+const FORWARDED = { "x-forwarded-for": "203.0.113.9" };
+
+for (const [title, env, headers, warnings] of [
+  ["an undeclared proxy is logged, once", {}, FORWARDED, 1],
+  ["so is a proxy at another address than declared", { TRUST_PROXY: "10.0.0.5" }, FORWARDED, 1],
+  ["so is a declared proxy that names nobody", { TRUST_PROXY: "true" }, {}, 1],
+  ["so is one that only PUBLIC_URL gives away", { PUBLIC_URL: "https://example.com" }, {}, 1],
+  ["a proxy that is set up rightly is not", { TRUST_PROXY: "true" }, FORWARDED, 0],
+  ["nor is a direct request", {}, {}, 0],
+]) {
+  test(title, async (t) => {
+    const { app, guest } = await startServer(t, { env });
+    const { mock } = t.mock.method(app.log, "warn", () => {});
+    await guest.get("/health");
+    await guest.post("/auth/session", {}, { headers });
+    await guest.post("/auth/session", {}, { headers });
+    const logged = mock.calls.filter((call) => call.arguments[1].includes("TRUST_PROXY"));
+    assert.equal(logged.length, warnings);
+  });
+}

@@ -57,6 +57,7 @@ test("a wrong reset code is refused beside its field", async () => {
   await userEvent.paste(await screen.findByLabelText("E-mail address"), SAM.email);
   await press("I already have a code");
   await userEvent.paste(await screen.findByLabelText("Code"), "ABCD2345");
+  expect(screen.queryByText(/on its way/)).toBeNull();
   await userEvent.paste(screen.getByLabelText("New password"), SAM.password);
   await press("Change password");
   expect(await screen.findByText("That code is wrong or has expired.")).toBeOnTheScreen();

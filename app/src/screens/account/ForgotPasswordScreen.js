@@ -13,27 +13,37 @@ import EmptyState from "../../components/states/EmptyState";
 import { useResetForm, useResetRequestForm } from "../../hooks/account/useAccountForms";
 import useAbout from "../../hooks/useAbout";
 
-const AskForCode = ({ onNext }) => {
-  const state = useResetRequestForm(onNext);
+// Only a request that the server has accepted may be said to be on its way.
+const introFor = ({ wasSent, printsMail }) => {
+  if (printsMail) {
+    return "This is sample data, so nothing is e-mailed. If the address has an account, its code is printed where the server is running.";
+  }
+  return wasSent
+    ? "If this address has an account, a code is on its way. Look in your junk folder too."
+    : "Enter the code that we e-mailed you. It works for half an hour.";
+};
+
+const AskForCode = ({ onSent, onSkip }) => {
+  const state = useResetRequestForm(onSent);
   return (
     <AccountFormPage
       title="Forgotten your password?"
       intro="We’ll e-mail you a code, so that you can choose a new one."
       action="Send me a code"
       state={state}
-      footer={<Button kind="plain" label="I already have a code" onPress={onNext} />}
+      footer={<Button kind="plain" label="I already have a code" onPress={onSkip} />}
     >
       <EmailField state={state} />
     </AccountFormPage>
   );
 };
 
-const EnterCode = ({ onBack }) => {
+const EnterCode = ({ intro, onBack }) => {
   const state = useResetForm();
   return (
     <AccountFormPage
-      title="Check your e-mail"
-      intro="If this address has an account, a code is on its way. Look in your junk folder too."
+      title="Enter your code"
+      intro={intro}
       action="Change password"
       state={state}
       onBack={onBack}
@@ -68,15 +78,18 @@ const WhomToContact = ({ supportContact, onBack }) => (
 );
 
 const ForgotPasswordScreen = ({ navigation }) => {
-  const { canResetByEmail, supportContact } = useAbout();
-  const [hasCode, setHasCode] = useState(false);
+  const { canResetByEmail, printsMail, supportContact } = useAbout();
+  const [step, setStep] = useState("ask");
   if (canResetByEmail === false) {
     return (
       <WhomToContact supportContact={supportContact} onBack={() => navigation.popTo("SignIn")} />
     );
   }
-  if (hasCode) return <EnterCode onBack={() => setHasCode(false)} />;
-  return <AskForCode onNext={() => setHasCode(true)} />;
+  if (step === "ask") {
+    return <AskForCode onSent={() => setStep("sent")} onSkip={() => setStep("hasCode")} />;
+  }
+  const intro = introFor({ wasSent: step === "sent", printsMail });
+  return <EnterCode intro={intro} onBack={() => setStep("ask")} />;
 };
 
 export default ForgotPasswordScreen;

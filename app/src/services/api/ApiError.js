@@ -1,6 +1,6 @@
 const NO_ANSWER = "We can’t reach the server. Check your connection and try again.";
 const SERVER_FAULT = "Something went wrong at our end. Please try again.";
-const EXPLAINED_FAULTS = ["unavailable", "disk_full"];
+const EXPLAINED_FAULTS = ["unavailable", "disk_full", "read_only"];
 const PASSING_STATUSES = [401, 408, 429];
 
 /** What every failed request rejects with. Its `message` and `fields` are fit to show. */
