@@ -87,6 +87,8 @@ test("asking again neither cancels a code nor fills the inbox, and using one spe
   assert.equal((await reset(mailbox.mails[0].code)).status, 200);
   assert.equal((await reset(mailbox.mails[2].code)).status, 400);
   assert.equal((await ask()).status, 202);
+  await finishMailing();
+  assert.equal(mailbox.mails.length, 4);
 });
 
 test("guessing codes is throttled", async (t) => {
