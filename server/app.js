@@ -9,6 +9,7 @@ import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js
 import { logSlowCommits } from "./db/slowCommits.js";
 import { keepSweeping } from "./db/sqlite/sweep.js";
 import favourites from "./favourites/index.js";
+import housekeeping from "./housekeeping/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
 import { errorHandler } from "./http/errorHandler.js";
 import { trustedProxies, warnOfUnnamedClients } from "./http/connections/proxies.js";
@@ -92,5 +93,6 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   closeConnectionsOnShutdown(app);
   app.register(buyerRoutes, { prefix: "/api" });
   app.register(features);
+  app.register(housekeeping);
   return app;
 };

@@ -14,14 +14,16 @@ export const wasDeleted = async (db, userId) =>
       .executeTakeFirst(),
   );
 
+export const eraseAccount = async (trx, userId) => {
+  // The foreign keys do the rest: favourites, alert preferences and devices go with the user,
+  // and viewing requests lose their link.
+  await deleteById(trx, "users", userId);
+  await trx
+    .insertInto("deletedAccounts")
+    .values({ userIdHash: userIdHashOf(userId), deletedAt: new Date().toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+};
+
 export const deleteAccount = (db, userId) =>
-  db.transaction().execute(async (trx) => {
-    // The foreign keys do the rest: favourites, alert preferences and devices go with the user,
-    // and viewing requests lose their link.
-    await deleteById(trx, "users", userId);
-    await trx
-      .insertInto("deletedAccounts")
-      .values({ userIdHash: userIdHashOf(userId), deletedAt: new Date().toISOString() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  });
+  db.transaction().execute((trx) => eraseAccount(trx, userId));

@@ -13,12 +13,10 @@ const digest = (code) => createHash("sha256").update(code).digest("base64url");
 
 /** Earlier codes stay good until they expire, since e-mails can arrive in any order. */
 export const issueResetCode = async (db, userId) => {
-  const now = Date.now();
   const code = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join(
     "",
   );
-  const expiresAt = new Date(now + CODE_LIFETIME_MINUTES * 60_000).toISOString();
-  await db.deleteFrom("resetCodes").where("expiresAt", "<=", new Date(now).toISOString()).execute();
+  const expiresAt = new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString();
   await db
     .insertInto("resetCodes")
     .values({ userId, codeHash: digest(code), expiresAt })

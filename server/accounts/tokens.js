@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import jwt from "@fastify/jwt";
 
-const TOKEN_LIFETIME = "30d";
+export const TOKEN_LIFETIME_DAYS = 30;
 
 export const registerTokens = async (app) => {
   let secret;
@@ -18,7 +18,7 @@ export const registerTokens = async (app) => {
   app.decorate("signingSecret", () => secret);
   await app.register(jwt, {
     secret: async () => secret,
-    sign: { expiresIn: TOKEN_LIFETIME },
+    sign: { expiresIn: `${TOKEN_LIFETIME_DAYS}d` },
     verify: { algorithms: ["HS256"] },
   });
 };

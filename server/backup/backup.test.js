@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
-import { readdir, readFile, stat, writeFile } from "node:fs/promises";
+import { readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
+import { pictureAtSize } from "../../domain/pictures.js";
+import { makePicture } from "../test/builders/pictures.js";
 import { createClient } from "../test/client.js";
 import { runCommand } from "../test/command.js";
 import { temporaryFolder } from "../test/folders.js";
@@ -14,14 +16,12 @@ import { restore } from "./restore.js";
 const ENGINES = { SQLite: { env: { DATABASE_URL: "" } } };
 if (process.env.TEST_DATABASE_URL) ENGINES.PostgreSQL = {};
 
-/** All but the epoch, which a restore must change. */
-const everything = async (server) => ({
-  ...(await snapshot(server)),
-  catalogueState: await server.db
-    .selectFrom("catalogueState")
-    .select(["version", "nextDueAt"])
-    .execute(),
-});
+/** All but the epoch and the note of unused uploads, which a restore must change. */
+const everything = async (server) => {
+  const { unusedUploads, ...tables } = await snapshot(server);
+  const state = server.db.selectFrom("catalogueState").select(["version", "nextDueAt"]);
+  return { ...tables, catalogueState: await state.execute() };
+};
 
 for (const [fromName, fromEngine] of Object.entries(ENGINES)) {
   for (const [toName, toEngine] of Object.entries(ENGINES)) {
@@ -71,6 +71,27 @@ test("a backup taken under writes is of one moment", async (t) => {
   const [latest] = (await editor.get(`/editor/plots/${plots[0].id}/history`)).body;
   const [{ priceGbp }] = body.plots;
   assert.deepEqual([body.fromPriceGbp, latest.priceGbp], [priceGbp, priceGbp]);
+});
+
+test("a backup that lacks media is written, but lists the files and fails", async (t) => {
+  const server = await startServer(t);
+  const [plan, hero] = [await makePicture(server), await makePicture(server)];
+  const development = await server.make.development({
+    status: "draft",
+    sitePlanImageUrl: plan,
+    heroMediaUrl: hero,
+  });
+  await server.make.media(development, { kind: "video", url: "https://example.com/media/a.mp4" });
+  const lost = pictureAtSize(plan, "zoom").slice(1);
+  await rm(path.join(server.settings.dataDir, lost));
+  const folder = path.join(await temporaryFolder(t), "backup");
+
+  assert.deepEqual(await runCommand(server, ["backup", folder]), {
+    code: 1,
+    stdout: `Saved the database and 5 media files in ${folder}.\n`,
+    stderr: `It lacks 1 file that records name but DATA_DIR does not hold:\n  ${lost}\n`,
+  });
+  assert.equal((await runCommand(await startServer(t), ["restore", folder])).code, 0);
 });
 
 test("a backup is refused where it would be empty, public or in another's place", async (t) => {

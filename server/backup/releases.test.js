@@ -8,7 +8,14 @@ import { openDatabase } from "../db/index.js";
 import { SQLITE_FILE } from "../db/sqlite.js";
 import { alertDevice } from "../test/builders/alerts.js";
 import { temporaryFolder } from "../test/folders.js";
-import { BUYER, EDITOR, PUSH_TOKEN, RELEASE_FIXTURES, signIn } from "../test/installation.js";
+import {
+  BUYER,
+  EDITOR,
+  PUSH_TOKEN,
+  RELEASE_FIXTURES,
+  signIn,
+  snapshot,
+} from "../test/installation.js";
 import { startServer } from "../test/server.js";
 import { VERSION } from "../version.js";
 import { restore } from "./restore.js";
@@ -64,9 +71,10 @@ test("this release has a fixture", () => assert.ok(releases.includes(VERSION)));
 for (const release of releases) {
   test(`the data folder of ${release} opens whole`, async (t) => {
     const env = { DATA_DIR: await copyOf(t, release), DATABASE_URL: "" };
-    const server = await startServer(t, { env });
-    await assertEveryValueKept(t, release, server);
-    await assertAllStillWorks(server);
+    // Before a server starts, and clears the codes and counts that have expired since.
+    const db = await openDatabase({ dataDir: env.DATA_DIR });
+    await assertEveryValueKept(t, release, { db }).finally(() => db.destroy());
+    await assertAllStillWorks(await startServer(t, { env }));
   });
 
   test(`a backup of ${release} restores whole`, async (t) => {
@@ -76,6 +84,20 @@ for (const release of releases) {
     await server.stop();
     await server.start();
     await assertAllStillWorks(server);
+  });
+
+  test(`a backup of ${release} revives nothing that was deleted without a record`, async (t) => {
+    const env = { DATA_DIR: await copyOf(t, release), DATABASE_URL: "" };
+    new Database(path.join(env.DATA_DIR, SQLITE_FILE))
+      .exec(`delete from users where "authSubject" = '${BUYER}'; delete from "viewingRequests"`)
+      .close();
+    const server = await startServer(t, { env });
+
+    for (let times = 0; times < 2; times++) {
+      await restore(server, path.join(RELEASE_FIXTURES, release), { force: true });
+      const { users, viewingRequests } = await snapshot(server);
+      assert.deepEqual([users.length, viewingRequests], [1, []]);
+    }
   });
 }
 

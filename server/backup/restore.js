@@ -7,7 +7,12 @@ import { openDatabase } from "../db/index.js";
 import { isPostgres } from "../db/postgres.js";
 import { readTogether } from "../db/queries.js";
 import { SQLITE_FILE } from "../db/sqlite.js";
+import { holdingMedia } from "../media/keeping/holds.js";
 import { OperatorError } from "../OperatorError.js";
+import { carryOver } from "./carryOver/index.js";
+import { findLosses } from "./carryOver/losses.js";
+import { holdReleases } from "./carryOver/releases.js";
+import { takeStock } from "./carryOver/stock.js";
 import { copyToDisk, ifMissing } from "./files.js";
 import { checkBackup } from "./manifest.js";
 import { copyTables, holdsData, listTables } from "./tables.js";
@@ -23,7 +28,7 @@ const withCopyOfDatabase = async (folder, { dataDir }, work) => {
   try {
     await copyToDisk(path.join(folder, SQLITE_FILE), path.join(scratch, SQLITE_FILE));
     copy = await openDatabase({ dataDir: scratch });
-    await work(copy);
+    return await work(copy);
   } finally {
     await copy?.destroy();
     await clear();
@@ -50,35 +55,49 @@ const keepWritersOut = async (trx, tables) => {
   await sql`lock table ${sql.join(names)} in exclusive mode`.execute(trx);
 };
 
-const replaceTables = async (db, source, tables, assertMayReplace) => {
-  try {
-    await db.transaction().execute(async (to) => {
-      await keepWritersOut(to, tables);
-      await assertMayReplace(to);
-      await readTogether(source, (from) => copyTables(tables, { from, to }));
-      // Versions go back in time. The new epoch tells instances and phones to start afresh.
-      await to.updateTable("catalogueState").set({ epoch: randomUUID() }).execute();
-      await wakeOtherInstances(to);
-    });
-  } catch (error) {
-    // Any other write may hold one table while it waits for another.
-    if (error.code !== DEADLOCK) throw error;
-    await replaceTables(db, source, tables, assertMayReplace);
-  }
+const replaceTables = async (to, { source, tables, backup, assertMayReplace }) => {
+  await keepWritersOut(to, tables);
+  const hadData = await holdsData(to, tables);
+  assertMayReplace(hadData);
+  const stocks = { present: await takeStock(to), backup };
+  const held = await holdReleases(source, stocks);
+  await readTogether(source, (from) => copyTables(tables, { from, to }));
+  const carried = await carryOver(to, stocks);
+  // Files that only the replaced data named have their whole seven days ahead of them.
+  await to.deleteFrom("unusedUploads").execute();
+  // Versions go back in time. The new epoch tells instances and phones to start afresh.
+  await to.updateTable("catalogueState").set({ epoch: randomUUID() }).execute();
+  await wakeOtherInstances(to);
+  return { hadData, carried, held, lost: findLosses(stocks) };
 };
 
-/** Puts the backup in `folder` in place of the present data: all of it, or none. */
+// Any other write may hold one table while it waits for another.
+const outlastingDeadlocks = (db, work) =>
+  db
+    .transaction()
+    .execute(work)
+    .catch((error) =>
+      error.code === DEADLOCK ? outlastingDeadlocks(db, work) : Promise.reject(error),
+    );
+
+/**
+ * Puts the backup in `folder` in place of the present data: all of it, or none. Resolves to its
+ * `manifest`, with what was `carried` over, `held` and `lost`.
+ */
 export const restore = async ({ db, settings }, folder, { force = false } = {}) => {
   const manifest = await checkBackup(folder);
-  await withCopyOfDatabase(folder, settings, async (source) => {
+  const outcome = await withCopyOfDatabase(folder, settings, async (source) => {
     const tables = await listTables(source);
-    const assertMayReplace = async (target) => {
-      if (force || !(await holdsData(target, tables))) return;
+    const assertMayReplace = (hasData) => {
+      if (force || !hasData) return;
       throw new OperatorError("There is data here already. Back it up, then restore with --force.");
     };
-    await assertMayReplace(db);
-    await addMedia(folder, Object.keys(manifest.media), settings);
-    await replaceTables(db, source, tables, assertMayReplace);
+    assertMayReplace(await holdsData(db, tables));
+    const plan = { source, tables, backup: await takeStock(source), assertMayReplace };
+    return holdingMedia(settings.mediaDir, async () => {
+      await addMedia(folder, Object.keys(manifest.media), settings);
+      return outlastingDeadlocks(db, (to) => replaceTables(to, plan));
+    });
   });
-  return manifest;
+  return { manifest, ...outcome };
 };

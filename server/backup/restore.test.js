@@ -12,20 +12,13 @@ import { SQLITE_FILE } from "../db/sqlite.js";
 import { optIn } from "../test/builders/alerts.js";
 import { MAIN, runCommand } from "../test/command.js";
 import { temporaryFolder } from "../test/folders.js";
-import { fillEveryTable, snapshot } from "../test/installation.js";
+import { fillEveryTable, snapshot, takeBackup } from "../test/installation.js";
 import { loadPlaces, placeAt } from "../test/builders/places.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
 import { until } from "../test/until.js";
-import { backUp } from "./backUp.js";
 import { writeManifest } from "./manifest.js";
 import { restore } from "./restore.js";
-
-const takeBackup = async (t, server) => {
-  const folder = path.join(await temporaryFolder(t), "backup");
-  await backUp(server, folder);
-  return folder;
-};
 
 test("data is replaced only with --force, and then phones start afresh", async (t) => {
   const server = await startServer(t);

@@ -130,7 +130,10 @@ export const syncShape = z.object({
   reset: z.literal(true).optional(),
 });
 
-export const editorSummaryShape = developmentShape.extend({ publishAt: maybeTime });
+export const editorSummaryShape = developmentShape.extend({
+  publishAt: maybeTime,
+  heldPublishAt: maybeTime,
+});
 export const editorDetailShape = editorSummaryShape.extend(parts);
 
 export const historyShape = z.object({

@@ -2,6 +2,7 @@ import { mkdir } from "node:fs/promises";
 import fastifyStatic from "@fastify/static";
 import { editorRoute } from "../catalogue/editor/checks.js";
 import { acceptUploads } from "../http/upload.js";
+import { noteUploadsInUse } from "./keeping/unusedUploads.js";
 import { prepareIncoming, receiveMedia } from "./receiveMedia.js";
 
 const uploadRoute = editorRoute({
@@ -13,6 +14,9 @@ export default async function media(app) {
   await mkdir(settings.mediaDir, { recursive: true });
   await prepareIncoming(settings);
   await acceptUploads(app);
+  app.catalogue.onWrite(async ({ trx, touchedDetails }) => {
+    if (touchedDetails.size > 0) await noteUploadsInUse(trx);
+  });
 
   // A stored file never changes: a new upload gets a new address.
   await app.register(fastifyStatic, {

@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
+import { backUp } from "../backup/backUp.js";
 import { deleteRequest } from "../viewings/deletions.js";
 import { optIn } from "./builders/alerts.js";
 import { createClient } from "./client.js";
+import { temporaryFolder } from "./folders.js";
 import { makePicture } from "./builders/pictures.js";
 import { DARTMOOR, loadPlaces } from "./builders/places.js";
 import { viewingRequest } from "./builders/viewings.js";
@@ -78,4 +81,10 @@ export const snapshot = async ({ db }) => {
     contents[name] = rows.map((row) => JSON.stringify(row)).sort();
   }
   return contents;
+};
+
+export const takeBackup = async (t, server) => {
+  const folder = path.join(await temporaryFolder(t), "backup");
+  await backUp(server, folder);
+  return folder;
 };

@@ -1,15 +1,16 @@
 import { deleteById, findById } from "../db/queries.js";
 
 /** The id stays for good, since a phone that lost the reply may send the request again at any time. */
-export const deleteRequest = (db, id) =>
-  db.transaction().execute(async (trx) => {
-    await deleteById(trx, "viewingRequests", id);
-    await trx
-      .insertInto("deletedViewingRequests")
-      .values({ id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  });
+export const eraseRequest = async (trx, id) => {
+  await deleteById(trx, "viewingRequests", id);
+  await trx
+    .insertInto("deletedViewingRequests")
+    .values({ id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+};
+
+export const deleteRequest = (db, id) => db.transaction().execute((trx) => eraseRequest(trx, id));
 
 export const wasDeleted = async (db, id) =>
   Boolean(await findById(db, "deletedViewingRequests", id));

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import * as inputs from "../../../domain/schemas/catalogue.js";
 import { conflict } from "../../http/errors.js";
-import { discardUpload } from "../../media/discardUpload.js";
+import { discardUpload } from "../../media/keeping/unusedUploads.js";
 import { historyShape, houseTypeShape, mediaShape, offerShape, plotShape } from "../shapes.js";
 import * as writes from "../write/index.js";
 import { mustFind } from "../write/records.js";

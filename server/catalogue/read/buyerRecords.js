@@ -43,7 +43,7 @@ const stillOf = ({ heroMediaUrl }, media) =>
     : (media.find((item) => item.kind === "image")?.url ?? null);
 
 export const toSummary = (row, { media, offers }) => {
-  const { publishAt, ...development } = toDevelopment(row);
+  const { publishAt, heldPublishAt, ...development } = toDevelopment(row);
   return {
     ...development,
     imageUrl: stillOf(row, media),

@@ -25,6 +25,8 @@ const publication = (row, { status = row.status, publishAt }, now) => {
   const isVisible = isVisibleToBuyers({ status });
   return {
     publishAt: status === "draft" ? publishAt : null,
+    // Publishing, archiving, timing or cancelling it is the decision that a held release waits for.
+    heldPublishAt: status === "draft" && publishAt === undefined ? undefined : null,
     releasedAt: row.releasedAt ?? (isVisible ? now : null),
     visibleSince: isVisible ? (row.visibleSince ?? now) : null,
   };
@@ -42,6 +44,13 @@ export const updateDevelopment = async (change, id, fields) => {
     ...publication(row, fields, change.now),
   });
 };
+
+/** Stops a timed release, and keeps its time so that editors can see that it waits for them. */
+export const holdRelease = async (change, { id, publishAt }) =>
+  updateRecord(change, "developments", await touchDetail(change, id), {
+    publishAt: null,
+    heldPublishAt: publishAt,
+  });
 
 /** Only before its first release: after that, phones, favourites and requests refer to it. */
 export const deleteDevelopment = async (change, id) => {

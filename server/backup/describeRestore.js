@@ -1,0 +1,47 @@
+import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
+import { formatPrice } from "../../domain/formats/money.js";
+import { formatMoment } from "../../domain/formats/ukTime.js";
+import { countOf } from "../../domain/formats/words.js";
+
+const NOTHING_TO_CARRY =
+  "There was no data here, so there is nothing to carry over. Repeat any deletion, password " +
+  "change, removal of an editor or withdrawal of consent that came after the backup.";
+
+const CARRIED = {
+  accounts: ["deleted account"],
+  requests: ["deleted viewing request"],
+  passwords: ["changed password"],
+  signIns: ["ended sign-in"],
+  editors: ["removed or narrowed editor"],
+  consents: ["withdrawal of consent to alerts", "withdrawals of consent to alerts"],
+};
+
+const section = (heading, lines) =>
+  lines.length > 0 ? [heading, ...lines.map((line) => `  ${line}`)] : [];
+
+const describeCarried = (carried) =>
+  Object.entries(CARRIED)
+    .filter(([kind]) => carried[kind] > 0)
+    .map(([kind, words]) => countOf(carried[kind], ...words));
+
+const describeHeld = ({ name, publishAt }) =>
+  `${name}, which was timed for ${formatMoment(publishAt, Date.now())}, UK time`;
+
+const standing = ({ priceGbp, status }) =>
+  `${PLOT_STATUS_LABELS[status]} ${priceGbp ? `at ${formatPrice(priceGbp)}` : "with no price"}`;
+
+const describePlot = ({ place, then, now }) =>
+  `${place}, plot ${then.plotNumber}: from ${standing(now)} back to ${standing(then)}`;
+
+/** The lines that tell an operator what a restore carried over, held and took back. */
+export function describeRestore({ hadData, carried, held, lost }) {
+  const holds = section("These releases are held until an editor acts:", held.map(describeHeld));
+  if (!hadData) return [NOTHING_TO_CARRY, ...holds];
+  return [
+    ...section("Carried over:", describeCarried(carried)),
+    ...holds,
+    ...section("These plots have gone back:", lost.plots.map(describePlot)),
+    `Lost, being newer than the backup: ${countOf(lost.requests, "viewing request")} and ` +
+      `${countOf(lost.accounts, "account")}.`,
+  ];
+}
