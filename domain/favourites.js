@@ -10,6 +10,18 @@ export const savedValuesOf = (plot) => ({
   savedStatus: plot.status,
 });
 
+/**
+ * Whether the plot last showed `values` before it last showed `others`. `shown` lists its saved
+ * values through time, oldest first. Values that it never showed are not earlier than any.
+ */
+export const wasSeenEarlier = (values, others, shown) => {
+  const lastShown = ({ savedPriceGbp, savedStatus }) =>
+    shown.findLastIndex(
+      (each) => each.savedPriceGbp === savedPriceGbp && each.savedStatus === savedStatus,
+    );
+  return lastShown(values) !== -1 && lastShown(values) < lastShown(others);
+};
+
 const STATUS_NEWS = {
   coming_soon: "Now coming soon",
   available: "Available again",

@@ -88,6 +88,37 @@ test("a withdrawn or deleted plot cannot be saved, but stays with those who had 
   assert.deepEqual(await savedIds(), [ids[0]]);
 });
 
+test("a merge puts back a favourite whose plot is withdrawn or deleted", async (t) => {
+  const { server, development, buyer, ids, savedIds } = await setUp(t);
+  await server.change.deletePlot(ids[0]);
+  await server.change.development(development.id, { status: "archived" });
+  await buyer.post("/favourites/merge", {
+    favourites: ids.map((plotId) => ({ plotId, ...SAVED })),
+  });
+  assert.deepEqual((await savedIds()).sort(), ids.toSorted());
+});
+
+test("values that waited in one phone's queue do not replace later ones from another", async (t) => {
+  const { server, buyer, ids } = await setUp(t);
+  const see = async (method, savedPriceGbp, savedStatus = "available") => {
+    const { body } = await buyer[method](`/favourites/${ids[0]}`, { savedPriceGbp, savedStatus });
+    return body.savedPriceGbp;
+  };
+  const change = (fields) => server.change.plot(ids[0], fields);
+  await see("put", 450_000);
+  for (const priceGbp of [440_000, 430_000, 420_000]) await change({ priceGbp });
+
+  assert.equal(await see("patch", 430_000), 430_000);
+  assert.deepEqual([await see("patch", 440_000), await see("put", 450_000)], [430_000, 430_000]);
+
+  await change({ priceGbp: 450_000 });
+  assert.equal(await see("patch", 450_000), 450_000);
+
+  for (const status of ["reserved", "sold"]) await change({ status });
+  assert.equal(await see("patch", null, "sold"), null);
+  assert.deepEqual([await see("patch", 450_000), await see("patch", 123)], [null, null]);
+});
+
 test("favourites list newest first by when they were saved, never later than now", async (t) => {
   const { buyer, ids, savedIds } = await setUp(t);
   const times = ["2020-01-02T00:00:00Z", "2999-01-01T00:00:00Z", "2020-01-01T00:00:00Z"];

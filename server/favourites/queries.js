@@ -1,6 +1,7 @@
 import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
 import { inBatches } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
+import { isStale } from "./staleValues.js";
 
 const CHANGES_KEPT_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -44,7 +45,7 @@ const selectPlots = (trx, plotIds) =>
   trx
     .selectFrom("plots")
     .innerJoin("developments", "developments.id", "plots.developmentId")
-    .select("plots.id")
+    .select("plots.id as id")
     .where("plots.id", "in", plotIds);
 
 /** A phone's clock may run ahead, which would pin its favourites to the top of the list. */
@@ -63,26 +64,29 @@ export const saveFavourite = async (trx, userId, favourite) => {
   await trx
     .insertInto("favourites")
     .values(toRow(userId, favourite))
-    .onConflict((conflict) =>
-      conflict.columns(["userId", "plotId"]).doUpdateSet({ savedPriceGbp, savedStatus }),
-    )
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await markSeen(trx, userId, plotId, { savedPriceGbp, savedStatus });
 };
 
-export const markSeen = (trx, userId, plotId, savedValues) =>
-  trx.updateTable("favourites").set(savedValues).where(isOne(userId, plotId)).execute();
+export const markSeen = async (trx, userId, plotId, savedValues) => {
+  const favourite = await findFavourite(trx, userId, plotId);
+  if (!favourite || (await isStale(trx, savedValues, favourite))) return;
+  await trx.updateTable("favourites").set(savedValues).where(isOne(userId, plotId)).execute();
+};
 
 export const removeFavourite = (trx, userId, plotId) =>
   trx.deleteFrom("favourites").where(isOne(userId, plotId)).execute();
 
-/** The account's saved values win. Plots withdrawn since they were saved are kept, as they may return. */
+/** The account's saved values win. Plots withdrawn or deleted since they were saved are kept. */
 export const mergeFavourites = async (trx, userId, favourites) => {
   const byPlot = new Map(favourites.map((favourite) => [favourite.plotId, favourite]));
   // In one order, so that two merges at once cannot deadlock on PostgreSQL.
   for (const plotIds of inBatches([...byPlot.keys()].sort())) {
     const known = await selectPlots(trx, plotIds)
       .where("developments.releasedAt", "is not", null)
-      .orderBy("plots.id")
+      .union(trx.selectFrom("removedPlots").select("id").where("id", "in", plotIds))
+      .orderBy("id")
       .execute();
     if (known.length === 0) continue;
     await trx
