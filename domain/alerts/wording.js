@@ -13,9 +13,10 @@ const HEADLINES = {
   available_again: "is available again",
 };
 
+/** One more is named too, since "and 1 more" would take as much room. */
 const listSome = (items) => {
   const more = items.length - MOST_NAMED;
-  return dotted(...items.slice(0, MOST_NAMED), more > 0 && `and ${more} more`);
+  return more > 1 ? dotted(...items.slice(0, MOST_NAMED), `and ${more} more`) : dotted(...items);
 };
 
 const bedroomHint = ({ minBedrooms, maxBedrooms }) =>

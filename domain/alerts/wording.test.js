@@ -52,7 +52,7 @@ test("one saved plot is described, and several are listed", () => {
   }));
   assert.deepEqual(savedPlotsText(larkfield, items), {
     title: "4 saved plots have changed at Larkfield Rise",
-    body: "Plot 1 now £390,000 · Plot 2 available again · Plot 3 released · and 1 more",
+    body: "Plot 1 now £390,000 · Plot 2 available again · Plot 3 released · Plot 4 reserved",
   });
 });
 
@@ -67,12 +67,12 @@ test("three alerts are shown singly, and more as one summary with releases first
   assert.deepEqual(toNotices(alerts), [
     {
       id: "summary-a0",
-      kind: "mixed",
-      developmentId: null,
-      plotId: null,
+      kind: "summary",
       alertIds: ["a0", "a1", "a2", "a3"],
       title: "4 updates on new homes",
-      body: "Title 0 · Title 3 · Title 2 · and 1 more",
+      body: "Title 0 · Title 3 · Title 2 · Title 1",
     },
   ]);
+  const [{ body }] = toNotices([...alerts, { id: "a4", kind: "offer", title: "Title 4" }]);
+  assert.equal(body, "Title 0 · Title 4 · Title 3 · and 2 more");
 });

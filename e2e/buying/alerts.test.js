@@ -6,7 +6,8 @@ import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
 import { eventually } from "../support/lists.js";
-import { press, see, seeNo } from "../support/see.js";
+import { untilStored } from "../support/network.js";
+import { openTab, press, see, seeNo } from "../support/see.js";
 import { fillCredentials } from "../support/signIn.js";
 
 const BUYER = { email: "buyer@example.com", password: "a long enough password" };
@@ -129,4 +130,38 @@ test("a coming-soon plot's prompt leads to an alert when it is released", async 
 
   await server.change.plot(plot.id, { status: "available" });
   await see(page, "Plot 1 at Larkfield Rise has been released");
+});
+
+test("the banner leaves Back and the heart free, and deleting the account leaves nothing", async (t) => {
+  const server = await startServer(t);
+  const { plots } = await server.make.development({ plots: [{}, {}] });
+  const turnOn = (page) => press(page, "Saved plots", "switch");
+  const page = await optIn(server, "/account", turnOn, "denied");
+  await openTab(page, "Search");
+  await press(page, "Filters");
+  await page.getByRole("textbox", { name: "Maximum price" }).fill("475000");
+  await press(page, /^Show /);
+  await untilStored(page, "475000");
+  await page.goto(`/plots/${plots[0].id}`);
+  const saved = untilAnswered(page, "PUT", plots[0].id);
+  await press(page, "Save plot 1 to favourites");
+  await saved;
+  await press(page, /to compar/i);
+  await server.change.plot(plots[0].id, { priceGbp: 440_000 });
+  const banner = page.getByTestId("alert-banner");
+  await banner.waitFor();
+
+  const heart = page.getByRole("button", { name: "Remove plot 1 from favourites" });
+  await heart.first().click({ trial: true });
+  await press(page, "Back");
+  await openTab(page, "Account");
+  await press(page, "Delete account");
+  await press(page, "Delete my account");
+  await banner.waitFor({ state: "hidden" });
+
+  await page.waitForFunction(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => /^(state|query|session)/.test(key) && key !== "state:seenReleases")
+      .every(([key, row]) => !/475000|@|[\da-f]{8}-/.test(key + row)),
+  );
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { saveAccount } from "../../server/accounts/users.js";
 import { makePicture } from "../../server/test/builders/pictures.js";
+import { createClient } from "../../server/test/client.js";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
@@ -154,4 +155,28 @@ test("a guest's hearts in two browser tabs are both kept", async (t) => {
   await save(first, 1);
   await first.goto("/favourites");
   await see(first, "2 saved plots");
+});
+
+test("a device that stays open follows another's favourites, badges and alert switches", async (t) => {
+  const { server, plots } = await setUp(t);
+  await saveAccount(server.db, SAM);
+  const { token } = (await server.guest.post("/auth/session", SAM)).body;
+  const otherPhone = createClient(server.apiUrl, token);
+  const saveThere = ({ id }, savedPriceGbp) =>
+    otherPhone.put(`/favourites/${id}`, { savedPriceGbp, savedStatus: "available" });
+  await saveThere(plots[0], 410_000);
+  const page = await openApp(server, "/account", { prepare: (p) => p.clock.install() });
+  await signIn(page, SAM);
+  await page.getByRole("tab", { name: "Favourites, 1 changed" }).waitFor();
+  await page.getByRole("switch", { name: "Saved plots", disabled: false }).waitFor();
+
+  await saveThere(plots[0], 400_000);
+  await saveThere(plots[1], 425_000);
+  const choices = { enabled: false, developmentIds: [], savedPlots: true };
+  await otherPhone.put("/alert-preferences", choices);
+  await page.clock.fastForward(60_000);
+
+  await page.getByRole("switch", { name: "Saved plots", checked: true }).waitFor();
+  await press(page, "Favourites", "tab");
+  await see(page, "2 saved plots");
 });

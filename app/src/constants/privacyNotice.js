@@ -13,6 +13,7 @@ export const privacyNotice = (supportContact) => [
       "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a reset code.",
       "We keep your favourites with when you saved them and the price and status that you last saw. So that no change to them is applied twice, we keep a random code for each one for a year or so.",
       "We keep your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that you are signed in on, by which it collects any alerts.",
+      "Signing out removes your favourites, comparison, filters, drafts and alerts from that device. With no signal, the device holds its sign-in until it can tell our server to end it. The server then keeps a random code for that sign-in, so that it cannot be used again.",
     ],
   },
   {
@@ -25,7 +26,8 @@ export const privacyNotice = (supportContact) => [
     heading: "Deleting your account",
     paragraphs: [
       "Delete account, on the Account tab, removes your e-mail address, password, favourites, alert choices and device codes at once. Backups made earlier hold them until those backups are discarded.",
-      "Viewing requests lose their link to your account, but stay with the sales suite, with your name and phone number. Ask the suite and they can delete them.",
+      "We keep a scrambled form of the account’s random number, and when it was deleted. That lets your other devices find out and clear themselves, the next time that they reach us.",
+      "Viewing requests lose their link to your account, but stay with the sales suite, with your name and phone number. Ask the suite and they can delete them, leaving only each request’s random number.",
     ],
   },
   {

@@ -1,11 +1,9 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import ConfirmModal from "../modals/ConfirmModal";
-import { selectUser } from "../redux/slices/sessionSlice";
+import { selectUserId } from "../redux/slices/sessionSlice";
 import { watchStore } from "../redux/store";
 
 const ConfirmContext = createContext(null);
-
-const selectUserId = (state) => selectUser(state)?.id;
 
 /** `await confirm({title, message, confirmLabel, cancelLabel, isDestructive})` gives the answer. */
 export const useConfirm = () => useContext(ConfirmContext);

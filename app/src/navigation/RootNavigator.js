@@ -9,7 +9,13 @@ import FloorPlanScreen from "../screens/FloorPlanScreen";
 import NotFoundScreen from "../screens/NotFoundScreen";
 import PlotScreen from "../screens/PlotScreen";
 import TourScreen from "../screens/TourScreen";
-import { ForgotPasswordScreen, PrivacyScreen, RegisterScreen, SignInScreen } from "./lazyScreens";
+import {
+  ForgotPasswordScreen,
+  PrivacyScreen,
+  RegisterScreen,
+  SignInScreen,
+  UpdatesScreen,
+} from "./lazyScreens";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import TabNavigator from "./TabNavigator";
@@ -55,6 +61,7 @@ const RootNavigator = () => {
           options={{ title: "Tour", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
         />
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
+        <Stack.Screen name="Updates" component={UpdatesScreen} options={{ title: "Updates" }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
         <Stack.Screen
           name="NotFound"

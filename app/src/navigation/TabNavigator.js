@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSelector } from "react-redux";
+import useUnlistedChoices from "../hooks/alerts/useUnlistedChoices";
 import useNewRequestCount from "../hooks/editor/useNewRequestCount";
 import useChangedCount from "../hooks/favourites/useChangedCount";
 import { selectEditorId } from "../redux/slices/sessionSlice";
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator();
 const TabNavigator = () => {
   const changedCount = useChangedCount();
   const newRequestCount = useNewRequestCount();
+  const { isSilent } = useUnlistedChoices();
   const editorId = useSelector(selectEditorId);
   return (
     <Tabs.Navigator
@@ -42,7 +44,12 @@ const TabNavigator = () => {
       <Tabs.Screen
         name="Account"
         component={AccountScreen}
-        options={{ title: "Account", icon: "person-circle" }}
+        options={{
+          title: "Account",
+          icon: "person-circle",
+          tabBarBadge: Number(isSilent),
+          badgeMeaning: "notice about alerts",
+        }}
       />
       {/* Always a route, so that a link to it can lead a guest through sign-in. */}
       <Tabs.Screen

@@ -21,5 +21,6 @@ export const ForgotPasswordScreen = onDemand(
 export const PrivacyScreen = onDemand(() => import("../screens/account/PrivacyScreen"));
 export const RegisterScreen = onDemand(() => import("../screens/account/RegisterScreen"));
 export const SignInScreen = onDemand(() => import("../screens/account/SignInScreen"));
+export const UpdatesScreen = onDemand(() => import("../screens/UpdatesScreen"));
 export const ContactTab = onDemand(() => import("../components/contact/ContactTab"));
 export const EditorNavigator = onDemand(() => import("./EditorNavigator"));

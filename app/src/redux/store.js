@@ -1,6 +1,8 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore, PERSIST, FLUSH, REHYDRATE } from "redux-persist";
 import createSliceStorage from "../services/storage/sliceStorage";
+import { MIGRATIONS } from "./migrations";
+import { owned } from "./owned";
 import alerts from "./slices/alertsSlice";
 import compare from "./slices/compareSlice";
 import favourites from "./slices/favouritesSlice";
@@ -10,19 +12,17 @@ import seenReleases from "./slices/seenReleasesSlice";
 import session from "./slices/sessionSlice";
 import viewings from "./slices/viewingsSlice";
 
+/** Whatever is one person's is `owned`, and so leaves with them. */
 const REDUCERS = {
-  alerts,
-  compare,
-  favourites,
-  outbox,
-  searchFilters,
+  alerts: owned(alerts),
+  compare: owned(compare),
+  favourites: owned(favourites),
+  outbox: owned(outbox),
+  searchFilters: owned(searchFilters),
   seenReleases,
   session,
-  viewings,
+  viewings: owned(viewings),
 };
-
-/** When a released slice changes shape, add a function from the old state to the new to its list. */
-const MIGRATIONS = {};
 
 /** Fields that describe only this run of the app. */
 const UNSTORED = { session: ["lapsedEditorId"] };

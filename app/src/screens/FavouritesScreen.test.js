@@ -111,6 +111,26 @@ test("a withdrawn plot is still named, shows no price, and can be removed", asyn
   expect(titles()).toEqual(["Plot 2 · The Alder"]);
 });
 
+test.each([
+  [
+    "withdrawn",
+    ({ server, development }) => server.change.development(development.id, { status: "archived" }),
+  ],
+  ["deleted", ({ server, plots }) => server.change.deletePlot(plots[0].id)],
+])("Undo brings back a favourite whose plot is %s, with its name", async (_how, withdraw) => {
+  const scene = await withSavedPlots();
+  const held = async () => (await scene.buyer.get("/favourites")).body;
+  const before = await held();
+  await withdraw(scene);
+  await press("Remove Plot 1 · The Alder");
+  await waitFor(async () => expect(await held()).toHaveLength(1));
+
+  await press("Undo");
+
+  await waitFor(async () => expect(await held()).toEqual(before));
+  await waitFor(() => expect(titles()).toContain("Plot 1 · The Alder"));
+});
+
 test("a heart that cannot be stored is taken back, and the buyer is told", async () => {
   const { server, plots } = await setUp();
   const app = await launchApp(server, `/plots/${plots[0].id}`);

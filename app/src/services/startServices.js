@@ -1,4 +1,3 @@
-import store, { storeRestored, wasLost } from "../redux/store";
 import announceGoingOffline from "./announceGoingOffline";
 import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
@@ -7,14 +6,16 @@ import { runClock } from "./clock";
 import { forgetWhenEditorLeaves } from "./editor/editorCache";
 import { favouritesSender } from "./favourites/accountFavourites";
 import { OUTBOX_KIND as FAVOURITES } from "./favourites/changes";
-import followAccount from "./favourites/followAccount";
 import keepSavedPlots from "./favourites/keepSavedPlots";
+import mergeOnSignIn from "./favourites/mergeOnSignIn";
 import { runOutbox } from "./outbox/outbox";
+import announceLostSessions from "./session/announceLostSessions";
+import { cleanUpAfterOwners } from "./session/cleanUp";
+import keepAccountCurrent from "./session/keepAccountCurrent";
 import { startSession } from "./session/session";
 import followOtherTabs from "./storage/followOtherTabs";
 import { restorePictures } from "./storage/keptPictures";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
-import forgetWhenBuyerLeaves from "./viewings/forgetWhenBuyerLeaves";
 import { VIEWING, viewingSender } from "./viewings/requests";
 
 /** How each kind of queued entry is sent. */
@@ -22,12 +23,7 @@ const SENDERS = { [FAVOURITES]: favouritesSender, [VIEWING]: viewingSender };
 
 /** Reads what the device holds. It never waits for the network, and never fails. */
 export const restoreDevice = () =>
-  Promise.all([
-    storeRestored.then(() => startSession(store, { wasUserLost: wasLost("session") })),
-    restoreCatalogue(),
-    restoreQueries(),
-    restorePictures(),
-  ]);
+  Promise.all([startSession(), restoreCatalogue(), restoreQueries(), restorePictures()]);
 
 /** Starts the work that belongs to no screen, and returns the function that stops it. */
 export const startServices = () => {
@@ -39,9 +35,11 @@ export const startServices = () => {
     keepQueriesStored(),
     followOtherTabs(),
     whileInFront(keepCatalogueLive),
-    // Before followAccount, which may finish a sign-out that a crash interrupted.
-    forgetWhenBuyerLeaves(),
-    followAccount(),
+    // After keepQueriesStored, which takes what this removes out of storage.
+    cleanUpAfterOwners(),
+    announceLostSessions(),
+    mergeOnSignIn(),
+    whileInFront(keepAccountCurrent),
     forgetWhenEditorLeaves(),
     whileInFront(keepSavedPlots),
     whileInFront(() => runOutbox(SENDERS)),

@@ -3,7 +3,10 @@ import { signToken } from "../../accounts/tokens.js";
 import { insertAll } from "../../db/queries.js";
 import { createClient } from "../client.js";
 
-/** Builders of signed-in people. Each is the user's row, a `token` and a client's methods. */
+/**
+ * Builders of signed-in people. Each is the user's row, a `token` and a client's methods.
+ * `newToken()` is another sign-in of theirs.
+ */
 export const userBuilders = (server) => {
   const user = async (fields, developmentIds = []) => {
     const id = randomUUID();
@@ -19,8 +22,9 @@ export const userBuilders = (server) => {
       .executeTakeFirst();
     const scopes = developmentIds.map((developmentId) => ({ userId: id, developmentId }));
     await insertAll(server.db, "editorScopes", scopes);
-    const token = signToken(server.app, row);
-    return { ...row, token, ...createClient(server.apiUrl, token) };
+    const newToken = () => signToken(server.app, row);
+    const token = newToken();
+    return { ...row, token, newToken, ...createClient(server.apiUrl, token) };
   };
   return {
     buyer: (fields) => user({ role: "buyer", ...fields }),

@@ -117,6 +117,35 @@ test("without permission, alerts still show in the app, one after another", asyn
   expect(titles()).toEqual([]);
 });
 
+test("a summary opens a list of every alert, and each leads to its own place", async () => {
+  const server = await startServer();
+  const { app, centre } = await launchOptedIn(server);
+  await app.toBackground();
+  const names = ["Ash", "Birch", "Cedar", "Damson", "Elm"];
+  const ids = [];
+  for (const name of names) ids.push((await server.make.development({ name })).id);
+  await collectNow(app);
+  await app.kill();
+
+  centre.tap("5 updates on new homes");
+  const next = await launchApp(server, "/", { device: app.device });
+
+  for (const name of names) await screen.findByText(`New development: ${name}`);
+  await userEvent.press(screen.getByText("New development: Ash"));
+  await untilAt(next, { name: "Development", developmentId: ids[0] });
+});
+
+test("a banner goes with the buyer whom it was for", async () => {
+  const server = await startServer();
+  const { app } = await launchOptedIn(server, { permission: "denied" });
+  await server.make.offer(await server.make.development());
+  await banner();
+
+  await app.require("services/session/deletion").deleteAccount();
+
+  await waitFor(() => expect(screen.queryByTestId("alert-banner")).toBeNull());
+});
+
 test("a notification fired through the local PushService opens its development", async () => {
   const local = createLocalPushService();
   jest.doMock("../../services/push/pushService", () => ({

@@ -10,6 +10,7 @@ import useDevelopments from "../../hooks/catalogue/useDevelopments";
 import { showToast } from "../../utils/toast";
 import Chip from "../ui/Chip";
 import Text from "../ui/Text";
+import UnlistedNotice from "./UnlistedNotice";
 
 const HINTS = {
   all: "Includes every new development, as it is released.",
@@ -39,6 +40,7 @@ const AlertScope = ({ developmentIds, onChange }) => {
 
   return (
     <View className="gap-1 pb-2">
+      <UnlistedNotice onChange={onChange} />
       <View role="radiogroup" aria-label="Alerts for" className="flex-row flex-wrap gap-x-2">
         <Chip role="radio" label="All developments" isChosen={!isChoosing} onPress={chooseAll} />
         <Chip

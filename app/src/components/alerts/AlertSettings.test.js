@@ -66,6 +66,26 @@ test("a denied permission shows Enable in Settings, and the screen notices on re
   expect(await screen.findByText("Enable in Settings")).toBeOnTheScreen();
 });
 
+test("when every chosen development is withdrawn, the tab and the screen say so", async () => {
+  const server = await startServer();
+  const developmentIds = [
+    (await server.make.development()).id,
+    (await server.make.development()).id,
+  ];
+  const { buyer } = await launchOptedIn(server, { path: "/account", developmentIds });
+  const archive = (id) => server.change.development(id, { status: "archived" });
+
+  await archive(developmentIds[0]);
+  await screen.findByText(/is no longer listed\. The rest still alert you\./);
+  await archive(developmentIds[1]);
+  await screen.findByText("You won’t hear of any offers");
+  expect(screen.getByRole("tab", { name: "Account, 1 notice about alerts" })).toBeOnTheScreen();
+
+  await press("Hear of all developments");
+  await untilSaved(buyer, { enabled: true, developmentIds: [] });
+  expect(await screen.findByRole("tab", { name: "Account" })).toBeOnTheScreen();
+});
+
 test("a second device asks for permission only when the buyer presses", async () => {
   const server = await startServer();
   const { centre } = await launchOptedIn(server, { path: "/account", permission: "undetermined" });

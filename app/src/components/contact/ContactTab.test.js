@@ -82,7 +82,7 @@ test("a request arrives once, though replies are lost and the app is killed", as
 test("a queued request still goes, as a guest's, when its sender's token is refused", async () => {
   const { app, buyer, inbox } = await openContact({ isSignedIn: true });
   await sendOffline(app);
-  await buyer.delete("/account");
+  await buyer.delete("/auth/session");
 
   await app.goOnline();
 

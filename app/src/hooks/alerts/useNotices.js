@@ -3,6 +3,7 @@ import { openNotice } from "../../navigation/openNotice";
 import { reportError } from "../../services/crashReports";
 import pushService from "../../services/push/pushService";
 import * as tray from "../../services/push/tray";
+import { onCleanUp } from "../../services/session/cleanUp";
 
 const SHOWN_FOR_MS = 10_000;
 
@@ -20,6 +21,7 @@ const useNotices = () => {
         openNotice(opened);
       }),
       pushService.onReceive((received) => setQueue((all) => [...all, received])),
+      onCleanUp(() => setQueue([])),
     ];
     return () => stops.forEach((stop) => stop());
   }, [close]);

@@ -4,11 +4,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useSyncExternalStore } from "react";
 import { reportError } from "../../services/crashReports";
 import { getFavourites, subscribeToFavourites } from "../../services/favourites/currentFavourites";
-import {
-  removeFavourite,
-  restoreFavourite,
-  savePlot,
-} from "../../services/favourites/editFavourites";
+import { prepareUndo, removeFavourite, savePlot } from "../../services/favourites/editFavourites";
 import { storageAdvice } from "../../services/storage/storageAdvice";
 import { showToast } from "../../utils/toast";
 
@@ -21,8 +17,8 @@ const sayNotStored = (error) => {
 };
 
 export const removeWithUndo = (plotId) => {
-  const favourite = getFavourites().get(plotId);
-  const undo = () => restoreFavourite(favourite).then(tick, sayNotStored);
+  const putBack = prepareUndo(plotId);
+  const undo = () => putBack().then(tick, sayNotStored);
   return removeFavourite(plotId).then(() => {
     tick();
     showToast("Removed from favourites", { action: { label: "Undo", onPress: undo } });

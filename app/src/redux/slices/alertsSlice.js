@@ -1,31 +1,30 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { signedIn, signedOut } from "./sessionSlice";
+import { ownerLeft } from "../owned";
 
 // Enough to recognise whatever a server restored from backup would send again.
 const MOST_REMEMBERED = 500;
+const MOST_EARLIER_SUMMARISED = 50;
 
-const UNREGISTERED = { ownerId: null, isListening: false };
-
-const leave = (state) => {
-  if (state.ownerId === null && state.cursor === null) return;
-  Object.assign(state, UNREGISTERED, { isLeaving: true, cursor: null, shownIds: [] });
-};
+const UNREGISTERED = { isRegistered: false, isListening: false };
 
 /** This device's part in alerts. The buyer's choices belong to the account, and to react-query. */
 const alertsSlice = createSlice({
   name: "alerts",
   initialState: {
-    /** `ownerId` is whose alerts it collects, and `isListening` whether they want any. */
+    /** Whether it collects its owner's alerts, even once their session expires, and they want any. */
     ...UNREGISTERED,
-    /** The server has yet to be told that the owner left. */
+    /** The server has yet to be told that the last owner left. */
     isLeaving: false,
     cursor: null,
     shownIds: [],
+    /** The alerts that summaries stood for, newest first, each with its `collectedAt`. */
+    summarised: [],
     hasAskedPermission: false,
   },
   reducers: {
-    deviceRegistered: (state, { payload: ownerId }) => ({ ...state, ownerId, isLeaving: false }),
-    deviceForgotten: (state) => ({ ...state, ...UNREGISTERED, isLeaving: false }),
+    deviceRegistered: (state) => ({ ...state, isRegistered: true, isLeaving: false }),
+    deviceForgotten: (state) => ({ ...state, ...UNREGISTERED }),
+    deviceUnregistered: (state) => ({ ...state, isLeaving: false }),
     inboxRead: (state, { payload: { cursor, isListening } }) => {
       Object.assign(state, { cursor, isListening });
     },
@@ -33,22 +32,30 @@ const alertsSlice = createSlice({
       const kept = state.shownIds.filter((id) => !ids.includes(id)).slice(-MOST_REMEMBERED);
       state.shownIds = [...kept, ...ids];
     },
+    alertsSummarised: (state, { payload: { alerts, collectedAt } }) => {
+      const latest = alerts.map((alert) => ({ ...alert, collectedAt })).reverse();
+      const earlier = state.summarised.filter(({ id }) => !alerts.some((alert) => alert.id === id));
+      state.summarised = [...latest, ...earlier.slice(0, MOST_EARLIER_SUMMARISED)];
+    },
     permissionAsked: (state) => {
       state.hasAskedPermission = true;
     },
   },
   extraReducers: (builder) =>
-    builder
-      // Alerts outlive an expired session, or they would stop for whoever stays away longest.
-      .addCase(signedOut, (state, { payload }) => {
-        if (payload.reason !== "expired") leave(state);
-      })
-      .addCase(signedIn, (state, { payload: user }) => {
-        if (state.ownerId !== null && state.ownerId !== user.id) leave(state);
-      }),
+    builder.addCase(ownerLeft, (state, { payload: { held } }) => {
+      Object.assign(state, { isLeaving: true, hasAskedPermission: held.hasAskedPermission });
+    }),
 });
 
-export const { deviceRegistered, deviceForgotten, inboxRead, alertsShown, permissionAsked } =
-  alertsSlice.actions;
+export const {
+  deviceRegistered,
+  deviceForgotten,
+  deviceUnregistered,
+  inboxRead,
+  alertsShown,
+  alertsSummarised,
+  permissionAsked,
+} = alertsSlice.actions;
 export const selectAlertDevice = (state) => state.alerts;
+export const selectSummarised = (state) => state.alerts.summarised;
 export default alertsSlice.reducer;

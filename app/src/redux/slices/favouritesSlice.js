@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { ownerLeft } from "../owned";
 
 // An account's own favourites are server data: see services/favourites.
 const favouritesSlice = createSlice({
@@ -6,18 +7,21 @@ const favouritesSlice = createSlice({
   initialState: {
     /** Saved without an account: `{plotId, savedPriceGbp, savedStatus, createdAt}`. */
     guest: [],
-    /** The account whose favourites are on show. It outlasts an expired session. */
-    ownerId: null,
     /** By plot id, `{title, place}`, so that a plot can still be named once it is withdrawn. */
     names: {},
   },
   reducers: {
     guestFavouritesSet: (state, { payload }) => ({ ...state, guest: payload }),
-    ownerChanged: (state, { payload }) => ({ ...state, ownerId: payload }),
     namesRemembered: (state, { payload }) => ({ ...state, names: payload }),
   },
+  // Plots saved after a session expired are a guest's, and not the leaver's.
+  extraReducers: (builder) =>
+    builder.addCase(ownerLeft, (state, { payload: { held } }) => {
+      state.guest = held.guest;
+      for (const { plotId } of held.guest) state.names[plotId] = held.names[plotId];
+    }),
 });
 
-export const { guestFavouritesSet, ownerChanged, namesRemembered } = favouritesSlice.actions;
+export const { guestFavouritesSet, namesRemembered } = favouritesSlice.actions;
 
 export default favouritesSlice.reducer;

@@ -1,8 +1,18 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { OUTBOX_KIND as FAVOURITES } from "../../services/favourites/changes";
+import { ownerLeft } from "../owned";
+
+const isFavourites = ({ kind }) => kind === FAVOURITES;
+
+const withoutFavouritesOf = (userId, entries) =>
+  entries.filter((entry) => !isFavourites(entry) || entry.ownerId !== userId);
+
+/** It still goes, as a guest's. */
+const leftBehind = (entry) => ({ ...entry, ownerId: null, isLeftBehind: true });
 
 const outboxSlice = createSlice({
   name: "outbox",
-  /** `{id, kind, ownerId, payload}`, oldest first. */
+  /** `{id, kind, ownerId, payload, isLeftBehind?}`, oldest first. */
   initialState: { entries: [] },
   reducers: {
     entryQueued: (state, { payload: entry }) => {
@@ -11,10 +21,19 @@ const outboxSlice = createSlice({
     entriesRemoved: (state, { payload: ids }) => {
       state.entries = state.entries.filter((entry) => !ids.includes(entry.id));
     },
+    accountDeleted: (state, { payload: userId }) => {
+      state.entries = withoutFavouritesOf(userId, state.entries);
+    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(ownerLeft, (state, { payload: { held, isReplaced } }) => {
+      // Someone whose session merely expired may come back for their unsent favourites.
+      const kept = isReplaced ? held.entries : withoutFavouritesOf(held.ownerId, held.entries);
+      state.entries = kept.map((entry) => (isFavourites(entry) ? entry : leftBehind(entry)));
+    }),
 });
 
-export const { entryQueued, entriesRemoved } = outboxSlice.actions;
+export const { entryQueued, entriesRemoved, accountDeleted } = outboxSlice.actions;
 export const selectOutbox = (state) => state.outbox.entries;
 
 export default outboxSlice.reducer;

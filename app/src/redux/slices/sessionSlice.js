@@ -3,36 +3,41 @@ import { createSlice } from "@reduxjs/toolkit";
 const editorIdOf = ({ user, lapsedEditorId = null }) =>
   user?.role === "editor" ? user.id : lapsedEditorId;
 
-// Only who is signed in. The token never enters Redux, whose storage is not encrypted.
+// The token never enters Redux, whose storage is not encrypted.
 const sessionSlice = createSlice({
   name: "session",
-  initialState: { user: null, hasExpired: false },
+  initialState: {
+    /** Who is signed in. */
+    user: null,
+    /** Whose data the device holds: null for a guest's, and undefined until that is known. */
+    ownerId: undefined,
+  },
   reducers: {
+    ownerRestored: (state, { payload: ownerId }) => {
+      state.ownerId = ownerId;
+    },
     /** `{id, email, role}` */
-    signedIn: (_state, { payload: user }) => ({ user, hasExpired: false }),
+    signedIn: (_state, { payload: user }) => ({ user, ownerId: user.id }),
     roleChanged: (state, { payload: role }) => {
       state.user.role = role;
     },
-    /** Kept until the session ends, since the server's answer may be lost. */
-    deletionAsked: (state) => {
-      state.hasAskedToDelete = true;
-    },
-    /** `{userId, reason}`, where the reason is "chosen", "deleted" or "expired". */
+    /** `{reason}`, which is "chosen", "deleted" or "expired". Only the last keeps the owner. */
     signedOut: (state, { payload }) =>
       payload.reason === "expired"
-        ? { user: null, hasExpired: true, lapsedEditorId: editorIdOf(state) }
-        : { user: null, hasExpired: false },
+        ? { user: null, ownerId: state.ownerId, lapsedEditorId: editorIdOf(state) }
+        : { user: null, ownerId: null },
   },
   selectors: {
     selectUser: (state) => state.user,
+    selectUserId: (state) => state.user?.id ?? null,
+    selectOwnerId: (state) => state.ownerId ?? null,
     /** Whose work the Editor holds. It outlasts an expired session, until anyone signs in. */
     selectEditorId: editorIdOf,
-    selectHasExpired: (state) => state.hasExpired,
-    selectHasAskedToDelete: (state) => Boolean(state.hasAskedToDelete),
+    selectHasExpired: ({ user, ownerId }) => !user && Boolean(ownerId),
   },
 });
 
-export const { signedIn, roleChanged, deletionAsked, signedOut } = sessionSlice.actions;
-export const { selectUser, selectEditorId, selectHasExpired, selectHasAskedToDelete } =
+export const { ownerRestored, signedIn, roleChanged, signedOut } = sessionSlice.actions;
+export const { selectUser, selectUserId, selectOwnerId, selectEditorId, selectHasExpired } =
   sessionSlice.selectors;
 export default sessionSlice.reducer;

@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { ownerLeft } from "../owned";
 
 const viewingsSlice = createSlice({
   name: "viewings",
@@ -6,9 +7,8 @@ const viewingsSlice = createSlice({
     lastSentAt: null,
     /** `{id, request, developmentName, reason, fields}`, until the buyer has seen to it. */
     refused: [],
-    /** How many times a buyer has left this device, and the ids in the outbox when one last did. */
+    /** How many times an owner has left this device. */
     departures: 0,
-    leftBehindIds: [],
   },
   reducers: {
     guardSet: (state, { payload: sentAt }) => {
@@ -22,16 +22,16 @@ const viewingsSlice = createSlice({
     refusalDismissed: (state, { payload: id }) => {
       state.refused = state.refused.filter((refusal) => refusal.id !== id);
     },
-    buyerLeft: (state, { payload: leftBehindIds }) => {
-      Object.assign(state, { refused: [], departures: state.departures + 1, leftBehindIds });
-    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(ownerLeft, (state, { payload: { held } }) => {
+      state.departures = held.departures + 1;
+    }),
 });
 
-export const { guardSet, requestRefused, refusalDismissed, buyerLeft } = viewingsSlice.actions;
+export const { guardSet, requestRefused, refusalDismissed } = viewingsSlice.actions;
 export const selectLastSentAt = (state) => state.viewings.lastSentAt;
 export const selectRefused = (state) => state.viewings.refused;
 export const selectDepartures = (state) => state.viewings.departures;
-export const selectLeftBehindIds = (state) => state.viewings.leftBehindIds;
 
 export default viewingsSlice.reducer;

@@ -91,12 +91,25 @@ test("deleting needs a yes and an answer from the server", async () => {
   expect(await tokenStatus()).toBe(401);
 });
 
+test("the last editor is warned before deleting their account", async () => {
+  const server = await startServer();
+  await server.make.development();
+  await launchApp(server, "/account", { signedInAs: await server.make.editor() });
+  await press("Delete account");
+  await screen.findByText(/^You are the last editor\./);
+  await press("Cancel");
+
+  await server.make.editor({ developmentIds: [] });
+  await press("Delete account");
+  expect(await screen.findByText(/^You are the only editor of Larkfield Rise\./)).toBeOnTheScreen();
+});
+
 test("a refused token drops to guest mode, and says so", async () => {
   const server = await startServer();
   const buyer = await server.make.buyer();
   const app = await launchApp(server, "/account", { signedInAs: buyer });
   await screen.findByText(buyer.authSubject);
-  await buyer.delete("/account");
+  await buyer.delete("/auth/session");
 
   await app.restart();
 

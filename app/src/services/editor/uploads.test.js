@@ -47,7 +47,7 @@ test("a 401 ends the session", async () => {
   const { server, app, send } = await setUp();
   await server.faults.add({ path: "/editor/media", status: 401 });
   await expect(send()).rejects.toMatchObject({ status: 401 });
-  expect(app.require("redux/store").default.getState().session.hasExpired).toBe(true);
+  expect(app.require("services/session/session").signedInId()).toBeNull();
 });
 
 test("cancelling stops it, and is not taken for a lost connection", async () => {

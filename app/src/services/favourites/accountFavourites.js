@@ -4,6 +4,7 @@ import { showToast } from "../../utils/toast";
 import client from "../api/client";
 import queryClient from "../api/queryClient";
 import { reportError } from "../crashReports";
+import { ownerId as deviceOwnerId } from "../session/session";
 import { saveQueries } from "../storage/storedQueries";
 import { listAfter, queuedFor } from "./changes";
 
@@ -29,7 +30,7 @@ const REQUESTS = {
   merge: ({ favourites }) => ({ method: "post", url: "/favourites/merge", data: { favourites } }),
 };
 
-const isOnShow = (ownerId) => store.getState().favourites.ownerId === ownerId;
+const isOnShow = (ownerId) => ownerId === deviceOwnerId();
 
 /** Moves a sent change into the held list, and stores that before the change leaves the queue. */
 const noteSent = async ({ ownerId, payload: change }) => {

@@ -4,6 +4,7 @@ import store from "../../redux/store";
 import queryClient from "../api/queryClient";
 import { getCatalogue, subscribeToCatalogue } from "../catalogue/cache";
 import { selectPlot } from "../catalogue/selectors";
+import { ownerId } from "../session/session";
 import { FAVOURITES_KEY } from "./accountFavourites";
 import { applyChanges, queuedFor } from "./changes";
 
@@ -12,11 +13,11 @@ import { applyChanges, queuedFor } from "./changes";
 
 const NONE = [];
 
-const heldFor = (ownerId) => queryClient.getQueryData([FAVOURITES_KEY, ownerId]) ?? NONE;
+const heldFor = (userId) => queryClient.getQueryData([FAVOURITES_KEY, userId]) ?? NONE;
 
-const combine = lruMemoize((held, queue, ownerId, guest) =>
+const combine = lruMemoize((held, queue, userId, guest) =>
   applyChanges(held, [
-    ...queuedFor(ownerId, queue).map((entry) => entry.payload),
+    ...queuedFor(userId, queue).map((entry) => entry.payload),
     { type: "merge", favourites: guest },
   ]),
 );
@@ -24,13 +25,13 @@ const combine = lruMemoize((held, queue, ownerId, guest) =>
 /** A Map from plot id to favourite. */
 export const getFavourites = () => {
   const { favourites, outbox } = store.getState();
-  return combine(heldFor(favourites.ownerId), outbox.entries, favourites.ownerId, favourites.guest);
+  return combine(heldFor(ownerId()), outbox.entries, ownerId(), favourites.guest);
 };
 
 export const getAccountFavourites = () => {
-  const { favourites, outbox } = store.getState();
-  const changes = queuedFor(favourites.ownerId, outbox.entries).map((entry) => entry.payload);
-  return applyChanges(heldFor(favourites.ownerId), changes);
+  const { outbox } = store.getState();
+  const changes = queuedFor(ownerId(), outbox.entries).map((entry) => entry.payload);
+  return applyChanges(heldFor(ownerId()), changes);
 };
 
 export const subscribeToFavourites = (listener) => {

@@ -1,10 +1,10 @@
 import { savedValuesOf } from "@new-homes/domain/favourites";
-import { guestFavouritesSet } from "../../redux/slices/favouritesSlice";
-import { selectUser } from "../../redux/slices/sessionSlice";
+import { guestFavouritesSet, namesRemembered } from "../../redux/slices/favouritesSlice";
 import store, { confirmStored } from "../../redux/store";
 import { enqueue } from "../outbox/outbox";
+import { ownerId, signedInId } from "../session/session";
 import { listAfter, OUTBOX_KIND } from "./changes";
-import { getAccountFavourites } from "./currentFavourites";
+import { getAccountFavourites, getFavourites } from "./currentFavourites";
 
 // Each edit shows at once and resolves when it is in storage. If it cannot be stored, it is taken
 // back and rejects.
@@ -28,7 +28,7 @@ const changeGuestList = async (change) => {
   }
 };
 
-const changeAccount = (change) => enqueue(OUTBOX_KIND, change, store.getState().favourites.ownerId);
+const changeAccount = (change) => enqueue(OUTBOX_KIND, change, ownerId());
 
 const changeWhereHeld = (change) =>
   Promise.all([
@@ -40,19 +40,28 @@ const changeWhereHeld = (change) =>
  * After a session expires, anyone may be holding the phone. So what is saved then is a guest's,
  * and goes to whoever signs in next.
  */
-export const restoreFavourite = ({ plotId, ...values }) =>
-  (selectUser(store.getState()) ? changeAccount : changeGuestList)({
+export const savePlot = (plot) =>
+  (signedInId() ? changeAccount : changeGuestList)({
     type: "save",
-    plotId,
-    values,
+    plotId: plot.id,
+    values: { ...savedValuesOf(plot), createdAt: new Date().toISOString() },
   });
 
-export const savePlot = (plot) =>
-  restoreFavourite({
-    plotId: plot.id,
-    ...savedValuesOf(plot),
-    createdAt: new Date().toISOString(),
-  });
+/** Returns the function that puts a favourite back as it is now, even if its plot is withdrawn. */
+export const prepareUndo = (plotId) => {
+  const favourite = getFavourites().get(plotId);
+  const name = store.getState().favourites.names[plotId];
+  const removedBy = ownerId();
+  return async () => {
+    if (removedBy !== null && removedBy !== ownerId()) return;
+    // The server refuses to save a withdrawn plot, but takes it in a merge.
+    const stored = signedInId()
+      ? changeAccount({ type: "merge", favourites: [favourite] })
+      : changeGuestList({ type: "save", plotId, values: favourite });
+    store.dispatch(namesRemembered({ ...store.getState().favourites.names, [plotId]: name }));
+    await stored;
+  };
+};
 
 export const removeFavourite = (plotId) => changeWhereHeld({ type: "remove", plotId });
 

@@ -88,7 +88,8 @@ const play = async (server, plotIds, steps) => {
       await phone.session.signOut();
     } else if (action === "session" && model.isOnline) {
       model.signIn(user.id);
-      await perhapsLosingReply("POST", () => phone.session.beginSession(user.token));
+      const token = await user.newToken();
+      await perhapsLosingReply("POST", () => phone.session.beginSession(token));
     } else if (action === "expire" && model.userId) {
       model.isTokenRefused = true;
       const { token } = users.find(({ id }) => id === model.userId);

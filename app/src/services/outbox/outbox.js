@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { entriesRemoved, entryQueued, selectOutbox } from "../../redux/slices/outboxSlice";
-import { selectUser } from "../../redux/slices/sessionSlice";
+import { selectUserId } from "../../redux/slices/sessionSlice";
 import store, { confirmStored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
 import randomId from "../../utils/randomId";
@@ -13,8 +13,6 @@ import { reportError } from "../crashReports";
 
 let lanes = new Map();
 const beingWritten = new Set();
-
-const selectUserId = (state) => selectUser(state)?.id ?? null;
 
 const isOwnerSignedIn = ({ ownerId }) =>
   ownerId !== null && ownerId === selectUserId(store.getState());

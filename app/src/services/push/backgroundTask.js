@@ -4,6 +4,7 @@ import { selectAlertDevice } from "../../redux/slices/alertsSlice";
 import store, { storeRestored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
 import { reportError } from "../crashReports";
+import { startSession } from "../session/session";
 import collectAlerts from "./collectAlerts";
 
 const TASK = "collect-alerts";
@@ -12,7 +13,7 @@ const INTERVAL_MINUTES = 15;
 
 TaskManager.defineTask(TASK, async () => {
   try {
-    await storeRestored;
+    await startSession();
     await collectAlerts();
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch (error) {

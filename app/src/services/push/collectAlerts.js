@@ -1,11 +1,17 @@
 import { wantsAnyAlerts } from "@new-homes/domain/alerts/audience";
 import { toNotices } from "@new-homes/domain/alerts/notices";
-import { alertsShown, deviceForgotten, inboxRead } from "../../redux/slices/alertsSlice";
+import {
+  alertsShown,
+  alertsSummarised,
+  deviceForgotten,
+  inboxRead,
+} from "../../redux/slices/alertsSlice";
 import store, { confirmStored } from "../../redux/store";
 import createSignal from "../../utils/createSignal";
 import oneAtATime from "../../utils/oneAtATime";
 import client from "../api/client";
 import { reportError } from "../crashReports";
+import { checkForDeletions } from "../session/deletion";
 import { asDevice, settleRegistration, thisDevice } from "./registration";
 import * as tray from "./tray";
 
@@ -24,10 +30,9 @@ export const showInApp = (handler) => {
 
 /** Null when this device is nobody's, or became so while it was asking. */
 const readInbox = async () => {
-  const { ownerId } = thisDevice();
-  if (ownerId === null) return null;
+  if (!thisDevice().isRegistered) return null;
   const { data } = await client.get("/alerts", await asDevice());
-  return thisDevice().ownerId === ownerId ? data : null;
+  return thisDevice().isLeaving ? null : data;
 };
 
 const readInboxOrRegister = async () => {
@@ -36,7 +41,8 @@ const readInboxOrRegister = async () => {
     return await readInbox();
   } catch (error) {
     if (error.code !== "unknown_device") throw error;
-    // The server was restored from a backup, or the account is gone.
+    // The server was restored from a backup, the password has changed, or the account is gone.
+    await checkForDeletions();
     store.dispatch(deviceForgotten());
     await settleRegistration();
     return readInbox();
@@ -55,14 +61,21 @@ const putInTray = async (notice) => {
   }
 };
 
-/** Resolves to false if there was no way to show them, so that they wait on the server. */
+/** Resolves to false if there was no way to show them, or their owner has left meanwhile. */
 const showOnce = async (alerts) => {
   // The tray is the record if the app died between showing a notice and noting it.
   const inTray = (await tray.listShowing()).flatMap((notice) => notice.alertIds);
   const shown = new Set([...thisDevice().shownIds, ...inTray]);
-  for (const notice of toNotices(alerts.filter(({ id }) => !shown.has(id)))) {
+  const unseen = alerts.filter(({ id }) => !shown.has(id));
+  const notices = toNotices(unseen);
+  if (notices.length < unseen.length && !thisDevice().isLeaving) {
+    // Stored first, so that a tap on the summary always finds them.
+    store.dispatch(alertsSummarised({ alerts: unseen, collectedAt: new Date().toISOString() }));
+    await confirmStored("alerts").catch((error) => reportError(error, "storing a summary"));
+  }
+  for (const notice of notices) {
     const isInTray = await putInTray(notice);
-    if (!isInTray && viewers === 0) return false;
+    if (thisDevice().isLeaving || (!isInTray && viewers === 0)) return false;
     store.dispatch(alertsShown(notice.alertIds));
     received.emit({ ...notice, isInTray });
   }

@@ -100,6 +100,26 @@ test("the background task collects after the session has expired, and reports a 
   expect([...registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]);
 });
 
+test("a background task that cannot read the keychain fails, and costs neither token", async () => {
+  const { server, app, device, titles } = await start();
+  await app.kill();
+  const secrets = [...device.keychain];
+  await server.make.development();
+  const lock = jest.spyOn(device.keychain, "get").mockImplementation(() => {
+    throw new Error("User interaction is not allowed");
+  });
+  const woken = await launchServices(server, { device });
+  woken.require("services/push/backgroundTask");
+  await waitFor(async () =>
+    expect(await runRegisteredTasks()).toEqual([BackgroundTaskResult.Failed]),
+  );
+
+  lock.mockRestore();
+
+  expect(await runRegisteredTasks()).toEqual([BackgroundTaskResult.Success]);
+  expect([titles(), [...device.keychain]]).toEqual([[RELEASE], secrets]);
+});
+
 test("an alert that the background task may not show waits for the app to be opened", async () => {
   const { server, app } = await start({ permission: "denied" });
   await app.toBackground();

@@ -1,22 +1,23 @@
 import { wantsAlert } from "@new-homes/domain/alerts/audience";
-import { selectUser } from "../../redux/slices/sessionSlice";
-import store, { watchStore } from "../../redux/store";
+import { selectOwnerId, selectUserId } from "../../redux/slices/sessionSlice";
+import { watchStore } from "../../redux/store";
 import backOff from "../api/backOff";
 import { getConnection } from "../api/connection";
 import { onStreamEvent } from "../api/eventStream";
 import { getCatalogue, subscribeToCatalogue } from "../catalogue/cache";
 import { reportError } from "../crashReports";
 import { getFavourites } from "../favourites/currentFavourites";
+import { signedInId } from "../session/session";
 import collectAlerts from "./collectAlerts";
-import { forgetPreferences, onPreferencesSaved } from "./preferences";
+import { onPreferencesChanged } from "./preferences";
 import { thisDevice } from "./registration";
 
 const concernsThisDevice = (alert, preferences) => {
-  if (thisDevice().ownerId === null) return false;
+  if (!thisDevice().isRegistered) return false;
   if (!preferences) return true;
   if (!wantsAlert(preferences, alert)) return false;
   // Without a session the favourites held here may be out of date.
-  if (alert.kind !== "saved_plot" || !selectUser(store.getState())) return true;
+  if (alert.kind !== "saved_plot" || !signedInId()) return true;
   return alert.plotIds.some((id) => getFavourites().has(id));
 };
 
@@ -55,14 +56,9 @@ const keepCollecting = () => {
     onStreamEvent("hello", collect),
     onStreamEvent("alerts", (alert) => concernsThisDevice(alert, preferences) && collect()),
     onPolledChange(collect),
-    onPreferencesSaved(collect),
-    watchStore(
-      (state) => selectUser(state)?.id,
-      (_userId, previousId) => {
-        if (previousId) forgetPreferences(previousId);
-        collect();
-      },
-    ),
+    onPreferencesChanged(collect),
+    watchStore(selectUserId, collect),
+    watchStore(selectOwnerId, collect),
   ];
   collect();
 

@@ -1,27 +1,34 @@
 import { wantsAnyAlerts } from "@new-homes/domain/alerts/audience";
 import { deviceRegistered } from "../../redux/slices/alertsSlice";
-import { selectUser } from "../../redux/slices/sessionSlice";
 import store from "../../redux/store";
 import createSignal from "../../utils/createSignal";
 import client from "../api/client";
 import queryClient from "../api/queryClient";
+import { signedInId } from "../session/session";
 
-const KEY = "alertPreferences";
+export const PREFERENCES_KEY = "alertPreferences";
 const PATH = "/alert-preferences";
 
-const saves = createSignal();
+const changes = createSignal();
 
-export const onPreferencesSaved = saves.subscribe;
+/** Calls `listener()` after a save, and when another device's save comes to light. */
+export const onPreferencesChanged = changes.subscribe;
 
 const fetchPreferences = async (userId) => (await client.get(PATH, { signedInAs: userId })).data;
 
 export const preferencesQuery = (userId) => ({
-  queryKey: [KEY, userId],
-  queryFn: () => fetchPreferences(userId),
+  queryKey: [PREFERENCES_KEY, userId],
+  queryFn: async ({ queryKey }) => {
+    const latest = await fetchPreferences(userId);
+    const held = queryClient.getQueryData(queryKey);
+    if (held && JSON.stringify(held) !== JSON.stringify(latest)) changes.emit();
+    return latest;
+  },
   meta: { persist: true },
 });
 
-export const forgetPreferences = (userId) => queryClient.removeQueries({ queryKey: [KEY, userId] });
+/** A failure leaves the held choices on show. */
+export const refreshPreferences = (userId) => queryClient.prefetchQuery(preferencesQuery(userId));
 
 /**
  * Saves `edit(preferences)`. The edit is made to the server's copy, so that a stale one here
@@ -35,8 +42,8 @@ export const savePreferences = async (userId, edit, pushToken) => {
   const { data } = await client.put(PATH, body, { signedInAs: userId });
   const { queryKey } = preferencesQuery(userId);
   await queryClient.cancelQueries({ queryKey });
-  if (selectUser(store.getState())?.id !== userId) return;
+  if (signedInId() !== userId) return;
   queryClient.setQueryData(queryKey, data);
-  if (isWanted) store.dispatch(deviceRegistered(userId));
-  saves.emit();
+  if (isWanted) store.dispatch(deviceRegistered());
+  changes.emit();
 };

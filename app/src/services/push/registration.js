@@ -1,19 +1,15 @@
 import {
-  deviceForgotten,
   deviceRegistered,
+  deviceUnregistered,
   selectAlertDevice,
 } from "../../redux/slices/alertsSlice";
-import { selectUser } from "../../redux/slices/sessionSlice";
 import store from "../../redux/store";
 import client from "../api/client";
-import queryClient from "../api/queryClient";
-import { preferencesQuery } from "./preferences";
+import { signedInId } from "../session/session";
 import { getPushToken } from "./pushToken";
 import { dismissAll } from "./tray";
 
 export const thisDevice = () => selectAlertDevice(store.getState());
-
-const signedInId = () => selectUser(store.getState())?.id;
 
 /** Request options for the routes that take the push token, and need nobody signed in. */
 export const asDevice = async () => ({
@@ -21,18 +17,20 @@ export const asDevice = async () => ({
   headers: { "X-Push-Token": await getPushToken() },
 });
 
+export const emptyTrayIfLeft = async () => {
+  if (thisDevice().isLeaving) await dismissAll();
+};
+
 const unregister = async () => {
-  await dismissAll();
+  await emptyTrayIfLeft();
   await client.delete("/alerts/device", await asDevice());
-  if (thisDevice().isLeaving) store.dispatch(deviceForgotten());
+  store.dispatch(deviceUnregistered());
 };
 
 const register = async (userId) => {
-  // So that Account can show the choices without a signal.
-  await queryClient.prefetchQuery(preferencesQuery(userId));
   const device = { pushToken: await getPushToken(), lastCursor: thisDevice().cursor };
   await client.put("/alerts/device", device, { signedInAs: userId });
-  if (signedInId() === userId) store.dispatch(deviceRegistered(userId));
+  if (signedInId() === userId && !thisDevice().isLeaving) store.dispatch(deviceRegistered());
 };
 
 /**
@@ -42,5 +40,5 @@ const register = async (userId) => {
 export const settleRegistration = async () => {
   if (thisDevice().isLeaving) await unregister();
   const userId = signedInId();
-  if (userId && thisDevice().ownerId !== userId) await register(userId);
+  if (userId && !thisDevice().isRegistered) await register(userId);
 };

@@ -1,89 +1,135 @@
 import { jwtDecode } from "jwt-decode";
 import {
-  deletionAsked,
+  ownerRestored,
   roleChanged,
-  selectHasAskedToDelete,
-  selectUser,
+  selectOwnerId,
+  selectUserId,
   signedIn,
   signedOut,
 } from "../../redux/slices/sessionSlice";
-import { showToast } from "../../utils/toast";
+import store, { confirmStored, storeRestored, wasLost } from "../../redux/store";
+import createSignal from "../../utils/createSignal";
+import oneAtATime from "../../utils/oneAtATime";
 import client from "../api/client";
 import { reportError } from "../crashReports";
 import createVault from "../storage/createVault";
+import { endToken } from "./endedTokens";
 import { announceLeaving, onLeftElsewhere } from "./otherTabs";
 
 const RENEW_AFTER_MS = 12 * 60 * 60 * 1000;
 const RENEWAL_GAP_MS = 60 * 1000;
 const SIGNED_OUT_MEANWHILE = "You were signed out before this went through.";
+const TOKEN_UNREADABLE = "This device couldn’t read your sign-in. Try again, or sign out and in.";
 
 const tokenVault = createVault("session-token.v1");
-let store;
-/** `{token, user, issuedAt}`, or null for a guest. */
+const losses = createSignal();
+/** `{token, user, issuedAt}`, or null without a token. */
 let current = null;
+/** Set while the keychain refuses to be read, as before a restarted phone is first unlocked. */
+let readFailure = null;
+let starting;
+
+export const signedInId = () => selectUserId(store.getState());
+
+/** Whose data the device holds. It outlasts an expired session. */
+export const ownerId = () => selectOwnerId(store.getState());
+
+/** Calls `listener(reason)` when the server ends the session. */
+export const onSessionLost = losses.subscribe;
 
 const readToken = (token) => {
   const { sub: id, email, role, iat } = jwtDecode(token);
   return { token, user: { id, email, role }, issuedAt: iat * 1000 };
 };
 
-// Where the keychain fails, the session still works until the app is closed.
-const reportVaultError = (error) => reportError(error, "token storage");
+// Where storage fails, the session still works until the app is closed.
+const reportStorageError = (error) => reportError(error, "storing the session");
+
+const storeToken = oneAtATime(() =>
+  (current ? tokenVault.write(current.token) : tokenVault.erase()).catch(reportStorageError),
+);
 
 export const beginSession = async (token) => {
-  await tokenVault.write(token).catch(reportVaultError);
-  current = readToken(token);
+  await tokenVault.write(token).catch(reportStorageError);
+  [current, readFailure] = [readToken(token), null];
   store.dispatch(signedIn(current.user));
 };
 
-export const endSession = async (reason, user = selectUser(store.getState())) => {
+const dropSession = (reason) => {
   current = null;
-  if (user) store.dispatch(signedOut({ userId: user.id, reason }));
-  if (user && reason !== "expired") announceLeaving({ userId: user.id, reason });
-  await tokenVault.erase().catch(reportVaultError);
+  store.dispatch(signedOut({ reason }));
 };
 
-/** The lost token ends every tab's session. This also clears the account's data, where it is held. */
-const followLeaving = ({ userId, reason }) => {
-  if (userId !== store.getState().favourites.ownerId) return;
-  current = null;
-  store.dispatch(signedOut({ userId, reason }));
+/** A token that cannot be set aside stays where it is, for the next launch to find. */
+const retireToken = (token) => endToken(token).then(storeToken, reportStorageError);
+
+/** Needs no signal. `reason` is "chosen", "deleted" or "expired". */
+export const endSession = async (reason) => {
+  const [leaving, token] = [{ userId: ownerId(), reason }, current?.token];
+  dropSession(reason);
+  if (reason !== "expired") {
+    // Before the token goes: a crash in between would pass for an expiry, which keeps everything.
+    await confirmStored("session").catch(reportStorageError);
+    announceLeaving(leaving);
+  }
+  if (token && reason === "chosen") await retireToken(token);
+  else if (!readFailure) await storeToken();
 };
 
-/** Losing the record of who was signed in is not signing out, which would drop unsent changes. */
-const recoverUser = () => {
-  const { ownerId } = store.getState().favourites;
-  if (current) store.dispatch(signedIn(current.user));
-  else if (ownerId) store.dispatch(signedOut({ userId: ownerId, reason: "expired" }));
-};
-
-/** Call once the store is restored, and before any request that needs the token. */
-export const startSession = async (appStore, { wasUserLost } = {}) => {
-  store = appStore;
-  // On a shared computer, signing out in one tab must not leave another signed in.
-  tokenVault.onErasedElsewhere(() => endSession("expired"));
-  onLeftElsewhere(followLeaving);
-  current = await tokenVault
-    .read()
-    .then((token) => token && readToken(token))
-    .catch(reportVaultError);
-  if (wasUserLost) recoverUser();
-  // iOS keeps the keychain through a reinstall, so a token alone signs nobody in.
-  if (current?.user.id !== selectUser(store.getState())?.id) await endSession("expired");
-};
-
-/** Needs no signal: the features that hold an account's data tidy up after `signedOut`. */
 export const signOut = () => endSession("chosen");
 
-export const deleteAccount = async () => {
-  // Read first: another request's 401 can end the session before this answer arrives.
-  const user = selectUser(store.getState());
-  store.dispatch(deletionAsked());
-  await client.delete("/account").catch((error) => {
-    if (error.code !== "account_deleted") throw error;
-  });
-  await endSession("deleted", user);
+/** As `endSession`, where it was not this device's doing. */
+export const loseSession = async (reason) => {
+  await endSession(reason);
+  losses.emit(reason);
 };
+
+/** Takes up the stored token if it is the signed-in user's. Otherwise neither is any good. */
+const resumeSession = async (token) => {
+  const stored = token && readToken(token);
+  if (stored && wasLost("session")) store.dispatch(signedIn(stored.user));
+  if (!stored) await endSession("expired");
+  else if (stored.user.id === signedInId()) current = stored;
+  else {
+    // iOS keeps the keychain through a reinstall, and a crash can cut a sign-out short.
+    dropSession("expired");
+    await retireToken(token);
+  }
+};
+
+/** Unreadable is not absent: nothing changes, and the next request tries again. */
+const restoreToken = oneAtATime(async () => {
+  let token;
+  try {
+    token = await tokenVault.read();
+  } catch (error) {
+    if (!readFailure) reportError(error, "reading the token");
+    if (!current) readFailure = error;
+    return;
+  }
+  readFailure = null;
+  if (current) return;
+  await resumeSession(token).catch((error) => {
+    reportError(error, "a damaged token");
+    return endSession("expired");
+  });
+});
+
+/** Without the session's own word, the tags on the other slices say whose they are. */
+const findOwner = (state) =>
+  state.session.ownerId === undefined
+    ? (Object.values(state).find((slice) => slice.ownerId)?.ownerId ?? null)
+    : state.session.ownerId;
+
+/** Await it before any request that needs the token. It runs once, and never waits for the network. */
+export const startSession = () =>
+  (starting ??= storeRestored.then(() => {
+    store.dispatch(ownerRestored(findOwner(store.getState())));
+    // On a shared computer, signing out in one tab must not leave another signed in.
+    tokenVault.onErasedElsewhere(() => signedInId() && dropSession("expired"));
+    onLeftElsewhere(({ userId, reason }) => userId === ownerId() && dropSession(reason));
+    return restoreToken();
+  }));
 
 const renew = async () => {
   const session = current;
@@ -95,27 +141,17 @@ const renew = async () => {
     if (current !== session) return;
     current = { ...session, ...readToken(data.token) };
     store.dispatch(roleChanged(current.user.role));
-    await tokenVault.write(data.token);
+    await storeToken();
   } catch (error) {
     // The old token is good for weeks yet, so a lost connection only means trying again later.
     if (!error.isUnreachable && error.status !== 401) reportError(error, "token renewal");
   }
 };
 
-/** A refused token keeps local data, unless it shows that a deletion asked for here went through. */
-const endRefusedSession = async ({ code }) => {
-  const isDeleted = code === "account_deleted" && selectHasAskedToDelete(store.getState());
-  await endSession(isDeleted ? "deleted" : "expired");
-  showToast(
-    isDeleted
-      ? "Your account has been deleted"
-      : "You’ve been signed out. Sign in again from Account.",
-  );
-};
-
 // A request made for one person (`signedInAs: id`) must never go out with another's token.
 // `signedInAs: null` always goes as a guest.
-client.interceptors.request.use((config) => {
+client.interceptors.request.use(async (config) => {
+  if (readFailure) await restoreToken();
   const { signedInAs = current?.user.id } = config;
   if (current && signedInAs === current.user.id) {
     config.headers.Authorization = `Bearer ${current.token}`;
@@ -133,9 +169,12 @@ client.interceptors.response.use(
     const sentWith = error.config?.headers.Authorization;
     // The server says to sign in, but a form that was kept shows this once that is done.
     if (sentWith && error.status === 401) error.message = SIGNED_OUT_MEANWHILE;
+    if (readFailure && signedInId() && error.status === 401) error.message = TOKEN_UNREADABLE;
     // A late answer to an earlier session's request says nothing about this one.
     if (current && sentWith === `Bearer ${current.token}`) {
-      if (error.status === 401) await endRefusedSession(error);
+      if (error.status === 401) {
+        await loseSession(error.code === "account_deleted" ? "deleted" : "expired");
+      }
       // The editor role may have been withdrawn, and a new token says so.
       if (error.status === 403) renew();
     }

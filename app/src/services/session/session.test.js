@@ -2,6 +2,8 @@ import { waitFor } from "@testing-library/react-native";
 import { execFileSync } from "node:child_process";
 import { createDevice, launchServices, startServer } from "../../../test/launchApp";
 
+jest.mock("../crashReports");
+
 const CLI = require.resolve("../../../../server/cli/main.js");
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -12,6 +14,7 @@ const launch = async (server, options) => {
   return {
     ...app,
     ...app.require("services/session/session"),
+    ...app.require("services/session/deletion"),
     client: app.require("services/api/client").default,
     user: () => store.getState().session.user,
   };
@@ -25,6 +28,8 @@ const signedIn = async (role = "buyer") => {
 
 const renewals = async (server) =>
   (await server.requests()).filter(({ url }) => url === "/api/auth/renew").length;
+
+const statusOf = async (person) => (await person.get("/favourites")).status;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -49,7 +54,8 @@ test("a token that outlived a reinstall signs nobody in", async () => {
   const reinstalled = await launch(server, { device });
 
   expect(reinstalled.user()).toBeNull();
-  expect([...device.keychain.values()]).not.toContain(person.token);
+  await waitFor(() => expect([...device.keychain.keys()]).toEqual([]));
+  expect(await statusOf(person)).toBe(401);
 });
 
 test("a request made for one person never carries another's token", async () => {
@@ -92,14 +98,60 @@ test("a withdrawn editor becomes a buyer at the first refusal", async () => {
   await waitFor(() => expect(app.user().role).toBe("buyer"));
 });
 
-test("signing out works with no signal, and empties the keychain", async () => {
-  const { person, app } = await signedIn();
+test("signing out works with no signal, and ends the token once there is some", async () => {
+  const { server, person, app } = await signedIn();
   await app.goOffline();
-
   await app.signOut();
+  expect([app.user(), await statusOf(person)]).toEqual([null, 200]);
+  await app.kill();
 
-  expect(app.user()).toBeNull();
-  expect([...app.device.keychain.values()]).not.toContain(person.token);
+  const next = await launch(server, { device: app.device });
+  expect(next.user()).toBeNull();
+  await next.goOnline();
+
+  await waitFor(() => expect([...app.device.keychain.keys()]).toEqual([]));
+  expect(await statusOf(person)).toBe(401);
+});
+
+describe("a keychain that cannot be read at launch", () => {
+  const relaunchLocked = async () => {
+    const { server, person, app } = await signedIn();
+    await app.kill();
+    const { device } = app;
+    const lock = jest.spyOn(device.keychain, "get").mockImplementation(() => {
+      throw new Error("User interaction is not allowed");
+    });
+    return { person, app: await launch(server, { device }), unlock: () => lock.mockRestore() };
+  };
+
+  test("signs nobody out, and the token works as soon as it can be read", async () => {
+    const { person, app, unlock } = await relaunchLocked();
+    await expect(app.client.get("/favourites")).rejects.toThrow("couldn’t read your sign-in");
+    expect(app.user().id).toBe(person.id);
+
+    unlock();
+
+    await expect(app.client.get("/favourites")).resolves.toMatchObject({ status: 200 });
+  });
+
+  test("does not keep a sign-out from ending the token", async () => {
+    const { person, app, unlock } = await relaunchLocked();
+    await app.signOut();
+
+    unlock();
+    await app.client.get("/about");
+
+    await waitFor(async () => expect(await statusOf(person)).toBe(401));
+    expect(app.user()).toBeNull();
+  });
+});
+
+test("a damaged token counts as an expired session", async () => {
+  const { server, person, app } = await signedIn();
+  await app.kill();
+  app.device.keychain.set("session-token.v1", "not a token");
+  const next = await launch(server, { device: app.device });
+  expect([next.user(), next.ownerId()]).toEqual([null, person.id]);
 });
 
 describe("the account's favourites", () => {
@@ -135,9 +187,11 @@ describe("the account's favourites", () => {
 
   test("go when the session expires just before the deletion is confirmed", async () => {
     const { app, held } = await withFavourite();
-    const user = app.user();
+    const deleting = app.deleteAccount();
+    // The request has its token once the calls in hand have run.
+    await new Promise((resolve) => setImmediate(resolve));
     await app.endSession("expired");
-    await app.endSession("deleted", user);
+    await deleting;
     expect(held()).toBe(0);
   });
 

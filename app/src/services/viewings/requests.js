@@ -1,11 +1,11 @@
 import { secondsUntilResend } from "@new-homes/domain/viewings";
 import { navigationRef } from "../../navigation/navigationRef";
+import { selectOutbox } from "../../redux/slices/outboxSlice";
 import {
   guardSet,
   refusalDismissed,
   requestRefused,
   selectLastSentAt,
-  selectLeftBehindIds,
   selectRefused,
 } from "../../redux/slices/viewingsSlice";
 import store, { confirmStored } from "../../redux/store";
@@ -14,6 +14,7 @@ import client from "../api/client";
 import { getConnection } from "../api/connection";
 import { reportError } from "../crashReports";
 import { enqueue } from "../outbox/outbox";
+import { ownerId } from "../session/session";
 import { storageAdvice } from "../storage/storageAdvice";
 
 export const VIEWING = "viewing";
@@ -29,6 +30,12 @@ const SEE_WHY = {
 const tellOfRefusal = ({ developmentName }, action) =>
   showToast(`Request for ${developmentName} not sent`, { icon: "alert-circle-outline", action });
 
+/** Read afresh, since they may have left while it was on its way. */
+const hasWriterLeft = (id) => {
+  const entry = selectOutbox(store.getState()).find((queued) => queued.id === id);
+  return !entry || entry.isLeftBehind || ![null, ownerId()].includes(entry.ownerId);
+};
+
 /** For the outbox. An entry's id is the request's, so a repeat makes no duplicate. */
 export const viewingSender = {
   send: ({ id, payload }, options) =>
@@ -36,7 +43,7 @@ export const viewingSender = {
 
   onRefused: async ({ id, payload }, { message, fields }) => {
     // Its writer has signed out, so the words would come back to someone else.
-    if (selectLeftBehindIds(store.getState()).includes(id)) return tellOfRefusal(payload);
+    if (hasWriterLeft(id)) return tellOfRefusal(payload);
     store.dispatch(requestRefused({ id, ...payload, reason: message, fields }));
     // The outbox is about to drop the only other copy of the buyer's words.
     await confirmStored("viewings");

@@ -22,7 +22,11 @@ const setUp = async ({ device, isGuest } = {}) => {
         { developmentId, name: NAME, phone: "+447700900123", preferredDate, message: "" },
         { developmentName: "Larkfield Rise", isFormOpen: () => false },
       );
-  return { server, plots, buyer, app, send, session: app.require("services/session/session") };
+  const session = {
+    ...app.require("services/session/session"),
+    ...app.require("services/session/deletion"),
+  };
+  return { server, plots, buyer, app, send, session };
 };
 
 const stateOf = (app) => app.require("redux/store").default.getState();
