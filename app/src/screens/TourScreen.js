@@ -31,7 +31,9 @@ const TourScreen = ({ route }) => {
     if (detailError) {
       return <LoadFailed what="this tour" onRetry={refresh} isRetrying={isRefreshing} />;
     }
-    return <ActivityIndicator aria-label="Loading" color={colours.pine} style={{ flex: 1 }} />;
+    return (
+      <ActivityIndicator accessibilityLabel="Loading" color={colours.pine} style={{ flex: 1 }} />
+    );
   };
 
   return (

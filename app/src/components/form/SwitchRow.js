@@ -13,7 +13,7 @@ const SwitchRow = ({ label, detail, ...switchProps }) => (
       )}
     </View>
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       trackColor={{ true: colours.leaf, false: colours.slate }}
       thumbColor={colours.paper}
       // react-native-web's name for the thumb's colour when on.

@@ -11,7 +11,7 @@ const TourPage = ({ url, title, isOurs, onMessage, onLoad, onFail }) => (
   <WebView
     // Embedded video players refuse a request that does not say which site it is for.
     source={{ uri: url, headers: { Referer: `${SERVER_URL}/` } }}
-    aria-label={title}
+    accessibilityLabel={title}
     incognito
     // An address outside this list would be handed to the system, which could open any app.
     originWhitelist={["*"]}

@@ -48,7 +48,7 @@ const Video = ({ url, label, isActive, isBackdrop, onFail, onRetry }) => {
     <>
       <VideoView
         player={player}
-        aria-label={label}
+        accessibilityLabel={label}
         nativeControls={!isBackdrop}
         contentFit={isBackdrop ? "cover" : "contain"}
         playsInline
@@ -58,7 +58,7 @@ const Video = ({ url, label, isActive, isBackdrop, onFail, onRetry }) => {
       />
       {!hasLoaded && (
         <ActivityIndicator
-          aria-label="Loading"
+          accessibilityLabel="Loading"
           color={colours.paper}
           style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
         />

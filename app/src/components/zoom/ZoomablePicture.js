@@ -10,7 +10,7 @@ import ZoomStage from "./ZoomStage";
 /** Loads the picture unseen, because the frame needs its shape. */
 const Loader = ({ url, onLoad, onError }) => (
   <View className="flex-1 items-center justify-center">
-    <ActivityIndicator aria-label="Loading" color={colours.pine} />
+    <ActivityIndicator accessibilityLabel="Loading" color={colours.pine} />
     <Image
       testID="picture-loader"
       source={{ uri: mediaUrl(url) }}
