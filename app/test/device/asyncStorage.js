@@ -23,11 +23,12 @@ const AsyncStorage = {
   getAllKeys: call(() => [...device.storage.keys()]),
   getItem: call((key) => {
     const value = device.storage.get(key) ?? null;
-    if (value?.length > LONGEST_READABLE_ROW)
+    if (Buffer.byteLength(value ?? "") > LONGEST_READABLE_ROW)
       throw new Error("Row too big to fit into CursorWindow");
     return value;
   }),
   setItem: call((key, value) => {
+    if (typeof value !== "string") throw new Error(`The value for key "${key}" is not a string`);
     const grows = value.length > (device.storage.get(key)?.length ?? -1);
     if (grows && bytesWith(key, value) > device.storageLimit)
       throw new Error("database or disk is full");

@@ -5,6 +5,15 @@ export { UploadType } from "./upload";
 
 const { files } = latestLaunch().device;
 
+// An empty folder does not outlast its launch, so the app can never count on finding one.
+const madeFolders = new Set(["file:///documents"]);
+const urisIn = (folder) => [...files.keys()].filter((uri) => uri.startsWith(`${folder}/`));
+const hasFolder = (folder) => madeFolders.has(folder) || urisIn(folder).length > 0;
+
+const demand = (isSo, complaint) => {
+  if (!isSo) throw new Error(complaint);
+};
+
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
@@ -21,6 +30,7 @@ export class File extends Entry {
   }
 
   open() {
+    demand(this.exists, `${this.uri} does not exist`);
     const bytes = files.get(this.uri);
     return {
       size: bytes.length,
@@ -30,6 +40,7 @@ export class File extends Entry {
   }
 
   write(bytes) {
+    demand(hasFolder(this.uri.replace(/\/[^/]+$/, "")), `${this.uri} has no folder`);
     files.set(this.uri, bytes);
   }
 
@@ -40,22 +51,26 @@ export class File extends Entry {
   rename(name) {
     const content = files.get(this.uri);
     const uri = this.uri.replace(/[^/]+$/, name);
-    if (files.has(uri)) throw new Error(`${uri} already exists`);
+    demand(!files.has(uri), `${uri} already exists`);
     this.delete();
     this.uri = uri;
     files.set(this.uri, content);
   }
 
   delete() {
-    if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+    demand(files.delete(this.uri), `${this.uri} does not exist`);
   }
 }
 
 export class Directory extends Entry {
-  create() {}
+  create({ idempotent } = {}) {
+    demand(idempotent || !hasFolder(this.uri), `${this.uri} already exists`);
+    madeFolders.add(this.uri);
+  }
 
   list() {
-    return [...files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+    demand(hasFolder(this.uri), `${this.uri} does not exist`);
+    return urisIn(this.uri).map((uri) => new File(uri));
   }
 }
 

@@ -5,6 +5,14 @@ const { keychain } = latestLaunch().device;
 export const AFTER_FIRST_UNLOCK = "afterFirstUnlock";
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = "afterFirstUnlockThisDeviceOnly";
 
-export const getItemAsync = async (key) => keychain.get(key) ?? null;
-export const setItemAsync = async (key, value) => void keychain.set(key, value);
-export const deleteItemAsync = async (key) => void keychain.delete(key);
+const checked = (key) => {
+  if (!/^[\w.-]+$/.test(key ?? "")) throw new Error("Invalid key provided to SecureStore");
+  return key;
+};
+
+export const getItemAsync = async (key) => keychain.get(checked(key)) ?? null;
+export const setItemAsync = async (key, value) => {
+  if (typeof value !== "string") throw new Error("Invalid value provided to SecureStore");
+  keychain.set(checked(key), value);
+};
+export const deleteItemAsync = async (key) => void keychain.delete(checked(key));

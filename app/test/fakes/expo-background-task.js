@@ -7,7 +7,8 @@ export const registeredTasks = new Map();
 
 export const registerTaskAsync = async (name, options) => {
   if (!definedTasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
-  registeredTasks.set(name, options);
+  // The library leaves a registered task as it is, with its first options.
+  if (!registeredTasks.has(name)) registeredTasks.set(name, options);
 };
 
 export const unregisterTaskAsync = async (name) => void registeredTasks.delete(name);

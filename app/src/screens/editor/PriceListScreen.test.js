@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
+import { chooseDocument } from "expo-document-picker";
 import { launchEditor, press } from "../../../test/editor";
 
 test("a price list from the phone's files is previewed, and applied once a sale is confirmed", async () => {
@@ -9,10 +9,12 @@ test("a price list from the phone's files is previewed, and applied once a sale 
   const uri = "file:///cache/prices.csv";
   app.device.files.set(uri, "Plot,Price,Status\n1,440000,\n2,,Sold\n");
   const asset = { uri, name: "prices.csv", mimeType: "text/comma-separated-values" };
-  getDocumentAsync.mockResolvedValueOnce({ assets: [asset] });
   const plots = async () => (await stored()).plots.map((plot) => [plot.priceGbp, plot.status]);
 
   await press("Choose a file");
+  await press("Choose a file");
+  expect(screen.queryByText(/in progress/)).toBeNull();
+  chooseDocument(asset);
   expect(await screen.findByText("£450,000 → £440,000")).toBeOnTheScreen();
   await press("Apply");
   await screen.findByText("1 plot will be marked as sold, which is final.");

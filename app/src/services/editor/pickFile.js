@@ -31,9 +31,15 @@ export const pickMedia = async (mediaTypes) => {
   return asset;
 };
 
+// A second tap can come before the picker has covered the button.
+const ignoreIfOpen = (error) => {
+  if (error.code !== "ERR_PICKING_IN_PROGRESS") throw error;
+  return { assets: null };
+};
+
 /** Offers every file, because Android's providers each give a CSV file a different type. */
 export const pickPriceList = async () => {
-  const { assets } = await getDocumentAsync({ base64: false });
+  const { assets } = await getDocumentAsync({ base64: false }).catch(ignoreIfOpen);
   if (!assets) return null;
   const [{ name, size, file }] = assets;
   checkSize("A price list", size, MAX_PRICE_LIST_BYTES);
