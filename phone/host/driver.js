@@ -1,10 +1,11 @@
 // Finds things on the screen and uses them, as a person or the system would.
 import { setTimeout as sleep } from "node:timers/promises";
-import { emitDeviceEvent } from "./native/turboModules.js";
 import { textOf } from "./screen/text.js";
 
 const PATIENCE_MS = 60_000;
 const QUIET_CPU_MS = 3;
+// The app drops a second tap on the same spot, as half of a double tap.
+const DOUBLE_TAP = { ms: 600, reach: 44 };
 // Icons are hidden from screen readers too, but only something wider is a covered screen.
 const WIDEST_ICON = 100;
 
@@ -27,7 +28,7 @@ export const isHidden = (box) => {
 const matches = (wanted, text) =>
   typeof text === "string" && (typeof wanted === "string" ? wanted === text : wanted.test(text));
 
-export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
+export const createDriver = ({ fabric, meter, broken }) => {
   const shown = (test) => fabric.boxes().filter((box) => test(box) && !isHidden(box));
   const isText = ({ name, props }) => name === "RCTText" && props.fontFamily !== "ionicons";
   const texts = () => shown(isText).map(({ node }) => textOf(node));
@@ -43,15 +44,20 @@ export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
   // What comes last is on top.
   const find = (wanted) => findAll(wanted).at(-1);
 
-  /** Resolves with what `look` returns at the first layout in which that is something. */
+  /**
+   * Resolves with what `look` returns at the first layout in which that is something. An error in
+   * the app ends the wait.
+   */
   const until = (look, what = look) =>
     new Promise((resolve, reject) => {
       const finish = (settle, result) => {
         clearTimeout(timer);
         fabric.layoutListeners.delete(check);
+        broken.removeEventListener("abort", check);
         settle(result);
       };
       const check = () => {
+        if (broken.aborted) return finish(reject, broken.reason);
         const found = look();
         if (found) finish(resolve, found);
       };
@@ -59,6 +65,7 @@ export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
         finish(reject, new Error(`Never saw ${what}. Shown: ${texts().slice(-25).join(" | ")}`));
       const timer = setTimeout(giveUp, PATIENCE_MS);
       fabric.layoutListeners.add(check);
+      broken.addEventListener("abort", check);
       check();
     });
   const see = (wanted) => until(() => find(wanted), wanted);
@@ -77,9 +84,21 @@ export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
     throw new Error("The app never went quiet.");
   };
 
-  /** Touches a `Pressable`. The site plan listens for gestures instead: see `tap`. */
+  let lastPress = { pageX: Infinity, pageY: Infinity, at: 0 };
+  const aimAt = async (wanted) => {
+    const { pageX, pageY } = await see(wanted);
+    if (Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY) < DOUBLE_TAP.reach) {
+      await sleep(Math.max(0, lastPress.at + DOUBLE_TAP.ms - Date.now()));
+    }
+    return see(wanted);
+  };
+
+  /**
+   * Touches a `Pressable`: by its name, as a person who looks first, or at once given its box. The
+   * site plan listens for gestures instead: see `tap`.
+   */
   const press = async (target) => {
-    const { view, pageX, pageY } = target.view ? target : await see(target);
+    const { view, pageX, pageY } = target.view ? target : await aimAt(target);
     const touch = {
       ...{ identifier: 0, target: view.tag, timestamp: Date.now() },
       ...{ pageX: pageX + 2, pageY: pageY + 2, locationX: 2, locationY: 2 },
@@ -87,6 +106,7 @@ export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
     fabric.emit(view, "topTouchStart", { ...touch, touches: [touch], changedTouches: [touch] });
     await sleep(20);
     fabric.emit(view, "topTouchEnd", { ...touch, touches: [], changedTouches: [touch] });
+    lastPress = { pageX, pageY, at: Date.now() };
   };
 
   const type = async (label, text) => {
@@ -97,21 +117,20 @@ export const createDriver = ({ js, fabric, meter, calls, expoModules }) => {
     await sleep(80);
   };
 
-  /** Wakes a background task, and resolves with the result that it gives the system. */
-  const runTask = async (taskName) => {
-    const from = calls.length;
-    const event = js.copy({ data: {}, error: null, executionInfo: { eventId: "1", taskName } });
-    js.enter("task", () => expoModules.ExpoTaskManager.emit("TaskManager.executeTask", event));
-    for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(10)) {
-      const call = calls.slice(from).find(({ method }) => method === "notifyTaskFinishedAsync");
-      if (call) return call.args[1].result;
-    }
-    throw new Error(`The task ${taskName} never finished.`);
+  /** Works a switch, once it is enabled. */
+  const toggle = async (label) => {
+    const isReady = ({ name, props }) => /Switch$/.test(name) && (props.enabled ?? !props.disabled);
+    const look = () => findAll(label).findLast(isReady);
+    const { view, props } = await until(look, label);
+    fabric.emit(view, "topChange", { value: !(props.on ?? props.value) });
   };
 
-  return {
-    ...{ texts, find, findAll, until, see, settle, press, type, runTask },
-    openLink: (path) => emitDeviceEvent(js, "url", { url: `newhomes://${path}` }),
-    setAppState: (state) => emitDeviceEvent(js, "appStateDidChange", { app_state: state }),
+  const pullToRefresh = async () => {
+    const look = () => shown(({ name }) => /RefreshControl|SwipeRefresh/.test(name)).at(-1);
+    fabric.emit((await until(look, "a list to pull")).view, "topRefresh");
   };
+
+  const seeNo = (wanted) => until(() => !find(wanted), `${wanted} go`);
+
+  return { texts, find, findAll, until, see, seeNo, settle, press, type, toggle, pullToRefresh };
 };

@@ -3,26 +3,31 @@ import { test } from "node:test";
 import { startServer } from "../../server/test/server.js";
 import { boot } from "../host/boot.js";
 import { exportBundles, SYSTEMS } from "../host/bundles.js";
+import { createDevice } from "../host/device.js";
+
+let bundles;
 
 /**
- * Declares a test for each system. `run` is given `{ t, os, server, launch }`: an empty server, and
- * a way to start the app on a new phone. Launching again restarts it, with what it had stored.
- * Any error that the app reports fails the test.
+ * Declares a test for each system. `run` is given an empty `server`, a new phone as `device`, and
+ * `launch`, which starts the app there with any of `boot`'s options. Launching again kills the app
+ * and restarts it. Any error that the app reports fails the test.
  */
 export const phoneTest = (title, run) => {
   for (const os of SYSTEMS) {
     test(`${title} (${os})`, async (t) => {
-      const { [os]: bundle } = await exportBundles({ systems: [os] });
+      const { [os]: bundle } = await (bundles ??= exportBundles());
       const server = await startServer(t);
-      const kept = { storage: new Map(), keychain: new Map() };
+      const device = createDevice();
       const launches = [];
       const launch = (options) => {
         launches.at(-1)?.stop();
-        launches.push(boot({ os, bundle, server: server.origin, ...kept, ...options }));
+        launches.push(boot({ os, bundle, server: server.origin, device, ...options }));
         return launches.at(-1);
       };
       try {
-        await run({ t, os, server, launch });
+        await run({ t, os, server, device, launch });
+        // What the test set going may still fail.
+        await launches.at(-1)?.settle();
       } finally {
         launches.at(-1)?.stop();
       }
@@ -32,4 +37,14 @@ export const phoneTest = (title, run) => {
       );
     });
   }
+};
+
+/** A launch's options for a link to a path, such as `plots/${id}`. */
+export const linkTo = (path) => ({ url: `newhomes://${path}` });
+
+/** Leaves the app as a person does, which gives it its chance to store things. */
+export const leave = async (app) => {
+  await app.settle();
+  app.setAppState("background");
+  await app.settle();
 };

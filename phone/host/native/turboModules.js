@@ -1,9 +1,10 @@
 // React Native's own native modules, and those of libraries built the same way.
 import { readPackageFile } from "../packages.js";
+import { networking } from "./network.js";
+import { asyncStorage } from "./storage.js";
 
-// Code asks whether these exist, and takes the path that a phone would only if they do not.
-const ABSENT =
-  /^(Expo\w+|NativeModulesProxy|NativePerformanceCxx|Native\w+ObserverCxx|PlatformLocalStorage|RNEdgeToEdge|NativeUnimoduleProxy|EXDevLauncher|ExponentConstants|RNC_Async\w+)$/;
+// A phone has these, or has them behind a flag. React Native manages without, and so do we.
+const LEFT_OUT = /^Native(Performance|ViewTransition|\w+Observer)Cxx$/;
 
 const [major, minor, patch] = JSON.parse(readPackageFile("react-native/package.json"))
   .version.split(".")
@@ -18,55 +19,6 @@ const FEATURE_FLAGS = Object.fromEntries(
   ),
 );
 
-export const emitDeviceEvent = (js, name, payload) => {
-  const copy = js.copy(payload);
-  js.enter(`device event ${name}`, () => js.global.__rctDeviceEventEmitter.emit(name, copy));
-};
-
-export const headerPairs = (headers) =>
-  Array.isArray(headers) ? Array.from(headers, (pair) => [...pair]) : Object.entries(headers);
-
-/** What lies under XMLHttpRequest. The two systems take their arguments differently. */
-const networking = ({ js, os, request }) => {
-  const send = async (method, url, id, headers, data) => {
-    const tell = (name, ...details) => emitDeviceEvent(js, name, [id, ...details]);
-    try {
-      const response = await request(url, {
-        method,
-        headers: headerPairs(headers),
-        body: data?.string,
-      });
-      const text = await response.text();
-      tell("didReceiveNetworkResponse", response.status, Object.fromEntries(response.headers), url);
-      tell("didReceiveNetworkData", text);
-      tell("didCompleteNetworkResponse", null);
-    } catch (error) {
-      tell("didCompleteNetworkResponse", String(error));
-    }
-  };
-  let lastId = 0;
-  const sendOnIos = ({ method, url, headers, data }, giveId) => {
-    giveId(++lastId);
-    send(method, url, lastId, headers, data);
-  };
-  return { sendRequest: os === "ios" ? sendOnIos : send };
-};
-
-const asyncStorage = ({ js, storage }) => {
-  const answer = (callback, work) =>
-    void setImmediate(() => {
-      const result = js.copy(work());
-      js.enter("storage", () => callback(null, result));
-    });
-  return {
-    multiGet: (keys, done) =>
-      answer(done, () => keys.map((key) => [key, storage.get(key) ?? null])),
-    multiSet: (pairs, done) => answer(done, () => pairs.forEach((pair) => storage.set(...pair))),
-    multiRemove: (keys, done) => answer(done, () => keys.forEach((key) => storage.delete(key))),
-    getAllKeys: (done) => answer(done, () => [...storage.keys()]),
-  };
-};
-
 /** Only keeps the register. `gestures.js` decides what a finger would set off. */
 const gestureHandler = (handlers) => ({
   install: () => true,
@@ -76,14 +28,18 @@ const gestureHandler = (handlers) => ({
   dropGestureHandler: (tag) => void handlers.delete(tag),
 });
 
-export const installNativeModules = (phone) => {
-  const { js, fabric, worklets, screen, url, headless, report, lenient } = phone;
+export const installTurboModules = (phone) => {
+  const { js, device, bridge, declared, fabric, worklets, screen, url, report } = phone;
   const { width, height, fontScale, insets } = screen;
   const size = { width, height, fontScale, scale: 3 };
 
-  const constants = (values) => ({ getConstants: () => js.copy(values) });
+  const constants = (values) => ({ getConstants: () => values });
   const answerNo = (callback) => js.later("callback", () => callback(false));
-  const linking = { getInitialURL: () => js.resolved(url) };
+  const linking = {
+    getInitialURL: () => url,
+    openURL: (address) => void device.opened.push(address),
+    openSettings: () => void device.opened.push("app-settings:"),
+  };
   const finishAtOnce = {
     startAnimatingNode: (_id, _tag, { toValue }, done) =>
       js.later("animation", () => done(js.copy({ finished: true, value: toValue }))),
@@ -122,7 +78,11 @@ export const installNativeModules = (phone) => {
     }),
     DeviceInfo: constants({ Dimensions: { window: size, screen: size }, isEdgeToEdge: true }),
     SourceCode: constants({ scriptURL: "file:///app/main.jsbundle" }),
-    AppState: constants({ initialAppState: headless ? "background" : "active" }),
+    AppState: {
+      getConstants: () => ({ initialAppState: phone.appState }),
+      getCurrentAppState: (answer) =>
+        js.later("callback", () => answer(js.copy({ app_state: phone.appState }))),
+    },
     I18nManager: constants({ isRTL: false }),
     StatusBarManager: constants({ HEIGHT: insets.top }),
     KeyboardController: constants({ keyboardBorderRadius: 0 }),
@@ -145,22 +105,53 @@ export const installNativeModules = (phone) => {
     LinkingManager: linking,
     Networking: networking(phone),
     RNCAsyncStorage: asyncStorage(phone),
-    RNCNetInfo: {
-      getCurrentState: () =>
-        js.resolved({ type: "wifi", isConnected: true, isInternetReachable: true }),
+    RNCNetInfo: { getCurrentState: phone.network.state },
+    ShareModule: {
+      share: ({ message }) => {
+        device.shared.push(message);
+        return { action: "sharedAction" };
+      },
     },
-    RNMapsAirModule: { getCamera: (tag) => js.resolved(fabric.views.get(tag).camera) },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions: ({ message, url: link }, _fail, done) => {
+        device.shared.push([message, link].filter(Boolean).join("\n"));
+        js.later("callback", () => done(true, "com.apple.UIKit.activity.Message"));
+      },
+    },
+    // The buyer accepts the day on which the picker opens.
+    RNCDatePicker: {
+      open: ({ value }) => ({ action: "dateSetAction", timestamp: value, utcOffset: 0 }),
+      dismiss: () => true,
+    },
+    NativeRNFBTurboApp: constants({
+      NATIVE_FIREBASE_APPS: [{ appConfig: { name: "[DEFAULT]" }, options: {} }],
+      FIREBASE_RAW_JSON: "{}",
+    }),
+    NativeRNFBTurboCrashlytics: {
+      ...constants({ isCrashlyticsCollectionEnabled: true }),
+      recordErrorPromise: ({ message }) => void device.crashReports.push(message),
+    },
+    RNMapsAirModule: {
+      getCamera: (tag) => {
+        const map = fabric.boxes().find(({ view }) => view.tag === tag);
+        if (!map) throw new Error("Cannot get camera position because map view is null");
+        return map.view.camera ?? map.props.initialCamera;
+      },
+    },
     RNGestureHandlerModule: gestureHandler(phone.gestureHandlers),
   };
 
-  const made = {};
-  const moduleNamed = (name) =>
-    typeof name !== "string" || ABSENT.test(name)
-      ? null
-      : (made[name] ??= lenient(name, { ...constants({}), ...modules[name] }));
+  const moduleOf = (name, declaration) => {
+    if (LEFT_OUT.test(name)) return null;
+    // These are React Native's own machinery, which it calls thousands of times.
+    if (name.endsWith("Cxx")) return modules[name];
+    // Every module answers this, whether its spec says so or not.
+    const members = { getConstants: { isMethod: true }, ...declaration.members };
+    return bridge.bind({}, name, { members }, { ...constants({}), ...modules[name] });
+  };
 
   Object.assign(js.global, {
-    nativeModuleProxy: new Proxy({}, { get: (_, name) => moduleNamed(name) }),
+    nativeModuleProxy: bridge.registryOf(declared.turbo, moduleOf),
     // react-native-maps still has views of the old architecture, which are described on request.
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () =>
       js.copy({ NativeProps: {}, Commands: {} }),

@@ -9,7 +9,7 @@ const REANIMATED_FLAGS = JSON.parse(
 
 const isPrimitive = (value) => Object(value) !== value;
 
-export const createWorklets = ({ js, ui, fabric, lenient }) => {
+export const createWorklets = ({ js, ui, fabric }) => {
   const records = new WeakMap();
 
   const asHandle = (object, record) => {
@@ -187,15 +187,24 @@ export const createWorklets = ({ js, ui, fabric, lenient }) => {
 
   const listeners = new Map();
   let lastListenerId = 0;
-  const reanimated = lenient("Reanimated", {
+  const reanimated = {
     registerEventHandler: (worklet, eventName, tag) => {
       listeners.set(++lastListenerId, { worklet: recordOf(worklet), eventName, tag });
       return lastListenerId;
     },
     unregisterEventHandler: (id) => listeners.delete(id),
     getStaticFeatureFlag: (name) => REANIMATED_FLAGS[name],
+    setDynamicFeatureFlag() {},
+    // These only matter to animations that a phone runs without JavaScript.
+    configureLayoutAnimationBatch() {},
+    setShouldAnimateExitingForTag() {},
+    setViewStyle() {},
+    markNodeAsRemovable() {},
+    unmarkNodeAsRemovable() {},
+    unregisterCSSAnimations() {},
+    unregisterCSSTransition() {},
     getSettledUpdates: () => js.newArray(),
-  });
+  };
 
   /** Delivers a view's event straight to the worklets that listen for it, as gestures are. */
   const emitOnUi = (tag, eventName, fields) => {
@@ -210,7 +219,7 @@ export const createWorklets = ({ js, ui, fabric, lenient }) => {
     installTurboModule: () => Boolean(Object.assign(js.global, globals)),
   });
   const turboModules = {
-    WorkletsModule: installing({ __workletsModuleProxy: proxy }),
+    WorkletsModule: { ...installing({ __workletsModuleProxy: proxy }), start: () => true },
     ReanimatedModule: installing({
       __reanimatedModuleProxy: reanimated,
       _REANIMATED_IS_REDUCED_MOTION: false,

@@ -6,7 +6,7 @@ import { layOut } from "./layout.js";
 export const MAP_VIEW = /RNMaps(Google)?MapView/;
 const SOON_MS = 30;
 
-export const createFabric = ({ js, meter, report, screen, request }) => {
+export const createFabric = ({ js, meter, report, screen, network, device }) => {
   const nodes = new WeakMap();
   const views = new Map();
   const layoutListeners = new Set();
@@ -23,7 +23,7 @@ export const createFabric = ({ js, meter, report, screen, request }) => {
   // The site plan cannot be laid out until it is told its picture's shape.
   const loadImage = async (view, url) => {
     try {
-      const bytes = await (await request(url)).arrayBuffer();
+      const bytes = device.files.get(url) ?? (await (await network.request(url)).arrayBuffer());
       const { width, height } = await sharp(Buffer.from(bytes)).metadata();
       emit(view, "topLoad", { source: { url, width, height } });
     } catch (error) {
@@ -59,9 +59,9 @@ export const createFabric = ({ js, meter, report, screen, request }) => {
     });
 
   /** Changes a view behind React's back, as Reanimated and `setNativeProps` do. */
-  const animate = (handle, props) => {
+  const overriding = (layer) => (handle, props) => {
     counts.viewUpdates++;
-    Object.assign(nodes.get(handle).view.animatedProps, props);
+    Object.assign(nodes.get(handle).view[layer], props);
     layoutTimer ??= setTimeout(layOutNow, SOON_MS);
   };
 
@@ -74,6 +74,8 @@ export const createFabric = ({ js, meter, report, screen, request }) => {
   };
   const clone = (handle, newProps, newChildren) => {
     const { view, props, children } = nodeOf(handle);
+    // React's new value replaces one from `setNativeProps`, but not one of Reanimated's.
+    for (const name in newProps) delete view.nativeProps[name];
     return handleTo({
       view,
       props: newProps ? { ...props, ...newProps } : props,
@@ -99,13 +101,13 @@ export const createFabric = ({ js, meter, report, screen, request }) => {
       const box = boxOf(handle);
       return box ? [box.pageX, box.pageY, box.width, box.height] : [0, 0, 0, 0];
     },
-    setNativeProps: animate,
+    setNativeProps: overriding("nativeProps"),
   };
 
   js.global.nativeFabricUIManager = {
     ...geometry,
     createNode: (tag, name, _rootTag, props, instance) => {
-      const view = { tag, name, instance, animatedProps: {} };
+      const view = { tag, name, instance, nativeProps: {}, animatedProps: {} };
       views.set(tag, view);
       return handleTo({ view, props: { ...props }, children: [] });
     },
@@ -142,7 +144,8 @@ export const createFabric = ({ js, meter, report, screen, request }) => {
 
   return {
     ...{ nodes, views, counts, geometry, layoutListeners },
-    ...{ emit, animate, layOutNow },
+    ...{ emit, layOutNow },
+    animate: overriding("animatedProps"),
     boxes: () => boxes,
   };
 };

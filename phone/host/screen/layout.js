@@ -74,7 +74,7 @@ export const layOut = (roots, { screen, report }) => {
 
   const build = (node, parent, parentYoga) => {
     const { view } = node;
-    const props = { ...node.props, ...view.animatedProps };
+    const props = { ...node.props, ...view.nativeProps, ...view.animatedProps };
     const box = { name: view.name, node, view, props, parent, children: [] };
     const yoga = Yoga.Node.create(config);
     parentYoga.insertChild(yoga, parentYoga.getChildCount());
