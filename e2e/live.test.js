@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { createPlots, updatePlot } from "../server/catalogue/write/index.js";
 import { startServer } from "../server/test/server.js";
 import { openApp } from "./support/app.js";
 import { recordRequests, recordWrites, untilStored } from "./support/network.js";
@@ -145,4 +146,22 @@ test("a first visit lists the developments before their plots have arrived", asy
   await server.make.development();
   server.faults.add({ path: "/api/plots", hang: true });
   await see(await openApp(server), "From £450,000");
+});
+
+test("a change too large for the stream is fetched at once, with no poll or ping", async (t) => {
+  t.mock.timers.enable({ apis: ["setInterval"] });
+  const { server, development, plot, page } = await setUp(t);
+  const newPlots = Array.from({ length: 30 }, (_, index) => `${index + 2}`).map((plotNumber) => ({
+    plotNumber,
+    houseTypeId: plot.houseTypeId,
+    status: "coming_soon",
+  }));
+  const fetched = page.waitForResponse(isSync);
+  await server.app.catalogue.write(null, async (change) => {
+    await createPlots(change, development.id, newPlots);
+    await updatePlot(change, plot.id, { priceGbp: 440_000 });
+  });
+  await fetched;
+  await see(page, "£440,000");
+  await see(page, "Live");
 });
