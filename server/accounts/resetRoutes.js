@@ -2,8 +2,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { resetRequestSchema, resetSchema } from "../../domain/schemas/accounts.js";
 import { ApiError, conflict, invalid } from "../http/errors.js";
 import { networkOf } from "../http/network.js";
-import { clearThrottle, refundAttempt, throttle } from "../http/throttle.js";
-import { isPastLimit, limitGuesses } from "./guessing.js";
+import { clearThrottle, countAttempt, refundAttempt, throttle } from "../http/throttle.js";
+import { limitGuesses } from "./guessing.js";
 import { CODE_LIFETIME_MINUTES, issueResetCode, redeemResetCode } from "./resetCodes.js";
 import { resetMail } from "./resetMail.js";
 import { signToken } from "./tokens.js";
@@ -52,7 +52,9 @@ export default async function resetRoutes(app) {
 
   const mailCode = async (email) => {
     const user = await findUserByEmail(db, email);
-    if (!user || (await isPastLimit(db, mailsTo(email), CODES_FOR_ONE_PERSON))) return;
+    if (!user) return;
+    const { count } = await countAttempt(db, mailsTo(email), windowMs);
+    if (count > CODES_FOR_ONE_PERSON.limit) return;
     await mailer.send(email, resetMail(await issueResetCode(db, user.id))).catch((failure) => {
       logFailure(failure);
       return refundAttempt(db, mailsTo(email));

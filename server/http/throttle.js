@@ -5,11 +5,10 @@ import { tooManyRequests } from "./errors.js";
 const digest = (key) => createHash("sha256").update(key).digest("base64url");
 
 /**
- * Counts one attempt at `key`, and refuses with 429 past `limit` in a window. The count is in the
- * database, so it holds across instances and restarts. Call it outside any transaction, or a
- * refusal would roll the count back.
+ * Counts one attempt at `key`, and gives the `count` in its window and the `secondsLeft` of that.
+ * The count is in the database, so it holds across instances and restarts.
  */
-export const throttle = async (db, key, { limit, windowMs, message }) => {
+export const countAttempt = async (db, key, windowMs) => {
   const now = Date.now();
   const fresh = { count: 1, resetAt: new Date(now + windowMs).toISOString() };
   const countOn = (eb) => {
@@ -32,7 +31,26 @@ export const throttle = async (db, key, { limit, windowMs, message }) => {
     .onConflict((onConflict) => onConflict.column("key").doUpdateSet(countOn))
     .returning(["count", "resetAt"])
     .executeTakeFirstOrThrow();
-  if (count > limit) throw tooManyRequests(Math.ceil((Date.parse(resetAt) - now) / 1000), message);
+  return { count, secondsLeft: Math.ceil((Date.parse(resetAt) - now) / 1000) };
+};
+
+/**
+ * Counts an attempt, and refuses with 429 past `limit`. Call it outside any transaction, or a
+ * refusal would roll the count back.
+ */
+export const throttle = async (db, key, { limit, windowMs, message }) => {
+  const { count, secondsLeft } = await countAttempt(db, key, windowMs);
+  if (count > limit) throw tooManyRequests(secondsLeft, message);
+};
+
+export const attemptsAt = async (db, key) => {
+  const running = await db
+    .selectFrom("throttles")
+    .select("count")
+    .where("key", "=", digest(key))
+    .where("resetAt", ">", new Date().toISOString())
+    .executeTakeFirst();
+  return running?.count ?? 0;
 };
 
 export const clearThrottle = (db, key) =>
