@@ -1,21 +1,18 @@
-import { useDispatch, useSelector } from "react-redux";
-import {
-  addedToCompare,
-  MOST_COMPARED,
-  removedFromCompare,
-  selectComparedIds,
-} from "../redux/slices/compareSlice";
+import { useSelector } from "react-redux";
+import { MOST_COMPARED, selectComparedIds } from "../redux/slices/compareSlice";
+import { addToCompare, removeFromCompare } from "../services/comparison";
+import { sayNotStored } from "../services/storage/sayNotStored";
+import { announce } from "../utils/announce";
+
+const add = (plotId) => addToCompare(plotId).then(() => announce("Added to compare"), sayNotStored);
+
+const remove = (plotId) =>
+  removeFromCompare(plotId).then(() => announce("Removed from compare"), sayNotStored);
 
 /** The plots being compared, kept on this device in the order they were added. */
 const useCompare = () => {
-  const dispatch = useDispatch();
   const plotIds = useSelector(selectComparedIds);
-  return {
-    plotIds,
-    isFull: plotIds.length >= MOST_COMPARED,
-    add: (plotId) => dispatch(addedToCompare(plotId)),
-    remove: (plotId) => dispatch(removedFromCompare(plotId)),
-  };
+  return { plotIds, isFull: plotIds.length >= MOST_COMPARED, add, remove };
 };
 
 export default useCompare;

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { launchApp, startServer } from "../../test/launchApp";
 
 const BUNGALOW = {
@@ -25,7 +26,7 @@ const compare = async (count) => {
     await app.require("redux/store").confirmStored("compare");
     app = await app.restart(`/plots/${next.id}`);
   }
-  return { server, plots };
+  return { server, plots, app };
 };
 
 test("a fourth plot gets a toast and is not added", async () => {
@@ -36,7 +37,7 @@ test("a fourth plot gets a toast and is not added", async () => {
 });
 
 test("rows are live, a missing floor is explained, and a withdrawn plot can go", async () => {
-  const { server, plots } = await compare(2);
+  const { server, plots, app } = await compare(2);
   await press("Compare 2 plots");
   expect(await screen.findByLabelText(/^Plot 1, Largest room: Living room/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Plot 2, Floor area: 70 m², 753 ft²")).toBeOnTheScreen();
@@ -44,7 +45,7 @@ test("rows are live, a missing floor is explained, and a withdrawn plot can go",
 
   await press("First floor", "radio");
   expect(screen.getByRole("button", { name: "Plot 1, First floor plan" })).toBeOnTheScreen();
-  expect(screen.getByText("This home has 1 floor")).toBeOnTheScreen();
+  expect(screen.getByText("This home has only: Ground floor")).toBeOnTheScreen();
 
   await server.change.plot(plots[1].id, { priceGbp: 335_000, status: "reserved" });
   expect(await screen.findByLabelText("Plot 2, Price: £335,000")).toBeOnTheScreen();
@@ -53,8 +54,22 @@ test("rows are live, a missing floor is explained, and a withdrawn plot can go",
   await server.change.deletePlot(plots[1].id);
   expect(await screen.findByText("No longer listed")).toBeOnTheScreen();
   expect(screen.queryByText("£335,000")).toBeNull();
+  await app.restart("/compare");
+  expect(await screen.findByText("No longer listed")).toBeOnTheScreen();
+  expect(screen.getByText("The Hazel")).toBeOnTheScreen();
 
-  await press("Remove this plot");
+  await press("Remove plot 2");
   await press("Remove plot 1");
   expect(screen.getByText("Nothing to compare yet")).toBeOnTheScreen();
+});
+
+test("a plot that storage refuses is not added, and the buyer is told", async () => {
+  const { app } = await compare(0);
+  await screen.findByText("Living room");
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  app.device.storageLimit = 0;
+  await press("Add to compare");
+  expect(await screen.findByText(/^That couldn’t be saved on this device/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Compare 1 plot" })).toBeNull();
+  expect(announce.mock.calls.map(([words]) => words)).not.toContain("Added to compare");
 });

@@ -3,6 +3,7 @@ import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
 import keepCatalogueStored, { restoreCatalogue } from "./catalogue/keepCatalogueStored";
 import { runClock } from "./clock";
+import { keepComparedNames } from "./comparison";
 import { forgetWhenEditorLeaves } from "./editor/editorCache";
 import { favouritesSender } from "./favourites/accountFavourites";
 import { OUTBOX_KIND as FAVOURITES } from "./favourites/changes";
@@ -33,6 +34,7 @@ export const startServices = () => {
     runClock(),
     keepCatalogueStored(),
     keepQueriesStored(),
+    keepComparedNames(),
     followOtherTabs(),
     whileInFront(keepCatalogueLive),
     // After keepQueriesStored, which takes what this removes out of storage.

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import useCompare from "../../hooks/useCompare";
 import { MOST_COMPARED } from "../../redux/slices/compareSlice";
-import { announce } from "../../utils/announce";
 import { showToast } from "../../utils/toast";
 import RoundButton from "../ui/RoundButton";
 
@@ -15,14 +14,12 @@ const CompareButton = ({ plot, isInList }) => {
   const toggle = () => {
     if (isCompared) {
       remove(plot.id);
-      announce("Removed from compare");
     } else if (isFull) {
       showToast(`You can compare up to ${MOST_COMPARED} plots. Remove one first.`, {
         action: { label: "View", onPress: () => navigation.navigate("Compare") },
       });
     } else {
       add(plot.id);
-      announce("Added to compare");
     }
   };
 

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import FloorSwitch from "../plot/FloorSwitch";
@@ -7,6 +6,7 @@ import { COMPARED_FACTS } from "./comparedFacts";
 import FactCell from "./FactCell";
 import HeadingCell from "./HeadingCell";
 import PlanCell from "./PlanCell";
+import useComparedFloors from "./useComparedFloors";
 import ViewingCell from "./ViewingCell";
 
 const TABLET_WIDTH = 600;
@@ -20,17 +20,13 @@ const CompareTable = ({ columns, onRemove }) => {
   const shownCount = width >= TABLET_WIDTH ? 3 : 2;
   const columnWidth = Math.min(Math.floor((width - 2 * GUTTER) / shownCount), WIDEST_COLUMN);
 
-  const [chosenIndex, setChosenIndex] = useState(0);
-  const mostFloors = columns
-    .map((column) => column.floorPlans ?? [])
-    .reduce((most, floors) => (floors.length > most.length ? floors : most));
-  const floorIndex = chosenIndex < mostFloors.length ? chosenIndex : 0;
+  const floors = useComparedFloors(columns);
 
   const row = (key, renderCell) => (
     <View key={key} className="flex-row">
-      {columns.map((column) => (
+      {columns.map((column, place) => (
         <View key={column.plotId} style={{ width: columnWidth, paddingHorizontal: GUTTER }}>
-          {renderCell(column)}
+          {renderCell(column, place)}
         </View>
       ))}
     </View>
@@ -38,12 +34,8 @@ const CompareTable = ({ columns, onRemove }) => {
 
   return (
     <>
-      {mostFloors.length > 1 && (
-        <FloorSwitch
-          labels={mostFloors.map((floorPlan) => floorPlan.floorLabel)}
-          index={floorIndex}
-          onChoose={setChosenIndex}
-        />
+      {floors.labels.length > 1 && (
+        <FloorSwitch labels={floors.labels} index={floors.index} onChoose={floors.choose} />
       )}
       {columns.length > shownCount && (
         <Text variant="caption" tone="slate" className="px-4 text-center">
@@ -65,8 +57,8 @@ const CompareTable = ({ columns, onRemove }) => {
           {row("heading", (column) => (
             <HeadingCell column={column} onRemove={() => onRemove(column.plotId)} />
           ))}
-          {row("plan", (column) => (
-            <PlanCell column={column} floorIndex={floorIndex} />
+          {row("plan", (column, place) => (
+            <PlanCell column={column} {...floors.cellProps(place)} />
           ))}
           {COMPARED_FACTS.map((fact) =>
             row(fact.name, (column) => <FactCell fact={fact} column={column} />),
@@ -76,6 +68,11 @@ const CompareTable = ({ columns, onRemove }) => {
           ))}
         </View>
       </ScrollView>
+      {floors.isScaled && (
+        <Text variant="caption" tone="slate" className="px-4 pt-4 text-center">
+          Plans are sized by floor area, and are not exactly to scale.
+        </Text>
+      )}
     </>
   );
 };

@@ -1,5 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectComparedNames } from "../../redux/slices/compareSlice";
+import Pill from "../ui/Pill";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -9,30 +12,37 @@ const absenceOf = ({ isWithdrawn, error }) => {
   return error ? "Not available offline" : "Loading…";
 };
 
+const Name = ({ plotNumber, houseTypeName, place }) => (
+  <>
+    <Text variant="heading" className="pr-[36px]">
+      {plotNumber ? `Plot ${plotNumber}` : "A plot"}
+    </Text>
+    <Text variant="label">{houseTypeName}</Text>
+    <Text variant="caption" tone="slate">
+      {place}
+    </Text>
+  </>
+);
+
 const HeadingCell = ({ column, onRemove }) => {
   const navigation = useNavigation();
-  const { plot, development } = column;
+  const { plotId, plot } = column;
+  const name = useSelector(selectComparedNames)[plotId];
   return (
     <View className="min-h-11 pb-2">
       {plot ? (
-        <Touchable
-          className="min-h-11 pt-2.5"
-          onPress={() => navigation.push("Plot", { plotId: plot.id })}
-        >
-          <Text variant="heading" className="pr-[36px]">{`Plot ${plot.plotNumber}`}</Text>
-          <Text variant="label">{plot.houseTypeName}</Text>
-          <Text variant="caption" tone="slate">
-            {development?.name}
-          </Text>
+        <Touchable className="min-h-11 pt-2.5" onPress={() => navigation.push("Plot", { plotId })}>
+          <Name {...name} />
         </Touchable>
       ) : (
-        <Text variant="strong" tone="slate" className="pr-[36px] pt-2.5">
-          {absenceOf(column)}
-        </Text>
+        <View className="items-start pt-2.5">
+          <Name {...name} />
+          <Pill label={absenceOf(column)} tone="sold" className="mt-2" />
+        </View>
       )}
       <RoundButton
         isFlat
-        label={plot ? `Remove plot ${plot.plotNumber}` : "Remove this plot"}
+        label={name ? `Remove plot ${name.plotNumber}` : "Remove this plot"}
         icon="close"
         tone="slate"
         className="absolute -right-2 top-0"

@@ -1,24 +1,20 @@
-import { countOf } from "@new-homes/domain/formats/words";
-import { useNavigation } from "@react-navigation/native";
+import { listed } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import { colours } from "../../constants/theme";
+import PlanButton from "../plot/PlanButton";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 
 const absenceOf = ({ floorPlans, error }) => {
   if (!floorPlans) return error ? "Floor plans not available offline" : "Loading…";
-  return floorPlans.length > 0
-    ? `This home has ${countOf(floorPlans.length, "floor")}`
-    : "No floor plans yet";
+  if (floorPlans.length === 0) return "No floor plans yet";
+  return `This home has only: ${listed(floorPlans.map(({ floorLabel }) => floorLabel))}`;
 };
 
-/** Floors line up by their order, since two house types may name the same one differently. */
-const PlanCell = ({ column, floorIndex }) => {
-  const navigation = useNavigation();
-  const { plot, floorPlans } = column;
+/** `side` is the share of the cell that the drawing may fill. `onLoad` gets the drawing's size. */
+const PlanCell = ({ column, floorPlan, side, onLoad }) => {
+  const { plot } = column;
   if (!plot) return null;
-  const floorPlan = floorPlans?.[floorIndex];
   if (!floorPlan) {
     return (
       <View className="aspect-square items-center justify-center rounded-picture bg-mist p-3">
@@ -28,22 +24,32 @@ const PlanCell = ({ column, floorIndex }) => {
       </View>
     );
   }
+  const { imageUrl, floorLabel } = floorPlan;
+  const size = `${(side || 1) * 100}%`;
   return (
-    <Touchable
-      aria-label={`Plot ${plot.plotNumber}, ${floorPlan.floorLabel} plan`}
-      onPress={() => navigation.push("FloorPlan", { plotId: plot.id, floorPlanId: floorPlan.id })}
-    >
-      <Picture
-        url={floorPlan.imageUrl}
-        size="screen"
-        contentFit="contain"
-        className="aspect-square"
-        style={{ backgroundColor: colours.paper }}
-      />
+    <>
+      <PlanButton
+        key={imageUrl}
+        plotId={plot.id}
+        floorPlan={floorPlan}
+        label={`Plot ${plot.plotNumber}, ${floorLabel} plan`}
+        className="aspect-square items-center justify-center"
+      >
+        {(onError) => (
+          <Picture
+            url={imageUrl}
+            size="screen"
+            contentFit="contain"
+            style={{ width: size, height: size, backgroundColor: colours.paper }}
+            onLoad={({ source }) => onLoad(source)}
+            onError={onError}
+          />
+        )}
+      </PlanButton>
       <Text variant="caption" tone="slate" className="py-2 text-center">
-        {floorPlan.floorLabel}
+        {floorLabel}
       </Text>
-    </Touchable>
+    </>
   );
 };
 

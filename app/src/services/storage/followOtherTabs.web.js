@@ -2,7 +2,11 @@ import { rereadStored } from "../../redux/store";
 import { reportError } from "../crashReports";
 
 /** What a buyer would lose if one tab wrote over another's. Who is signed in stays with each tab. */
-const SHARED = { favourites: ["guest", "names"], outbox: ["entries"], compare: ["plotIds"] };
+const SHARED = {
+  favourites: ["guest", "names"],
+  outbox: ["entries"],
+  compare: ["plotIds", "names"],
+};
 
 export const catchUp = () =>
   Promise.all(Object.entries(SHARED).map(([name, fields]) => rereadStored(name, fields))).catch(
