@@ -26,7 +26,7 @@ import { OPEN_API } from "./service/openApi.js";
 import tours from "./tours/index.js";
 import viewings from "./viewings/index.js";
 import appLinks from "./web/appLinks.js";
-import webBuild from "./web/index.js";
+import webBuild, { tidyRefusedLinks } from "./web/index.js";
 
 const API_FEATURES = [
   serviceRoutes,
@@ -72,7 +72,7 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
     connectionTimeout: SILENCE_LIMIT_MS,
     logger: { level: settings.logLevel, stream: process.stdout },
     logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: errorHandler,
+    frameworkErrors: tidyRefusedLinks,
     // Loading a large catalogue, or waiting for a busy database, is no reason not to start.
     pluginTimeout: 0,
   });

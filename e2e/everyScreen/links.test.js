@@ -27,3 +27,21 @@ test("over plain http, Share shows the link to copy", async (t) => {
   assert.equal(dialog.defaultValue(), link);
   await Promise.all([dialog.dismiss(), pressed]);
 });
+
+test("a link that is cut short, or has punctuation run into it, opens what it still names", async (t) => {
+  const server = await startServer(t);
+  const { id, plots } = await server.make.development();
+  const link = `/plots/${plots[0].id}`;
+  const page = await openApp(server, link.slice(0, 12));
+  await see(page, "This link is damaged");
+  await assertAccessible(page);
+
+  for (const damaged of [`${link}.`, `${link}%`, link.slice(0, -5)]) {
+    await page.goto(damaged);
+    await see(page, "Plot 1 · The Alder");
+    await page.waitForURL(link);
+  }
+  await page.goto(`/developments/${id.slice(0, 20)}%`);
+  await see(page, "From £450,000");
+  await page.waitForURL(`/developments/${id}`);
+});

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
@@ -77,7 +78,7 @@ test("Share gives the plot's link", async (t) => {
 
 test("a link to a plot that does not exist leads on to the map", async (t) => {
   const server = await startServer(t);
-  const page = await openApp(server, "/plots/no-such-plot");
+  const page = await openApp(server, `/plots/${randomUUID()}`);
   await see(page, "No longer listed");
   await press(page, "Explore the map");
   await page.getByRole("tab", { name: "Map", selected: true }).waitFor();

@@ -1,15 +1,26 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import staticFiles from "@fastify/static";
+import { tidyLink } from "../../domain/links.js";
+import { errorHandler } from "../http/errorHandler.js";
 import { ApiError, notFound } from "../http/errors.js";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 // Anything but the server's own paths and files is a link into the app, which routes it itself.
-const APP_LINK = /^\/(?!(api|media|tours|assets|_expo)\b)[^.?]*(\?|$)/;
+const APP_LINK = /^\/(?!(api|media|tours|assets|_expo)\b|[^/?]*\.\w)/;
+
+const isPage = ({ method, url }) => ["GET", "HEAD"].includes(method) && APP_LINK.test(url);
+
+/** Handles errors, but sends on a link that was refused for what is run into it, such as a "%". */
+export const tidyRefusedLinks = (error, request, reply) =>
+  error.statusCode < 500 && isPage(request) && tidyLink(request.url) !== request.url
+    ? reply.redirect(tidyLink(request.url))
+    : errorHandler(error, request, reply);
 
 /** Serves the browser version of the app. */
 export default async function webBuild(app) {
   const { webDir } = app.settings;
+  app.setErrorHandler(tidyRefusedLinks);
 
   await app.register(staticFiles, {
     root: webDir,
@@ -35,8 +46,7 @@ export default async function webBuild(app) {
 
   app.get("/", { schema: { hide: true } }, sendApp);
   app.setNotFoundHandler((request, reply) => {
-    const isPage = ["GET", "HEAD"].includes(request.method) && APP_LINK.test(request.url);
-    if (!isPage) throw notFound("That address");
+    if (!isPage(request)) throw notFound("That address");
     return sendApp(request, reply);
   });
 }

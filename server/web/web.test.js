@@ -37,6 +37,17 @@ test("every link opens the app, which is checked afresh each time", async (t) =>
   }
 });
 
+test("a link with punctuation run into it opens the app too", async (t) => {
+  const get = await serveBuild(t);
+  for (const link of ["/plots/12", "/developments/12/site", "/search"]) {
+    for (const junk of [".", "...", ").", "%", "%2", "%E2%80", "%20", "%00", "/.", "%?from=sign"]) {
+      const response = await get(link + junk);
+      assert.deepEqual([response.status, await response.text()], [200, "the app"], link + junk);
+    }
+  }
+  assert.equal((await (await get("/api/plots%")).json()).error.code, "invalid");
+});
+
 test("hashed files are kept for good, and sent compressed where the build made a copy", async (t) => {
   const get = await serveBuild(t);
   const [script, font] = [await get(SCRIPT), await get(FONT)];
@@ -52,6 +63,7 @@ test("a missing file or route is a 404 and not the app", async (t) => {
     "/api",
     "/_expo/static/old.js",
     "/favicon.png",
+    "/.well-known/assetlinks.json",
     "/assets/",
     "/media/x",
   ]) {

@@ -1,3 +1,5 @@
+import { readLink, tidyLink } from "@new-homes/domain/links";
+import { getStateFromPath } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { SERVER_URL } from "../constants/api";
 import { iosLinks } from "./iosLinks";
@@ -23,12 +25,20 @@ const editorScreens = {
   MediaForm: `${DEVELOPMENT}/media/:recordId`,
 };
 
+/** A link that is cut short goes to NotFound, which looks for its record. */
+const stateOf = (path, config) => {
+  const { link } = readLink(path);
+  if (link) return getStateFromPath(link, config);
+  return { index: 1, routes: [{ name: "Tabs" }, { name: "NotFound", path: tidyLink(path) }] };
+};
+
 /** The same paths open the phone app and the browser build. */
 export const linking = {
   ...(Platform.OS === "ios" && iosLinks),
   prefixes: ["newhomes://", SERVER_URL],
   // A development build is launched by a link of its own, which names no screen.
   filter: (url) => !url.includes("expo-development-client"),
+  getStateFromPath: stateOf,
   config: {
     // A shared link opens with the map behind it, so Back always leads somewhere.
     initialRouteName: "Tabs",
@@ -55,3 +65,6 @@ export const linking = {
     },
   },
 };
+
+/** The screen that a link opens, as `{name, params}`. */
+export const routeOf = (link) => stateOf(link, linking.config).routes.at(-1);
