@@ -48,7 +48,7 @@ const FloorPlans = ({ plotId, floorPlans }) => {
         plotId={plotId}
         floorPlan={floor}
         label={`${floor.floorLabel} plan. Open full screen`}
-        className="aspect-[9/8] max-h-[480px] w-full overflow-hidden rounded-picture border border-hairline"
+        className="aspect-[9/8] max-h-[480px] w-full self-center overflow-hidden rounded-picture border border-hairline"
       >
         {(onError) => (
           <>
