@@ -5,16 +5,11 @@ import { useSyncExternalStore } from "react";
 import { reportError } from "../../services/crashReports";
 import { getFavourites, subscribeToFavourites } from "../../services/favourites/currentFavourites";
 import { prepareUndo, removeFavourite, savePlot } from "../../services/favourites/editFavourites";
-import { storageAdvice } from "../../services/storage/storageAdvice";
+import { sayNotStored } from "../../services/storage/sayNotStored";
 import { showToast } from "../../utils/toast";
 
 const tick = () =>
   impactAsync(ImpactFeedbackStyle.Light).catch((error) => reportError(error, "haptics"));
-
-const sayNotStored = (error) => {
-  reportError(error, "storing a favourite");
-  showToast(`That couldn’t be saved on this device. ${storageAdvice(error)}`);
-};
 
 export const removeWithUndo = (plotId) => {
   const putBack = prepareUndo(plotId);
