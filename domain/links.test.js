@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { URL } from "node:url";
 import fc from "fast-check";
 import { readLink, tidyLink } from "./links.js";
 
