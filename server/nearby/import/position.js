@@ -1,4 +1,5 @@
 import proj4 from "proj4";
+import { isInUk, isSwapped } from "../../../domain/catalogue/position.js";
 
 /** EPSG:27700. Without the datum shift, every point would be about 100 m out. */
 const nationalGrid = proj4(
@@ -10,8 +11,6 @@ const readNumber = (text) => Number(text.replace("\u2212", "-").replace(",", "."
 
 /** Metres on the grid are whole or finer, so a comma before three digits groups thousands. */
 const readMetres = (text) => readNumber(text.replace(/[, ](?=\d{3}\b)/g, ""));
-
-const isInUk = ({ lat, lng }) => lat > 49 && lat < 61 && lng > -9 && lng < 2;
 
 function fromGrid(easting, northing) {
   const point = [readMetres(easting), readMetres(northing)];
@@ -32,6 +31,5 @@ export function readPosition({ lat, lng, easting, northing }) {
     : fromGrid(easting, northing);
   if (!point || Number.isNaN(point.lat + point.lng)) return { fault: "unreadable position" };
   if (isInUk(point)) return point;
-  const isSwapped = isInUk({ lat: point.lng, lng: point.lat });
-  return { fault: isSwapped ? "latitude and longitude swapped" : "outside the UK" };
+  return { fault: isSwapped(point) ? "latitude and longitude swapped" : "outside the UK" };
 }
