@@ -74,8 +74,8 @@ test("stored slips are named, each with where to correct it", () => {
   };
   assert.deepEqual(slipsIn(development).map(Object.values), [
     ["details", "The position is outside the UK"],
-    ["houseTypes", "Two house types are called the  alder"],
-    ["plots", "Plot 2 is priced at £450"],
-    ["plots", "Buyers see “Plot Plot 7”"],
+    ["houseTypes", "Two house types are called The Alder"],
+    ["plots", "1 plot priced under £10,000"],
+    ["plots", "1 plot shown like “Plot Plot 7”"],
   ]);
 });

@@ -107,6 +107,7 @@ test("when a colleague saved first, both values show and nothing is overwritten 
   await assertAccessible(page);
 
   await press(page, "Save my changes");
+  await answer(page, "Change the price");
   await heading(page, "Plots");
   assert.deepEqual(await priceAndStatus(), [430_000, "reserved"]);
 
@@ -114,6 +115,7 @@ test("when a colleague saved first, both values show and nothing is overwritten 
   await fill(page, { [PRICE]: "420000" });
   await server.change.plot(plot.id, { priceGbp: 425_000 });
   await press(page, "Save");
+  await answer(page, "Change the price");
   await press(page, "Keep theirs");
   assert.equal(await field(page, PRICE).inputValue(), "425,000");
   await press(page, "Back");

@@ -1,8 +1,7 @@
 import { isVisibleToBuyers } from "@new-homes/domain/catalogue/developments";
-import { gapsBeforeRelease } from "@new-homes/domain/catalogue/release";
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { View } from "react-native";
-import { useRelease } from "../../hooks/editor/useRelease";
+import { thingsToDo, useRelease } from "../../hooks/editor/useRelease";
 import useNow from "../../hooks/useNow";
 import Button from "../ui/Button";
 import MenuRow from "../lists/MenuRow";
@@ -17,12 +16,11 @@ const describeState = (development, now) => {
     : "Buyers can’t see this development.";
 };
 
-/** What is missing, and the moves between draft, published and archived. */
+/** What is wrong or missing, and the moves between draft, published and archived. */
 const ReleasePanel = ({ development, onOpen }) => {
-  const { status, publishAt } = development;
-  const { publish, unschedule, restore, archive, isBusy } = useRelease(development);
+  const { status, publishAt, releasedAt } = development;
+  const { publish, unschedule, restore, archive, remove, isBusy } = useRelease(development);
   const now = useNow();
-  const gaps = gapsBeforeRelease(development);
   const moves = [
     !isVisibleToBuyers(development) && { label: "Publish now", kind: "primary", onPress: publish },
     status === "draft" && {
@@ -33,19 +31,24 @@ const ReleasePanel = ({ development, onOpen }) => {
     status === "archived"
       ? { label: "Make it a draft again", onPress: restore }
       : { label: "Archive", onPress: archive },
+    !releasedAt && { label: "Delete this draft", icon: "trash-outline", onPress: remove },
   ].filter(Boolean);
 
   return (
     <View>
-      {gaps.length > 0 && <SectionHeading>Still missing</SectionHeading>}
-      {gaps.map(({ section, message }) => (
-        <MenuRow
-          key={message}
-          icon="alert-circle-outline"
-          tone="reserved"
-          label={message}
-          onPress={() => onOpen(section)}
-        />
+      {thingsToDo(development).map(([heading, items]) => (
+        <View key={heading}>
+          <SectionHeading>{heading}</SectionHeading>
+          {items.map(({ section, message }) => (
+            <MenuRow
+              key={message}
+              icon="alert-circle-outline"
+              tone="reserved"
+              label={message}
+              onPress={() => onOpen(section)}
+            />
+          ))}
+        </View>
       ))}
       <SectionHeading>Release</SectionHeading>
       <View className="gap-2">

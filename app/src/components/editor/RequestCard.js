@@ -31,7 +31,7 @@ const RequestCard = ({ request }) => {
           <Text variant="caption" tone="slate">
             {dotted(
               request.developmentName,
-              plotNumber && `Plot ${plotNumber}`,
+              plotNumber && `Plot ${plotNumber}${request.plotId ? "" : " (deleted)"}`,
               formatMoment(request.createdAt, now),
             )}
           </Text>

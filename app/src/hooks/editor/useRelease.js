@@ -1,25 +1,44 @@
 import { gapsBeforeRelease } from "@new-homes/domain/catalogue/release";
+import { slipsIn } from "@new-homes/domain/catalogue/slips";
 import { releaseTimeSchema } from "@new-homes/domain/schemas/catalogue";
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
-import { changeDevelopment } from "../../services/editor/developments";
+import { useNavigation } from "@react-navigation/native";
+import { changeDevelopment, deleteDevelopment } from "../../services/editor/developments";
 import { alertNotice } from "../../utils/editor/questions";
-import { releaseFields } from "../../utils/editor/recordFields";
+import { developmentFields, releaseFields } from "../../utils/editor/recordFields";
 import useAction from "./useAction";
+import useRemoval from "./useRemoval";
 import useRecordForm from "./forms/useRecordForm";
 
+/** What is wrong with a development and what it lacks, as `[heading, items]`. */
+export const thingsToDo = (development) =>
+  [
+    ["To correct", slipsIn(development)],
+    ["Still missing", gapsBeforeRelease(development)],
+  ].filter(([, items]) => items.length > 0);
+
 const beforeRelease = (development) => {
-  const gaps = gapsBeforeRelease(development).map(({ message }) => `• ${message}`);
-  const missing = gaps.length > 0 ? ["", "Still missing:", ...gaps] : [];
-  return [alertNotice(development), ...missing].join("\n");
+  const lists = thingsToDo(development).map(([heading, items]) =>
+    [`${heading}:`, ...items.map(({ message }) => `• ${message}`)].join("\n"),
+  );
+  return [alertNotice(development), ...lists].join("\n\n");
 };
 
 export const useRelease = (development) => {
   const { id, name, updatedAt: expectedUpdatedAt } = development;
   const { run, isBusy } = useAction();
+  const navigation = useNavigation();
+  const removal = useRemoval({
+    fields: developmentFields,
+    send: deleteDevelopment,
+    onGone: () => navigation.popTo("EditorHome"),
+  });
   const change = (fields, options) => () =>
     run(() => changeDevelopment(id, { ...fields, expectedUpdatedAt }), options);
   return {
-    isBusy,
+    isBusy: isBusy || removal.isBusy,
+    remove: () =>
+      removal.ask(development, name, "Its house types, plots, offers and pictures go with it."),
     publish: change(
       { status: "published" },
       {

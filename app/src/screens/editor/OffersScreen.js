@@ -1,11 +1,12 @@
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { countOf, dotted } from "@new-homes/domain/formats/words";
+import EndOfferButton from "../../components/editor/EndOfferButton";
 import RecordListPage from "../../components/editor/RecordListPage";
 import RecordRow from "../../components/editor/RecordRow";
 import withDevelopment, { NEW } from "../../components/editor/withDevelopment";
 import Pill from "../../components/ui/Pill";
 import useNow from "../../hooks/useNow";
-import { offerPill } from "../../utils/editor/labels";
+import { isRunning, offerPill } from "../../utils/editor/labels";
 
 const lastEndingFirst = (a, b) => Date.parse(b.endsAt) - Date.parse(a.endsAt);
 
@@ -33,7 +34,9 @@ const OffersScreen = ({ development, navigation }) => {
           )}
           pill={<Pill {...offerPill(offer, now)} />}
           onPress={() => open(offer.id)}
-        />
+        >
+          {isRunning(offer, now) && <EndOfferButton offer={offer} />}
+        </RecordRow>
       )}
     />
   );

@@ -29,15 +29,18 @@ const write = async (developmentId, request, apply) => {
   }
 };
 
-/** However often a form is saved with the same `formKey`, it adds one record. */
-const add = (path, fields, formKey) =>
-  client.post(path, fields, { headers: { "Idempotency-Key": formKey } });
+/** The server knows a form's repeated save by its `formKey`, and so adds one record at most. */
+const keyed = (formKey) => ({ headers: { "Idempotency-Key": formKey } });
 
 export const createDevelopment = async (fields, formKey) =>
-  (await add("/editor/developments", fields, formKey)).data;
+  (await client.post("/editor/developments", fields, keyed(formKey))).data;
 
 export const changeDevelopment = (id, fields) =>
   write(id, client.patch(pathOf(id), fields), (_held, saved) => saved);
+
+/** Its `version` also rises when a colleague saves any of its parts. */
+export const deleteDevelopment = ({ id, version: expectedVersion }) =>
+  write(id, client.delete(pathOf(id), { params: { expectedVersion } }), (held) => held);
 
 // No suite was saved at this time, so one that a colleague has just added counts as a conflict.
 const NEVER_SAVED = "2000-01-01T00:00:00.000Z";
@@ -54,24 +57,37 @@ const withRecord = (records, saved) =>
     ? records.map((record) => (record.id === saved.id ? saved : record))
     : [...records, saved];
 
+const holdIn = (list) => (held, saved) => ({ ...held, [list]: withRecord(held[list], saved) });
+
+const partPath = (list, id) => `/editor/${PART_PATHS[list]}/${id}`;
+
 /** Adds to one of a development's lists ("plots", "offers"…) or, given an `id`, changes a record. */
 export const savePart = ({ developmentId, list, id }, fields, formKey) =>
   write(
     developmentId,
     id
-      ? client.patch(`/editor/${PART_PATHS[list]}/${id}`, fields)
-      : add(`${pathOf(developmentId)}/${PART_PATHS[list]}`, fields, formKey),
-    (held, saved) => ({ ...held, [list]: withRecord(held[list], saved) }),
+      ? client.patch(partPath(list, id), fields, keyed(formKey))
+      : client.post(`${pathOf(developmentId)}/${PART_PATHS[list]}`, fields, keyed(formKey)),
+    holdIn(list),
   );
 
-export const deletePart = ({ developmentId, list, id }) =>
-  write(developmentId, client.delete(`/editor/${PART_PATHS[list]}/${id}`), (held) => ({
-    ...held,
-    [list]: held[list].filter((record) => record.id !== id),
-  }));
+export const deletePart = ({ developmentId, list, id }, { updatedAt: expectedUpdatedAt }) =>
+  write(
+    developmentId,
+    client.delete(partPath(list, id), { params: { expectedUpdatedAt } }),
+    (held) => ({
+      ...held,
+      [list]: held[list].filter((record) => record.id !== id),
+    }),
+  );
 
-export const saveMediaOrder = async (media) => {
-  for (const [sortOrder, { id, developmentId, sortOrder: before }] of media.entries()) {
-    if (sortOrder !== before) await savePart({ developmentId, list: "media", id }, { sortOrder });
-  }
-};
+export const endOffer = ({ developmentId, id }) =>
+  write(developmentId, client.post(`${partPath("offers", id)}/end`), holdIn("offers"));
+
+/** Puts an item just before the one with `beforeId`, or last if that is null. */
+export const placeMedia = ({ developmentId, id }, beforeId) =>
+  write(
+    developmentId,
+    client.put(`${partPath("media", id)}/place`, { beforeId }),
+    (held, media) => ({ ...held, media }),
+  );

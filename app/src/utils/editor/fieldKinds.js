@@ -59,7 +59,9 @@ export const toggle = fieldOf("toggle", {
 
 export const moment = fieldOf("moment", { describe: (iso) => formatMoment(iso, Date.now()) });
 
-export const upload = fieldOf("upload", {});
+export const upload = fieldOf("upload", {
+  describe: (url) => (url.startsWith("/") ? "A new file" : url),
+});
 
 /** A share of the site plan's width or height. It has no control of its own. */
 export const share = fieldOf("hidden", { describe: (value) => `${(value * 100).toFixed(1)}%` });
@@ -71,14 +73,25 @@ export const choice = (label, options, props) =>
     ...props,
   });
 
+/** What either editor ticked is ticked, and what either unticked is not. Ticking none means all. */
+const mergeChoices = (base, theirs, mine) => {
+  const [before, their, my] = [base, theirs, mine].map((values) => values ?? []);
+  const unticked = before.filter((value) => !my.includes(value));
+  if (my.length === 0 || their.length === 0) return unticked.length > 0 ? my : their;
+  const ticked = my.filter((value) => !before.includes(value));
+  const merged = [...new Set([...their, ...ticked])].filter((value) => !unticked.includes(value));
+  return merged.length > 0 ? merged : my;
+};
+
 export const choices = (label, options, props) =>
   fieldOf("choice", {
     toInput: (values) => [...(values ?? [])].sort(),
+    merge: mergeChoices,
     describe: (values) =>
       options.flatMap(([value, name]) => (values.includes(value) ? name : [])).join(", "),
   })(label, { options, isMultiple: true, ...props });
 
-const mapFields = (fields, convert) =>
+export const mapFields = (fields, convert) =>
   Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, convert(field, name)]));
 
 export const toInputs = (fields, record) =>
@@ -87,16 +100,20 @@ export const toInputs = (fields, record) =>
 export const toValues = (fields, inputs) =>
   mapFields(fields, (field, name) => field.toValue(inputs[name]));
 
-/** A list of records, such as a house type's floors. `describeItem` puts one in words. */
-export const listOf = (label, fields, describeItem) =>
+/**
+ * A list of records, such as a house type's floors. Each is known by its `nameField`, and
+ * `describeItem` puts one in words.
+ */
+export const listOf = (label, { fields, nameField, describeItem }) =>
   fieldOf("hidden", {
     toInput: (items) => (items ?? []).map((item) => toInputs(fields, item)),
     toValue: (items) => items.map((item) => toValues(fields, item)),
-    describe: (items) => items.map(describeItem).join("\n"),
+    items: { fields, nameField, describe: describeItem },
   })(label);
 
+export const isSame = (field, one, other) =>
+  JSON.stringify(field.toInput(one)) === JSON.stringify(field.toInput(other));
+
 /** The names of the fields in which two versions of a record differ. */
-export const differences = (fields, one, other) => {
-  const [a, b] = [toInputs(fields, one), toInputs(fields, other)];
-  return Object.keys(fields).filter((name) => JSON.stringify(a[name]) !== JSON.stringify(b[name]));
-};
+export const differences = (fields, one, other) =>
+  Object.keys(fields).filter((name) => !isSame(fields[name], one?.[name], other?.[name]));

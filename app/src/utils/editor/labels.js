@@ -20,8 +20,12 @@ const DEVELOPMENT_PILLS = {
 export const developmentPill = ({ status, publishAt }) =>
   publishAt ? { label: "Scheduled", tone: "soon" } : DEVELOPMENT_PILLS[status];
 
+/** `now` may lag, so an offer that has just been ended is judged by the time of that save. */
+export const isRunning = (offer, now) =>
+  isOfferActive(offer, Math.max(now, Date.parse(offer.updatedAt)));
+
 export const offerPill = (offer, now) => {
-  if (isOfferActive(offer, now)) return { label: "Running", tone: "available" };
+  if (isRunning(offer, now)) return { label: "Running", tone: "available" };
   return now < Date.parse(offer.startsAt)
     ? { label: "Scheduled", tone: "soon" }
     : { label: "Ended", tone: "sold" };

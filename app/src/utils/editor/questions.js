@@ -1,5 +1,7 @@
 import { doubtsAboutPrice, usualPrice } from "@new-homes/domain/catalogue/prices";
 
+const MOST_CHANGES_NAMED = 5;
+
 const priceQuestion = (after, before, plots) => {
   const usualGbp = usualPrice(plots.filter((plot) => plot.houseTypeId === after.houseTypeId));
   const doubts = doubtsAboutPrice(after, before, usualGbp);
@@ -31,6 +33,20 @@ export const deleteQuestion = (name, consequence = "") => ({
   confirmLabel: "Delete",
   isDestructive: true,
 });
+
+/** `changes` are what a colleague has saved since the editor last saw the record. */
+export const deleteAnywayQuestion = (name, changes) => {
+  const lines = changes
+    .slice(0, MOST_CHANGES_NAMED)
+    .map(({ label, text }) => `• ${label}: ${text}`);
+  return {
+    title: `Someone else has just changed ${name}`,
+    message: ["It has not been deleted. Their work would go with it.", ...lines].join("\n"),
+    confirmLabel: "Delete anyway",
+    cancelLabel: "Keep it",
+    isDestructive: true,
+  };
+};
 
 /** Only a development's first release is announced. */
 export const alertNotice = ({ releasedAt }) =>

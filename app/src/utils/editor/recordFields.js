@@ -59,12 +59,16 @@ export const roomFields = {
   widthM: field.number("Width (m)"),
 };
 
-const describeRoom = ({ name, lengthM, widthM }) => `${name} ${lengthM} × ${widthM} m`;
+const describeRoom = ({ name, lengthM, widthM }) => `${name} (${lengthM} × ${widthM} m)`;
 
 export const floorFields = {
   floorLabel: field.text("Floor name"),
   imageUrl: field.upload("Floor plan"),
-  rooms: field.listOf("Rooms", roomFields, describeRoom),
+  rooms: field.listOf("Rooms", {
+    fields: roomFields,
+    nameField: "name",
+    describeItem: describeRoom,
+  }),
 };
 
 const describeFloor = ({ floorLabel, rooms }) =>
@@ -76,7 +80,11 @@ export const houseTypeFields = {
   bathrooms: field.number("Bathrooms", WHOLE),
   areaM2: field.number("Floor area (m²)"),
   imageUrl: field.upload("Picture"),
-  floorPlans: field.listOf("Floors", floorFields, describeFloor),
+  floorPlans: field.listOf("Floors", {
+    fields: floorFields,
+    nameField: "floorLabel",
+    describeItem: describeFloor,
+  }),
 };
 
 export const plotFields = ({ houseTypes }) => ({

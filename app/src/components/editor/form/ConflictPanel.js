@@ -4,49 +4,46 @@ import Notice from "../../states/Notice";
 import Text from "../../ui/Text";
 import Thumbnail from "../Thumbnail";
 
-const Value = ({ field, value }) => {
-  if (field.kind === "upload" && value?.startsWith("/")) return <Thumbnail url={value} />;
-  return <Text>{(value != null && field.describe(value)) || field.props.noneLabel || "None"}</Text>;
-};
+const Change = ({ url, text }) =>
+  url?.startsWith("/") ? <Thumbnail url={url} /> : <Text>{text}</Text>;
 
-const Side = ({ name, children }) => (
+const Side = ({ name, changes }) => (
   <View accessible className="flex-1 gap-0.5 rounded-2xl bg-mist p-3">
     <Text variant="caption" tone="slate">
       {name}
     </Text>
-    {children}
+    {changes.map(({ url, text }, index) => (
+      <Change key={index} url={url} text={text} />
+    ))}
+    {changes.length === 0 && <Text tone="slate">Not changed</Text>}
   </View>
 );
 
-/** Both versions of every field that either editor changed. */
-const ConflictPanel = ({ fields, conflict, saveMine, keepTheirs }) => {
-  const { theirs, theirNames, changes } = conflict;
-  const names = Object.keys(fields).filter((name) => theirNames.includes(name) || name in changes);
+/** Both versions of everything that either editor changed. */
+const ConflictPanel = ({ conflict, saveMine, keepTheirs }) => {
+  const { reason, theirChanges, myChanges, hasMoreToSave } = conflict;
+  const labels = new Map([...theirChanges, ...myChanges].map(({ key, label }) => [key, label]));
   return (
     <>
       <Notice
         icon="people-outline"
-        title="Someone else saved this while you had it open"
-        message="Nothing has been overwritten. Saving yours replaces only what you changed."
+        title={reason ?? "Someone else saved this while you had it open"}
+        message={
+          hasMoreToSave
+            ? "Nothing has been overwritten. Saving yours replaces only what you changed."
+            : "Theirs was saved first, so yours was not."
+        }
       />
-      {names.map((name) => (
-        <View key={name} className="gap-1.5">
-          <Text variant="label">{fields[name].label}</Text>
+      {[...labels].map(([key, label]) => (
+        <View key={key} className="gap-1.5">
+          <Text variant="label">{label}</Text>
           <View className="flex-row gap-2">
-            <Side name="Theirs">
-              <Value field={fields[name]} value={theirs[name]} />
-            </Side>
-            <Side name="Yours">
-              {name in changes ? (
-                <Value field={fields[name]} value={changes[name]} />
-              ) : (
-                <Text tone="slate">Not changed</Text>
-              )}
-            </Side>
+            <Side name="Theirs" changes={theirChanges.filter((change) => change.key === key)} />
+            <Side name="Yours" changes={myChanges.filter((change) => change.key === key)} />
           </View>
         </View>
       ))}
-      <Button label="Save my changes" onPress={saveMine} />
+      {hasMoreToSave && <Button label="Save my changes" onPress={saveMine} />}
       <Button kind="secondary" label="Keep theirs" onPress={keepTheirs} />
     </>
   );

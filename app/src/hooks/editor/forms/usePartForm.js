@@ -1,6 +1,5 @@
 import { deletePart, savePart } from "../../../services/editor/developments";
-import { deleteQuestion } from "../../../utils/editor/questions";
-import useAction from "../useAction";
+import useRemoval from "../useRemoval";
 import useRecordForm from "./useRecordForm";
 
 /**
@@ -13,16 +12,14 @@ const usePartForm = ({ development, list, ...options }) => {
     ...options,
     save: (body, formKey) => savePart(part, body, formKey),
   });
-  const { run, isBusy } = useAction();
+  const { ask, isBusy } = useRemoval({
+    fields: options.fields,
+    send: (seen) => deletePart(part, seen),
+    onGone: () => state.leave(),
+  });
+  const removal = { isBusy, ask: (name, consequence) => ask(state.readBase(), name, consequence) };
 
-  const remove = async () => {
-    await deletePart(part);
-    state.leave();
-  };
-  const ask = (name, consequence) =>
-    run(remove, { question: deleteQuestion(name, consequence), done: "Deleted" });
-
-  return { ...state, removal: options.record && { ask, isBusy } };
+  return { ...state, removal: options.record && removal };
 };
 
 export default usePartForm;

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { useConfirm } from "../../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../../services/editor/conflicts";
 import { differences, toInputs, toValues } from "../../../utils/editor/fieldKinds";
+import { changesBetween, mergeVersions } from "../../../utils/editor/versions";
 import randomId from "../../../utils/randomId";
 import { showToast } from "../../../utils/toast";
 import useServerForm from "../../useServerForm";
@@ -35,18 +36,30 @@ const useRecordForm = (options) => {
         { ...body, ...(before && { expectedUpdatedAt: before.updatedAt }) },
         formKey,
       );
-      showToast(options.done ?? "Saved", { icon: "checkmark-circle" });
+      // An untouched form may have followed a colleague's save, which must not pass for this one.
+      if (differences(fields, base.current, values).length === 0) showToast("No changes to save");
+      else showToast(options.done ?? "Saved", { icon: "checkmark-circle" });
       leave(onSaved && (() => onSaved(saved)));
     } catch (error) {
       const theirs = savedMeanwhile(error);
       if (!theirs) throw error;
       const unlikeMine = differences(fields, theirs, values);
-      const theirNames = differences(fields, before, theirs).filter((name) =>
+      const isAtOdds = differences(fields, before, theirs).some((name) =>
         unlikeMine.includes(name),
       );
+      // The server gives a reason where agreeing is the trouble, as when both reserve one plot.
+      const [reason] = Object.values(error.fields ?? {});
       // No conflict if that save touched nothing on this form, or was our own and its reply was lost.
-      if (theirNames.length === 0) await saveOver(theirs, values);
-      else setConflict({ theirs, theirNames, changes });
+      if (!isAtOdds && !reason) return saveOver(theirs, values);
+      const merged = mergeVersions(fields, before, theirs, values);
+      setConflict({
+        theirs,
+        merged,
+        reason,
+        theirChanges: changesBetween(fields, before, theirs),
+        myChanges: changesBetween(fields, before, values),
+        hasMoreToSave: differences(fields, theirs, merged).length > 0,
+      });
     }
   };
 
@@ -84,12 +97,13 @@ const useRecordForm = (options) => {
     isUploading,
     hasFieldErrors: Object.keys(errors).some((name) => name !== "root"),
     leave,
+    readBase: () => base.current,
     submit: () => isUploading || submit(),
     keepTheirs: () => adopt(conflict.theirs),
     saveMine: () => {
-      const { theirs, changes } = conflict;
+      const { theirs, merged } = conflict;
       adopt(theirs);
-      form.reset(toInputs(fields, { ...theirs, ...changes }), { keepDefaultValues: true });
+      form.reset(toInputs(fields, merged), { keepDefaultValues: true });
       submit();
     },
     /** Keeps the form from being saved until the function that this returns is called. */

@@ -66,6 +66,17 @@ test("saving again after a lost reply is no conflict", async () => {
   expect(screen.getByText("£440,000")).toBeOnTheScreen();
 });
 
+test("reserving again after a lost reply is not taken for a colleague's reservation", async () => {
+  const { server } = await openPlot();
+  await server.faults.add({ method: "PATCH", loseReply: true, times: 1 });
+  await press("Reserved", "radio");
+  await press("Save");
+  await screen.findByText(/We can’t reach the server/);
+
+  await press("Save");
+  await heading("Plots");
+});
+
 test("offline, the form stays as typed, and the system's Back asks before dropping it", async () => {
   const { app, storedPlot } = await openPlot();
   await type(PRICE, "440000");

@@ -1,0 +1,40 @@
+import { useConfirm } from "../../contexts/ConfirmProvider";
+import { savedMeanwhile } from "../../services/editor/conflicts";
+import { deleteAnywayQuestion, deleteQuestion } from "../../utils/editor/questions";
+import { changesBetween } from "../../utils/editor/versions";
+import { showToast } from "../../utils/toast";
+import useAction from "./useAction";
+
+/**
+ * Deletes a record with `send(version)`, and then calls `onGone`. `ask(seen, name, consequence)`
+ * asks first, and again if a colleague has saved since the version `seen`, naming their changes
+ * to its `fields`.
+ */
+const useRemoval = ({ fields, send, onGone }) => {
+  const confirm = useConfirm();
+  const { run, isBusy } = useAction();
+
+  const remove = async (seen, name) => {
+    try {
+      await send(seen);
+    } catch (error) {
+      const theirs = savedMeanwhile(error);
+      if (theirs) {
+        const question = deleteAnywayQuestion(name, changesBetween(fields, seen, theirs));
+        return (await confirm(question)) && remove(theirs, name);
+      }
+      // A colleague's deletion, or our own whose reply was lost, leaves nothing to do.
+      if (error.status !== 404) throw error;
+    }
+    showToast("Deleted", { icon: "checkmark-circle" });
+    onGone();
+  };
+
+  return {
+    isBusy,
+    ask: (seen, name, consequence) =>
+      run(() => remove(seen, name), { question: deleteQuestion(name, consequence) }),
+  };
+};
+
+export default useRemoval;
