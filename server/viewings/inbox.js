@@ -1,5 +1,3 @@
-import { inScope } from "../accounts/guards.js";
-
 const COLUMNS = [
   "id",
   "developmentId",
@@ -29,25 +27,46 @@ export const findInboxRow = (db, id) =>
 /** A place in the inbox that holds while requests arrive or are deleted. */
 export const cursorOf = ({ createdAt, id }) => `${createdAt}_${id}`;
 
+/** By their ids, since PostgreSQL takes a subquery to mean typical developments, and reads every request. */
+const ownedBy = (editor) => (query) => {
+  if (editor.hasAllDevelopments) return query;
+  const ids = editor.editorDevelopmentIds;
+  return query.where((eb) => (ids.length > 0 ? eb("developmentId", "in", ids) : eb.lit(false)));
+};
+
 const olderThan = (cursor) => (eb) =>
-  eb(eb.refTuple("request.createdAt", "request.id"), "<", eb.tuple(...cursor.split("_")));
+  eb(eb.refTuple("createdAt", "id"), "<", eb.tuple(...cursor.split("_")));
+
+const newestFirst = (table) => (query) =>
+  query.orderBy(`${table}.createdAt`, "desc").orderBy(`${table}.id`, "desc");
 
 /** Newest first. */
-export const readInbox = (db, editor, { state, developmentId, before, limit }) =>
-  withNames(db)
-    .$call(inScope(editor, "request.developmentId"))
-    .$if(state, (query) => query.where("request.state", "=", state))
-    .$if(developmentId, (query) => query.where("request.developmentId", "=", developmentId))
-    .$if(before, (query) => query.where(olderThan(before)))
-    .orderBy("request.createdAt", "desc")
-    .orderBy("request.id", "desc")
-    .limit(limit)
-    .execute();
+export const readInbox = (db, editor, { state, developmentId, before, limit }) => {
+  const wanted = db
+    .selectFrom("viewingRequests")
+    .select(["id", "createdAt"])
+    .$call(ownedBy(editor))
+    .$if(state, (query) => query.where("state", "=", state))
+    .$if(developmentId, (query) => query.where("developmentId", "=", developmentId))
+    .$if(before, (query) => query.where(olderThan(before)));
+  // Left to itself, a planner may look for a few developments' requests among everyone's, by date.
+  const isNarrow = developmentId || !editor.hasAllDevelopments;
+  const page = db
+    .with(
+      (cte) => (isNarrow ? cte("wanted").materialized() : cte("wanted")),
+      () => wanted,
+    )
+    .selectFrom("wanted")
+    .select("id")
+    .$call(newestFirst("wanted"))
+    .limit(limit);
+  return withNames(db).where("request.id", "in", page).$call(newestFirst("request")).execute();
+};
 
 export const countNew = (db, editor) =>
   db
     .selectFrom("viewingRequests")
     .select((eb) => eb.fn.countAll().as("newCount"))
     .where("state", "=", "new")
-    .$call(inScope(editor, "developmentId"))
+    .$call(ownedBy(editor))
     .executeTakeFirstOrThrow();

@@ -65,3 +65,11 @@ test("paging misses and repeats nothing, though times tie and more requests arri
   assert.deepEqual(pages, [all.slice(0, 2), all.slice(2, 4), all.slice(4)]);
   assert.equal((await editor.get(`${INBOX}?before=yesterday`)).status, 400);
 });
+
+test("an editor with no developments has an empty inbox", async (t) => {
+  const { make, guest } = await startServer(t);
+  await guest.post("/viewing-requests", viewingRequest(await make.development()));
+  const editor = await make.editor({ developmentIds: [] });
+  assert.deepEqual((await editor.get("/editor/viewing-requests")).body, []);
+  assert.deepEqual((await editor.get("/editor/viewing-requests/count")).body, { newCount: 0 });
+});
