@@ -57,6 +57,7 @@ export const linking = {
       Plot: "plots/:plotId",
       FloorPlan: "plots/:plotId/floor-plan",
       Compare: "compare",
+      Updates: "updates",
       SignIn: "sign-in",
       Register: "register",
       ForgotPassword: "forgot-password",

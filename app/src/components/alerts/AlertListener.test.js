@@ -103,6 +103,11 @@ test("a summary opens a list of every alert, and each leads to its own place", a
   await untilAt(next, { name: "Development", developmentId: ids[0] });
 });
 
+test("the link to Updates says when there are none", async () => {
+  await launchApp(await startServer(), "/updates");
+  expect(await screen.findByText("No updates to catch up on")).toBeOnTheScreen();
+});
+
 test("a banner goes with the buyer whom it was for", async () => {
   const server = await startServer();
   const { app } = await launchOptedIn(server, { permission: "denied" });
