@@ -13,12 +13,12 @@ export const offerAppliesTo = (offer, plot) =>
 
 /**
  * A development's offers that a buyer could still take up. One on chosen plots gains the
- * `plotNumbers` that are left, once `getPlots()` has the development's plots.
+ * `plotNumbers` that are left, once `getPlots(plotIds)` has at least those of its plots.
  */
 export const openOffers = ({ status, offers }, getPlots) => {
   if (status === "sold_out") return [];
   return offers.flatMap((offer) => {
-    const plots = isOnChosenPlots(offer) && getPlots();
+    const plots = isOnChosenPlots(offer) && getPlots(offer.plotIds);
     if (!plots) return offer;
     const left = plots.filter((plot) => offerAppliesTo(offer, plot));
     return left.length > 0 ? { ...offer, plotNumbers: left.map((plot) => plot.plotNumber) } : [];

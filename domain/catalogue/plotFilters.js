@@ -1,6 +1,7 @@
 import { formatPrice, parsePrice } from "../formats/money.js";
 import { bedroomsChoice } from "./bedrooms.js";
-import { plotNumberSortKey, visiblePrice } from "./plots.js";
+import { compareText, STATUSES_BY_INTEREST } from "./plotOrder.js";
+import { visiblePrice } from "./plots.js";
 import { PLOT_STATUS_LABELS } from "./plotStatus.js";
 import { distinctTowns, townKey } from "./towns.js";
 
@@ -12,8 +13,6 @@ export const NO_FILTERS = {
   minPriceGbp: null,
   maxPriceGbp: null,
 };
-
-const STATUSES_BY_INTEREST = ["available", "coming_soon", "reserved", "sold"];
 
 const isWithinPrices = (gbp, { minPriceGbp, maxPriceGbp }) =>
   gbp !== null && gbp >= (minPriceGbp ?? 0) && gbp <= (maxPriceGbp ?? Infinity);
@@ -54,8 +53,6 @@ export const toggleChoice = (filters, list, value) => ({
     ? filters[list].filter((chosen) => !isSameChoice(list, chosen, value))
     : [...filters[list], value],
 });
-
-const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /** What there is to choose from. A chosen value stays on offer, so that it can be turned off. */
 export const filterChoices = ({ plots, towns = [], filters = NO_FILTERS }) => {
@@ -120,25 +117,3 @@ export const readPriceRange = (typed, before = NO_FILTERS) => {
   }
   return { range, errors };
 };
-
-// One price change re-sorts the whole catalogue, so each plot's key is worked out only once.
-const sortKeys = new WeakMap();
-
-const sortKeyOf = (plot) => {
-  if (!sortKeys.has(plot)) {
-    sortKeys.set(plot, {
-      plot,
-      interest: STATUSES_BY_INTEREST.indexOf(plot.status),
-      gbp: visiblePrice(plot) ?? Number.MAX_SAFE_INTEGER,
-      place: `${plot.developmentId} ${plotNumberSortKey(plot.plotNumber)}`,
-    });
-  }
-  return sortKeys.get(plot);
-};
-
-/** Available plots first and sold ones last. Within a status, cheapest first and unpriced last. */
-export const sortForSearch = (plots) =>
-  plots
-    .map(sortKeyOf)
-    .sort((a, b) => a.interest - b.interest || a.gbp - b.gbp || compareText(a.place, b.place))
-    .map(({ plot }) => plot);

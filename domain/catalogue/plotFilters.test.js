@@ -7,9 +7,9 @@ import {
   matchingPlots,
   NO_FILTERS,
   readPriceRange,
-  sortForSearch,
   toggleChoice,
 } from "./plotFilters.js";
+import { firstForSearch, sortForSearch } from "./plotOrder.js";
 import { PLOT_STATUSES } from "./plotStatus.js";
 
 const plot = (fields) => ({
@@ -85,6 +85,15 @@ test("available plots come first, cheapest first, then as plot numbers count", (
   ];
   holds(fc.shuffledSubarray(expected, { minLength: expected.length }), (shuffled) =>
     assert.deepEqual(sortForSearch(shuffled), expected),
+  );
+});
+
+test("the first rows are those that sorting every plot would give", () => {
+  holds(
+    fc.array(anyPlot, { maxLength: 60, size: "max" }),
+    fc.integer({ min: 1, max: 70 }),
+    (plots, count) =>
+      assert.deepEqual(firstForSearch(plots, count), sortForSearch(plots).slice(0, count)),
   );
 });
 

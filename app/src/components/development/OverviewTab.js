@@ -1,6 +1,6 @@
 import { countOf } from "@new-homes/domain/formats/words";
 import { heroSlides } from "@new-homes/domain/pictures";
-import { sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
+import { sortForSearch } from "@new-homes/domain/catalogue/plotOrder";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -23,6 +23,8 @@ import HeroCarousel from "./HeroCarousel";
 import ListingFacts from "./ListingFacts";
 
 const EMPTY_HERO_HEIGHT = 200;
+/** The least room that the heading, the tabs and the bottom bar take, and that a plot's row does. */
+const LEAST_HEIGHTS = { aroundRows: 320, row: 100 };
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 const plotKey = (plot) => plot.id;
@@ -51,6 +53,7 @@ const OverviewTab = ({
   const window = useWindowDimensions();
   const heroHeight =
     heroSlides(development).length > 0 ? Math.round(window.height * 0.44) : EMPTY_HERO_HEIGHT;
+  const roomForRows = window.height - heroHeight - LEAST_HEIGHTS.aroundRows;
   const scrollY = useSharedValue(0);
   const hasAvailable = development.availableCount > 0;
 
@@ -84,6 +87,7 @@ const OverviewTab = ({
         <List
           testID="overview"
           data={ordered}
+          rowsInView={Math.max(1, Math.ceil(roomForRows / LEAST_HEIGHTS.row))}
           keyExtractor={plotKey}
           renderItem={renderPlot}
           ListHeaderComponent={header}

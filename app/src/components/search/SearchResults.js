@@ -12,7 +12,7 @@ import LoadFailed from "../states/LoadFailed";
 // A change of filter redraws every row that the list holds, so it holds few beyond those in view.
 const DRAW_AHEAD = 150;
 const SPARE_ROWS = 4;
-const SCREENS_AHEAD = 10;
+const SCREENS_AHEAD = 5;
 
 const NoRows = ({ search: { isLoading, error, plots, setFilters }, refresh, isRefreshing }) => {
   if (isLoading) return <PlotRowsSkeleton />;

@@ -1,11 +1,11 @@
-import { matchingPlots, sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
+import { matchingPlots } from "@new-homes/domain/catalogue/plotFilters";
 import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";
 import useAllPlots from "../catalogue/useAllPlots";
 import useDevelopments from "../catalogue/useDevelopments";
 
-/** The stored filters and their `matches`, in order. `countFor(filters)` tries out others. */
+/** The stored filters and their `matches`, in no order. `countFor(filters)` tries out others. */
 const usePlotSearch = () => {
   const { plots, isLoading, error } = useAllPlots();
   const { developments } = useDevelopments();
@@ -16,8 +16,6 @@ const usePlotSearch = () => {
     () => new Map(developments.map((development) => [development.id, development])),
     [developments],
   );
-  // Sorted before filtering, so that changing a filter sorts nothing.
-  const sorted = useMemo(() => sortForSearch(plots), [plots]);
   const townOf = useCallback(
     (plot) => developmentsById.get(plot.developmentId)?.town,
     [developmentsById],
@@ -27,7 +25,7 @@ const usePlotSearch = () => {
     plots,
     developments,
     developmentsById,
-    matches: useMemo(() => matchingPlots(sorted, filters, townOf), [sorted, filters, townOf]),
+    matches: useMemo(() => matchingPlots(plots, filters, townOf), [plots, filters, townOf]),
     countFor: (tried) => matchingPlots(plots, tried, townOf).length,
     filters,
     setFilters: useCallback((next) => dispatch(filtersChanged(next)), [dispatch]),

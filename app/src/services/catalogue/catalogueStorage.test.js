@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { latestLaunch } from "../../../test/createDevice";
 import createCatalogueStorage from "./catalogueStorage";
 import { EMPTY_CATALOGUE } from "./merge";
-import { packEntry, unpackEntry } from "./packEntry";
+import { isPacked, packEntry, plotsAmong, unpackEntry } from "./packEntry";
+import { selectIdsWithoutPlots, selectPlot, selectSummaries } from "./selectors";
 
 jest.mock("../crashReports");
 
@@ -202,4 +203,18 @@ test("a row that another browser tab left older than the index drops the cursor"
   await storage.save(catalogueOf([changed(entry, 2)], 2), NOTHING_KEPT);
   device.storage.set(rowKey(entry), olderRow);
   expect((await reopen()).cursor).toBeNull();
+});
+
+test("finding a stored plot unpacks its development alone", () => {
+  const entries = [makeEntry(20), makeEntry(20), makeEntry(20)];
+  const stored = entries.map((entry) => unpackEntry(JSON.parse(JSON.stringify(packEntry(entry)))));
+  const catalogue = catalogueOf(stored);
+
+  expect(selectSummaries(catalogue)).toHaveLength(3);
+  expect(selectIdsWithoutPlots(catalogue)).toEqual([]);
+  expect(selectPlot(catalogue, randomUUID())).toBeNull();
+  expect(selectPlot(catalogue, entries[1].plots[7].id)).toEqual(entries[1].plots[7]);
+  const [, second, , fourth] = entries[2].plots;
+  expect(plotsAmong(stored[2], [fourth.id, second.id])).toEqual([second, fourth]);
+  expect(stored.map(isPacked)).toEqual([true, false, true]);
 });

@@ -1,7 +1,10 @@
+import afterAppearing from "../../utils/afterAppearing";
 import oneAtATime from "../../utils/oneAtATime";
 import { reportError } from "../crashReports";
 import { getCatalogue, subscribeToCatalogue, updateCatalogue } from "./cache";
 import createCatalogueStorage from "./catalogueStorage";
+import { isPacked } from "./packEntry";
+import { indexOf } from "./selectors";
 
 const storage = createCatalogueStorage();
 let keptIds = new Set();
@@ -39,6 +42,25 @@ export const keepDevelopments = (ids) => {
   return saveCatalogue();
 };
 
-const keepCatalogueStored = () => subscribeToCatalogue(saveCatalogue);
+/** Unpacks one development at a time behind the first screen, so that Search finds them ready. */
+const unpackInPauses = () => {
+  let timer;
+  const unpackNext = () => {
+    const entry = Object.values(getCatalogue().entries).find(isPacked);
+    if (!entry) return;
+    indexOf(entry);
+    timer = setTimeout(unpackNext);
+  };
+  const cancel = afterAppearing(unpackNext);
+  return () => {
+    cancel();
+    clearTimeout(timer);
+  };
+};
+
+const keepCatalogueStored = () => {
+  const stops = [subscribeToCatalogue(saveCatalogue), unpackInPauses()];
+  return () => stops.forEach((stop) => stop());
+};
 
 export default keepCatalogueStored;

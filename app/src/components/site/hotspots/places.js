@@ -1,4 +1,4 @@
-import { sortForSearch } from "@new-homes/domain/catalogue/plotFilters";
+import { sortForSearch } from "@new-homes/domain/catalogue/plotOrder";
 import { hotspotPoint } from "../../../utils/hotspots";
 import { createGrid } from "./grid";
 
