@@ -1,6 +1,5 @@
 import "./global.css";
 import "./src/services/platformSetup";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -19,9 +18,7 @@ const App = () => (
         <ErrorBoundary>
           <DataProvider>
             <ConfirmProvider>
-              <BottomSheetModalProvider>
-                <RootNavigator />
-              </BottomSheetModalProvider>
+              <RootNavigator />
             </ConfirmProvider>
           </DataProvider>
         </ErrorBoundary>

@@ -18,7 +18,7 @@ const propertiesByClass = (text) => {
   const classes = {};
   postcss.parse(text).walkDecls(/^[a-z]/, ({ prop, parent: { selector } }) => {
     const name = /^\.((\\.|[\w-])+)/.exec(selector)?.[1].replaceAll("\\", "");
-    if (name?.includes("-")) (classes[name] ??= new Set()).add(prop);
+    if (name?.includes("-") && !name.startsWith("web:")) (classes[name] ??= new Set()).add(prop);
   });
   return classes;
 };
@@ -69,7 +69,7 @@ test("the site plan's gestures hold no function that the UI thread cannot call",
     (id) => getByGestureTestId(id).handlers,
   );
   // These two are only ever handed back to the JavaScript thread.
-  expect(plainFunctionsIn(handlers).sort()).toEqual(["onTap", "setRestingScale"]);
+  expect(plainFunctionsIn(handlers).sort()).toEqual(["onTap", "setRestingView"]);
 });
 
 test("a modal turns with the phone, and Android's Back closes it before its screen", async () => {

@@ -60,6 +60,7 @@ test("the overview keeps its place through a plot and back", async (t) => {
   const { id } = await server.make.development({ plots: Array(40).fill({}) });
   const page = await openApp(server, `/developments/${id}`);
   await see(page, "40 plots");
+  await see(page, "Plot 6 · The Alder");
   await page.mouse.move(200, 600);
   await page.mouse.wheel(0, 2200);
   const row = text(page, "Plot 20 · The Alder");

@@ -32,5 +32,7 @@ const statusTones = {
 const softShadow = { boxShadow: "0 0 12px rgba(0, 0, 0, 0.12)" };
 
 const PAGE_WIDTH = 720;
+/** With its rule, and above the home bar. Large text can make it taller. */
+const TAB_BAR_HEIGHT = 57;
 
-module.exports = { colours, statusTones, softShadow, PAGE_WIDTH };
+module.exports = { colours, statusTones, softShadow, PAGE_WIDTH, TAB_BAR_HEIGHT };

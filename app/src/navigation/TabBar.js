@@ -3,6 +3,7 @@ import CompareBar from "../components/compare/CompareBar";
 import Icon from "../components/ui/Icon";
 import Text from "../components/ui/Text";
 import Touchable from "../components/ui/Touchable";
+import { TAB_BAR_HEIGHT } from "../constants/theme";
 
 // Five labels share 320 points, so they grow less than other text, as the systems' own do.
 const LABEL_SCALE_LIMIT = 1.2;
@@ -14,7 +15,7 @@ const Tab = ({ options: { title, icon, tabBarBadge, badgeMeaning }, isActive, on
       role="tab"
       aria-selected={isActive}
       aria-label={tabBarBadge ? `${title}, ${tabBarBadge} ${badgeMeaning}` : title}
-      className="min-h-[56px] flex-1 items-center justify-center gap-0.5"
+      className="flex-1 items-center justify-center gap-0.5"
       onPress={onPress}
     >
       <Icon name={`${icon}-outline`} size={24} tone={tone} />
@@ -53,8 +54,11 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
   return (
     <View className="bg-paper">
       <CompareBar />
-      <View className="border-t border-hairline" style={{ paddingBottom: insets.bottom }}>
-        <View role="tablist" className="w-full max-w-page flex-row self-center">
+      <View
+        className="border-t border-hairline"
+        style={{ minHeight: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }}
+      >
+        <View role="tablist" className="grow w-full max-w-page flex-row self-center">
           {listed.map((route) => (
             <Tab
               key={route.key}

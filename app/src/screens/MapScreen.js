@@ -1,9 +1,11 @@
 import { useCallback } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import hasMap from "../components/map/hasMap";
 import MAP_COLOURS from "../components/map/mapColours";
 import ListWithoutMap from "../components/regionalMap/ListWithoutMap";
 import RegionalMap from "../components/regionalMap/RegionalMap";
+import { TAB_BAR_HEIGHT } from "../constants/theme";
 import useDevelopments from "../hooks/catalogue/useDevelopments";
 import useLiveRefresh from "../hooks/catalogue/useLiveRefresh";
 import useUnseenReleases from "../hooks/map/useUnseenReleases";
@@ -17,7 +19,7 @@ const MapScreen = ({ navigation }) => {
     (developmentId) => navigation.navigate("Development", { developmentId }),
     [navigation],
   );
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout] = useMeasuredSize(TAB_BAR_HEIGHT + useSafeAreaInsets().bottom);
   const list = { catalogue, unseen, onOpen: open };
 
   if (!hasMap()) return <ListWithoutMap {...list} />;

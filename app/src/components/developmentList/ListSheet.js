@@ -1,6 +1,6 @@
 import { useBottomSheet, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
-import { createContext, use, useCallback, useMemo, useRef, useState } from "react";
+import { createContext, memo, use, useCallback, useMemo, useRef, useState } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -13,6 +13,8 @@ import DevelopmentList from "../developmentList/DevelopmentList";
 export const STOPS = { low: 0, half: 1, full: 2 };
 
 const HANDLE_HEIGHT = 25;
+const HEADING_HEIGHT = HANDLE_HEIGHT + 28;
+const LEAST_ROW_HEIGHT = 120;
 
 const PEEK = 56;
 /** Enough for an empty or failed list to show its message and button whole. */
@@ -47,10 +49,16 @@ const Handle = () => {
   );
 };
 
-const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...listProps }) => {
+// The list changes each time the map comes to rest. This spares the sheet, which is slow to render.
+const ListProps = createContext(null);
+
+const ListInSheet = () => (
+  <DevelopmentList {...use(ListProps)} renderScrollComponent={useBottomSheetScrollableCreator()} />
+);
+
+const SheetOfList = memo(function SheetOfList({ low, half, full, stop, onStop, position }) {
   const sheet = useRef(null);
   const snapPoints = useMemo(() => [low, half, full], [low, half, full]);
-  const scrollable = useBottomSheetScrollableCreator();
   const isFull = stop === STOPS.full;
 
   // The sheet's own onChange says nothing of a drag that goes all the way to a stop.
@@ -86,18 +94,24 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
           handleComponent={Handle}
           animatedIndex={index}
         >
-          {/* In a browser the list draws every row unless something limits its height. */}
-          <View style={{ flex: 1, maxHeight: full - HANDLE_HEIGHT }}>
-            <DevelopmentList
-              {...listProps}
-              renderScrollComponent={scrollable}
-              // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
-              spaceBelow={isFull ? 0 : full - half}
-            />
+          {/* Its own height, so that its rows need not wait for the sheet to measure itself. */}
+          <View style={{ height: full - HANDLE_HEIGHT }}>
+            <ListInSheet />
           </View>
         </Sheet>
       </IsFull>
     </SheetFrame>
+  );
+});
+
+const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...listProps }) => {
+  // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
+  const spaceBelow = stop === STOPS.full ? 0 : full - half;
+  const rowsInView = listProps.numColumns * Math.ceil((half - HEADING_HEIGHT) / LEAST_ROW_HEIGHT);
+  return (
+    <ListProps value={{ ...listProps, spaceBelow, rowsInView }}>
+      <SheetOfList {...{ low, half, full, stop, onStop, position }} />
+    </ListProps>
   );
 };
 

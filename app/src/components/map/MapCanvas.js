@@ -2,6 +2,7 @@ import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState 
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import useMeasuredSize from "../../hooks/useMeasuredSize";
+import OnceAppeared from "../ui/OnceAppeared";
 import { cameraToFit, cameraToFitAboveButtons } from "./camera";
 import MapContext from "./MapContext";
 import MapSurface from "./MapSurface";
@@ -70,26 +71,28 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   return (
     <View style={[{ flex: 1, overflow: "hidden" }, style]} onLayout={onLayout}>
       <MapContext value={context}>
-        <MapSurface
-          {...props}
-          ref={setSurface}
-          camera={camera}
-          size={size}
-          insets={edges}
-          reducesMotion={reducesMotion}
-          onGesture={stopFollowing}
-          onSettle={(rested) => {
-            setSettled(rested);
-            onSettle?.({ ...rested, wasMoved: !isFollowing.current });
-          }}
-          onPress={
-            onPress &&
-            ((position) => {
-              stopFollowing();
-              onPress(position);
-            })
-          }
-        />
+        <OnceAppeared>
+          <MapSurface
+            {...props}
+            ref={setSurface}
+            camera={camera}
+            size={size}
+            insets={edges}
+            reducesMotion={reducesMotion}
+            onGesture={stopFollowing}
+            onSettle={(rested) => {
+              setSettled(rested);
+              onSettle?.({ ...rested, wasMoved: !isFollowing.current });
+            }}
+            onPress={
+              onPress &&
+              ((position) => {
+                stopFollowing();
+                onPress(position);
+              })
+            }
+          />
+        </OnceAppeared>
       </MapContext>
     </View>
   );

@@ -6,7 +6,7 @@ import { hasHotspot } from "../../utils/hotspots";
 import AlertPrompt from "../alerts/AlertPrompt";
 import ListingFacts from "../development/ListingFacts";
 import OfferBanner from "../development/OfferBanner";
-import AfterFirstFrame from "../ui/AfterFirstFrame";
+import OnceAppeared from "../ui/OnceAppeared";
 import LoadFailed from "../states/LoadFailed";
 import MenuRow from "../lists/MenuRow";
 import Picture from "../ui/Picture";
@@ -41,7 +41,7 @@ const PlotDetails = ({ plot, development, floorPlans, isUnreachable, onRetry }) 
       ) : (
         <PlansPending isUnreachable={isUnreachable} onRetry={onRetry} />
       )}
-      <AfterFirstFrame>
+      <OnceAppeared>
         {development?.offers
           .filter((offer) => offerAppliesTo(offer, plot))
           .map((offer) => (
@@ -75,7 +75,7 @@ const PlotDetails = ({ plot, development, floorPlans, isUnreachable, onRetry }) 
             />
           )}
         </View>
-      </AfterFirstFrame>
+      </OnceAppeared>
     </View>
   );
 };

@@ -4,8 +4,8 @@ import { formatSquareFeet } from "@new-homes/domain/formats/units";
 import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { View } from "react-native";
 import HeartButton from "../favourites/HeartButton";
-import BareView from "../ui/bare/BareView";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -15,13 +15,13 @@ import PriceAndStatus from "./PriceAndStatus";
 const PlotRow = ({ plot, place }) => {
   const navigation = useNavigation();
   return (
-    <BareView testID="plot-row" className="mx-4 flex-row items-center border-b border-hairline">
+    <View testID="plot-row" className="mx-4 flex-row items-center border-b border-hairline">
       <Touchable
         className="flex-1 flex-row items-center gap-3 py-3"
         onPress={() => navigation.push("Plot", { plotId: plot.id })}
       >
         <Picture url={plot.imageUrl} className="h-[76px] w-[76px] rounded-[20px]" />
-        <BareView className="flex-1 gap-0.5">
+        <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
           {place && (
             <Text variant="caption" tone="slate">
@@ -36,10 +36,10 @@ const PlotRow = ({ plot, place }) => {
             )}
           </Text>
           <PriceAndStatus plot={plot} />
-        </BareView>
+        </View>
       </Touchable>
       <HeartButton plot={plot} isFlat />
-    </BareView>
+    </View>
   );
 };
 

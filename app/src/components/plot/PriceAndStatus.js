@@ -1,18 +1,18 @@
 import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
-import BareView from "../ui/bare/BareView";
+import { View } from "react-native";
 import Text from "../ui/Text";
 import StatusPill from "./StatusPill";
 
 /** A sold plot has no price, so its pill stands alone. */
 const PriceAndStatus = ({ plot, variant = "strong", className = "" }) => (
-  <BareView className={`flex-row flex-wrap items-center gap-x-2 ${className}`}>
+  <View className={`flex-row flex-wrap items-center gap-x-2 ${className}`}>
     {plot.status !== "sold" && (
       <Text variant={variant} className="shrink">
         {plotPriceLabel(plot)}
       </Text>
     )}
     <StatusPill status={plot.status} />
-  </BareView>
+  </View>
 );
 
 export default PriceAndStatus;

@@ -1,5 +1,5 @@
+import { View } from "react-native";
 import { softShadow } from "../../constants/theme";
-import BareView from "./bare/BareView";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -18,7 +18,7 @@ const Chip = ({ label, isChosen = false, icon, isFloating, role = "checkbox", ..
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full"
       {...props}
     >
-      <BareView
+      <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1 ${isChosen ? "bg-pine" : idle}`}
         style={isFloating ? softShadow : undefined}
       >
@@ -26,7 +26,7 @@ const Chip = ({ label, isChosen = false, icon, isFloating, role = "checkbox", ..
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-      </BareView>
+      </View>
     </Touchable>
   );
 };

@@ -1,6 +1,6 @@
 import { memo } from "react";
+import { View } from "react-native";
 import { colours } from "../../constants/theme";
-import BareView from "./bare/BareView";
 import Icon from "./Icon";
 import Text from "./Text";
 
@@ -9,7 +9,7 @@ const Pill = ({ label, icon, tone = "ink", className = "" }) => {
   const wash = colours[`${tone}-wash`];
   const textTone = wash ? tone : "paper";
   return (
-    <BareView
+    <View
       className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}
       style={{ backgroundColor: wash ?? colours[tone] }}
     >
@@ -17,7 +17,7 @@ const Pill = ({ label, icon, tone = "ink", className = "" }) => {
       <Text variant="tag" tone={textTone} className="shrink">
         {label}
       </Text>
-    </BareView>
+    </View>
   );
 };
 

@@ -1,5 +1,5 @@
+import { View } from "react-native";
 import { softShadow } from "../../constants/theme";
-import BareView from "./bare/BareView";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
@@ -13,12 +13,12 @@ const RoundButton = ({ label, icon, tone, isFlat, isFilled, className = "", ...p
     className={`h-[44px] w-[44px] items-center justify-center rounded-full ${className}`}
     {...props}
   >
-    <BareView
+    <View
       className={`h-[40px] w-[40px] items-center justify-center rounded-full ${isFlat ? "" : isFilled ? "bg-pine" : "bg-paper"}`}
       style={isFlat ? undefined : softShadow}
     >
       <Icon name={icon} tone={isFilled ? "paper" : tone} />
-    </BareView>
+    </View>
   </Touchable>
 );
 

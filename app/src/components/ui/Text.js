@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { colours } from "../../constants/theme";
-import BareText from "./bare/BareText";
 
 const VARIANTS = {
   title: "text-title font-bold",
@@ -15,17 +14,12 @@ const VARIANTS = {
 };
 
 /** All text in the app. `variant` sets size and weight; `tone` is a colour token. */
-const Text = ({ variant = "body", tone = "ink", className = "", children, ...props }) => {
-  const Element = Object.keys(props).length === 0 ? BareText : NativeText;
-  return (
-    <Element
-      {...props}
-      className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
-      style={{ color: colours[tone], ...props.style }}
-    >
-      {children}
-    </Element>
-  );
-};
+const Text = ({ variant = "body", tone = "ink", className = "", style, ...props }) => (
+  <NativeText
+    {...props}
+    className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
+    style={{ color: colours[tone], ...style }}
+  />
+);
 
 export default memo(Text);
