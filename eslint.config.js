@@ -25,7 +25,7 @@ export default [
   // These pass functions to the page, where they run with the browser's globals.
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
   {
-    files: ["app/**/*.js"],
+    files: ["app/**/*.js", "bench/phone/floor/index.js"],
     plugins: { react, "react-hooks": reactHooks },
     settings: { react: { version: "detect" } },
     languageOptions: {
@@ -43,6 +43,8 @@ export default [
       ...react.configs.recommended.rules,
       ...react.configs["jsx-runtime"].rules,
       "react/prop-types": "off",
+      // A key after a spread compiles to `createElement`, which our JSX runtime does not have.
+      "react/jsx-key": ["error", { checkKeyMustBeforeSpread: true }],
       "no-restricted-syntax": [
         "error",
         {
