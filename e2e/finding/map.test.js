@@ -95,7 +95,7 @@ test("the list re-sorts by miles from the centre, and Back returns to the same v
   const page = await openApp(server, "/", { reducedMotion: "reduce" });
 
   await dragTo(page, pins(page, "Harbour Reach"), { x: 195, y: 220 });
-  await firstRowIs(page, /Poole, Dorset · (under\sa|1)\smile/);
+  await firstRowIs(page, /Poole, Dorset\n(under a|1) mile/);
   await dragTo(page, pins(page, "Harbour Reach"), { x: 40, y: 350 });
   await firstRowIs(page, /Larkfield Rise/);
   const place = await pins(page, "Larkfield Rise").boundingBox();
@@ -247,9 +247,52 @@ test("Near me centres on the buyer, whose position goes nowhere", async (t) => {
   await press(page, "Near me");
 
   await page.getByRole("img", { name: "You are here" }).waitFor();
-  await firstRowIs(page, /Poole, Dorset · 2\smiles/);
+  await firstRowIs(page, /Poole, Dorset\n2 miles from you/);
   const stored = await page.context().storageState({ indexedDB: true });
   assert.doesNotMatch(JSON.stringify([sent, stored]), /50\.7012/);
+});
+
+test("Near me shows the top of the list, even when the nearest stays the same", async (t) => {
+  const further = [1, 2, 3, 4, 5, 6].map((n) => ({ name: `Site ${n}`, lat: 51 + n / 10, lng: -1 }));
+  const [server] = await serverWith(t, POOLE, ...further);
+  const geolocation = { latitude: 50.7012, longitude: -2.0034 };
+  const page = await openApp(server, "/", { geolocation, permissions: ["geolocation"] });
+  const nearest = page.getByTestId("development-row").filter({ hasText: "2 miles from you" });
+  const nearestTop = async () => Math.round((await nearest.first().boundingBox()).y);
+  await press(page, "Near me");
+  await firstRowIs(page, /Poole, Dorset\n2 miles from you/);
+  const top = await nearestTop();
+
+  await page.mouse.move(195, 600);
+  await page.mouse.wheel(0, 100);
+  await eventually(async () => assert.ok((await nearestTop()) < top - 50));
+  await press(page, "Near me");
+
+  await eventually(async () => assert.equal(await nearestTop(), top));
+});
+
+test("on a phone on its side, none of the map's controls overlap", async (t) => {
+  const [server] = await serverWith(t, WINCHESTER, POOLE);
+  const page = await openApp(server, "/", { permissions: [] });
+  await pins(page).first().waitFor();
+  await press(page, "Near me");
+  const names = ["Zoom in", "Zoom out", "Show all developments", "Near me"];
+  const controls = [
+    page.getByTestId("development-list"),
+    ...names.map((name) => page.getByRole("button", { name })),
+  ];
+
+  for (const viewport of [
+    { width: 568, height: 320 },
+    { width: 667, height: 375 },
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await eventually(async () => {
+      const boxes = await Promise.all(controls.map((control) => control.boundingBox()));
+      boxes.slice(1).forEach(({ x }, index) => assert.ok(x >= boxes[index].x + boxes[index].width));
+    });
+  }
 });
 
 test("Near me, when denied, shows the southern region and a toast", async (t) => {
@@ -260,7 +303,7 @@ test("Near me, when denied, shows the southern region and a toast", async (t) =>
   await press(page, "Near me");
 
   await see(page.getByTestId("toast"), /Showing the southern region/);
-  await firstRowIs(page, /Poole, Dorset · 44\smiles/);
+  await firstRowIs(page, /Poole, Dorset\n44 miles from the map’s centre/);
 });
 
 test("the empty map gains a release by itself, and marks one made while away", async (t) => {

@@ -84,7 +84,7 @@ test("the list re-sorts when the map settles, and Back from a pin returns to the
   await pin(/^Harbour Reach/);
 
   dragTo(POOLE);
-  await expectFirstRow(/Poole, Dorset · under a mile/);
+  await expectFirstRow(/Poole, Dorset under a mile/);
   dragTo(WINCHESTER);
   await expectFirstRow(/Larkfield Rise/);
 
@@ -112,7 +112,7 @@ test("a map that cannot give its camera is reported, and the next move is follow
   warn.mockRestore();
 
   dragTo(POOLE);
-  await expectFirstRow(/Poole, Dorset · under a mile/);
+  await expectFirstRow(/Poole, Dorset under a mile/);
 });
 
 test("Android keeps no map under another screen, and a release made meanwhile comes into view", async () => {
@@ -145,15 +145,18 @@ test("pins that would collide cluster, and a tap parts them", async () => {
   expect(screen.getAllByTestId("map-marker")).toHaveLength(2);
 });
 
-test("Near me centres on the buyer", async () => {
+test("Near me centres on the buyer, and miles are from them until the map moves away", async () => {
   const [server] = await serverWith(WINCHESTER, POOLE);
   await launchApp(server);
 
   await pressNearMe();
 
   await pin("You are here");
-  await expectFirstRow(/Poole, Dorset · 2 miles/);
+  await expectFirstRow(/Poole, Dorset 2 miles from you/);
   expect(camera().center.latitude).toBeCloseTo(50.7, 4);
+
+  dragTo(WINCHESTER);
+  await expectFirstRow(/Winchester.* under a mile from the map’s centre/);
 });
 
 test("Near me does not ask for a permission that it has", async () => {
@@ -236,5 +239,5 @@ test("a build without a Maps key shows the list alone, and Near me sorts it", as
   expect(screen.queryByTestId("google-map")).toBeNull();
 
   await pressNearMe();
-  await expectFirstRow(/Poole, Dorset · 2 miles/);
+  await expectFirstRow(/Poole, Dorset 2 miles/);
 });

@@ -29,8 +29,19 @@ const NoRows = ({ isLoading, error, refresh, isRefreshing }) => {
   );
 };
 
-/** Nearest first from `centre`, or newest first when there is none. */
-const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ...listProps }) => {
+/**
+ * Nearest first from `centre`, or newest first when there is none. `nearMe` says whether that is
+ * where the buyer stands, and each search for them starts the list from its top.
+ */
+const DevelopmentList = ({
+  catalogue,
+  centre,
+  nearMe,
+  unseen,
+  onOpen,
+  spaceBelow = 0,
+  ...listProps
+}) => {
   const { developments } = catalogue;
   const list = useRef(null);
   const now = useNow();
@@ -42,9 +53,10 @@ const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ..
   const firstId = rows[0]?.development.id;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [firstId]);
+  }, [firstId, nearMe.searchCount]);
 
   const order = centre ? "nearest first" : "newest first";
+  const origin = centre === nearMe.position ? "you" : "the map’s centre";
 
   return (
     <List
@@ -56,7 +68,7 @@ const DevelopmentList = ({ catalogue, centre, unseen, onOpen, spaceBelow = 0, ..
       renderItem={({ item: { development, metres } }) => (
         <DevelopmentRow
           development={development}
-          miles={centre ? formatMiles(metres) : null}
+          distance={centre && `${formatMiles(metres)} from ${origin}`}
           isNew={isNewRelease(development, now)}
           isUnseen={unseen.includes(development)}
           onOpen={onOpen}

@@ -1,5 +1,4 @@
 import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/catalogue/developments";
-import { dotted } from "@new-homes/domain/formats/words";
 import { memo } from "react";
 import { View } from "react-native";
 import Icon from "../ui/Icon";
@@ -8,9 +7,7 @@ import Pill from "../ui/Pill";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-const NO_BREAK_SPACE = "\u00a0";
-
-const DevelopmentRow = ({ development, miles, isNew, isUnseen, onOpen }) => {
+const DevelopmentRow = ({ development, distance, isNew, isUnseen, onOpen }) => {
   const { id, name, town, county, imageUrl, offers } = development;
   return (
     <Touchable
@@ -33,7 +30,7 @@ const DevelopmentRow = ({ development, miles, isNew, isUnseen, onOpen }) => {
         )}
         <Text variant="heading">{name}</Text>
         <Text variant="caption" tone="slate">
-          {dotted(`${town}, ${county}`, miles?.replaceAll(" ", NO_BREAK_SPACE))}
+          {distance ? `${town}, ${county}\n${distance}` : `${town}, ${county}`}
         </Text>
         <Text variant="price" className="mt-0.5">
           {fromPriceLabel(development)}

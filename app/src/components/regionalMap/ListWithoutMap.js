@@ -15,6 +15,7 @@ const ListWithoutMap = (list) => {
       <DevelopmentList
         {...list}
         centre={nearMe.position}
+        nearMe={nearMe}
         onRefresh={list.catalogue.refresh}
         refreshing={list.catalogue.isRefreshing}
       />

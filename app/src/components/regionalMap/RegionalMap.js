@@ -7,14 +7,16 @@ import useNearMe from "../../hooks/map/useNearMe";
 import { centreOf } from "../map/camera";
 import MapCanvas from "../map/MapCanvas";
 import DevelopmentPins from "./DevelopmentPins";
-import ListPanel, { PANEL_REACH } from "../developmentList/ListPanel";
+import ListPanel, { panelReach } from "../developmentList/ListPanel";
 import ListSheet, { sheetHeights, STOPS } from "../developmentList/ListSheet";
 import MapButtons from "./MapButtons";
 import MapNotices from "./MapNotices";
-import { surroundings } from "../developmentList/nearest";
+import { measuredFrom, surroundings } from "../developmentList/nearest";
 import YouAreHere from "./YouAreHere";
 
 const WIDE = 660;
+/** On its side even the smallest phone is too low for notices, buttons and a sheet. */
+const PANEL_FROM = 560;
 /** Close enough to know the place, with the towns around it still in view. */
 const CLOSEST_FIT = 9.5;
 
@@ -32,18 +34,20 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
     onResult: (me) => map.current?.fit(me ? surroundings(me, developments) : SOUTHERN_REGION),
   });
 
-  const hasPanel = width >= WIDE && width > height;
+  const hasPanel = width >= PANEL_FROM && width > height;
+  const reach = hasPanel ? panelReach(width - safe.left - safe.right) : 0;
   const hasMessage = !isLoading && developments.length === 0;
   const heights = hasPanel ? [0, 0, 0] : sheetHeights({ height, top: safe.top, hasMessage });
   const insets = {
     top: safe.top + noticesHeight,
     right: safe.right,
     bottom: heights[Math.min(stop, STOPS.half)],
-    left: safe.left + (hasPanel ? PANEL_REACH : 0),
+    left: safe.left + reach,
   };
 
   const places = developments.length > 0 ? developments : SOUTHERN_REGION;
-  const list = { catalogue, unseen, onOpen, centre: camera ?? centreOf(places) };
+  const centre = camera ? measuredFrom(camera, nearMe.position) : centreOf(places);
+  const list = { catalogue, unseen, onOpen, centre, nearMe };
 
   return (
     <>
@@ -78,7 +82,7 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
         onShowUnseen={() => map.current.fit(unseen)}
       />
       {hasPanel ? (
-        <ListPanel {...list} />
+        <ListPanel {...list} reach={reach} />
       ) : (
         <ListSheet
           {...list}

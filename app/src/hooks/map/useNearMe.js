@@ -14,6 +14,7 @@ const PROBLEMS = {
  */
 const useNearMe = ({ onResult, instead }) => {
   const [position, setPosition] = useState(null);
+  const [searchCount, setSearchCount] = useState(0);
   const [isLocating, setLocating] = useState(false);
 
   const locate = async () => {
@@ -21,13 +22,14 @@ const useNearMe = ({ onResult, instead }) => {
     const { position: found = null, problem } = await findMyPosition();
     setLocating(false);
     setPosition(found);
+    setSearchCount((count) => count + 1);
     onResult?.(found);
     if (problem) {
       showToast(`${PROBLEMS[problem]} Showing ${instead}.`, { icon: "navigate-outline" });
     }
   };
 
-  return { position, isLocating, locate };
+  return { position, searchCount, isLocating, locate };
 };
 
 export default useNearMe;
