@@ -5,8 +5,8 @@ import { areaInView, holdsArea } from "../../utils/zoomGeometry";
 import { OWN_LAYER } from "./ownLayer";
 
 /** In points beyond the viewport: how far markers are drawn, and how near their end may come. */
-const DRAWN_MARGIN = 140;
-const LEAST_MARGIN = 24;
+const DRAWN_MARGIN = 180;
+const LEAST_MARGIN = 20;
 
 /**
  * Markers are laid out for the view at rest, at their true size and so sharp, and then ride on the
