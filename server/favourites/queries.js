@@ -3,8 +3,6 @@ import { inBatches } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
 import { isStale } from "./staleValues.js";
 
-const CHANGES_KEPT_MS = 365 * 24 * 60 * 60 * 1000;
-
 const isOne = (userId, plotId) => (eb) => eb.and({ userId, plotId });
 
 export const listFavourites = (db, userId) =>
@@ -21,7 +19,7 @@ export const findFavourite = (db, userId, plotId) =>
 
 /**
  * Runs `work(trx)` unless a change with this id has been made before. A phone that lost the reply
- * sends the change again, perhaps days later, and must not undo what another phone did meanwhile.
+ * sends the change again, however much later, and must not undo what another phone did meanwhile.
  */
 export const changeOnce = (db, userId, id, work) =>
   db.transaction().execute(async (trx) => {
@@ -32,13 +30,7 @@ export const changeOnce = (db, userId, id, work) =>
       .onConflict((conflict) => conflict.doNothing())
       .returning("id")
       .executeTakeFirst();
-    if (!isNew) return;
-    await trx
-      .deleteFrom("favouriteChanges")
-      .where("userId", "=", userId)
-      .where("createdAt", "<", new Date(Date.now() - CHANGES_KEPT_MS).toISOString())
-      .execute();
-    await work(trx);
+    if (isNew) await work(trx);
   });
 
 const selectPlots = (trx, plotIds) =>
