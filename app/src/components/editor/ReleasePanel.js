@@ -9,7 +9,11 @@ import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 
 const describeState = (development, now) => {
-  const { publishAt } = development;
+  const { publishAt, heldPublishAt } = development;
+  if (heldPublishAt) {
+    const moment = formatMoment(heldPublishAt, now);
+    return `The release for ${moment} is on hold, because the data was restored from a backup. Check it, then publish it or set a new time.`;
+  }
   if (publishAt) return `It will be published at ${formatMoment(publishAt, now)}, UK time.`;
   return isVisibleToBuyers(development)
     ? "Buyers see each change as soon as you save it."
@@ -18,7 +22,7 @@ const describeState = (development, now) => {
 
 /** What is wrong or missing, and the moves between draft, published and archived. */
 const ReleasePanel = ({ development, onOpen }) => {
-  const { status, publishAt, releasedAt } = development;
+  const { status, publishAt, heldPublishAt, releasedAt } = development;
   const { publish, unschedule, restore, archive, remove, isBusy } = useRelease(development);
   const now = useNow();
   const moves = [
@@ -27,7 +31,7 @@ const ReleasePanel = ({ development, onOpen }) => {
       label: publishAt ? "Change the release time" : "Publish at a set time",
       onPress: () => onOpen("releaseTime"),
     },
-    publishAt && { label: "Cancel the timed release", onPress: unschedule },
+    (publishAt || heldPublishAt) && { label: "Cancel the timed release", onPress: unschedule },
     status === "archived"
       ? { label: "Make it a draft again", onPress: restore }
       : { label: "Archive", onPress: archive },

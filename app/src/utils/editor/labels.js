@@ -17,8 +17,10 @@ const DEVELOPMENT_PILLS = {
   archived: { label: "Archived", tone: "sold" },
 };
 
-export const developmentPill = ({ status, publishAt }) =>
-  publishAt ? { label: "Scheduled", tone: "soon" } : DEVELOPMENT_PILLS[status];
+export const developmentPill = ({ status, publishAt, heldPublishAt }) => {
+  if (heldPublishAt) return { label: "Release held", tone: "reserved" };
+  return publishAt ? { label: "Scheduled", tone: "soon" } : DEVELOPMENT_PILLS[status];
+};
 
 /** `now` may lag, so an offer that has just been ended is judged by the time of that save. */
 export const isRunning = (offer, now) =>
