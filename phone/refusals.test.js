@@ -16,6 +16,8 @@ phoneTest("a keychain that cannot be read signs nobody out", async ({ server, de
   await leave(locked);
   assert.deepEqual(device.keychain, secrets);
 
+  for (const report of device.crashReports.splice(0)) assert.match(report, /failed/);
+
   device.failing.clear();
   await launch(linkTo("account")).see("Sign out");
 });
@@ -29,10 +31,10 @@ phoneTest("a phone with no haptics or dialler still serves", async ({ server, de
   ]) {
     device.failing.add(method);
   }
-  const app = launch({ ...linkTo(`plots/${plots[0].id}`), hasCrashlytics: true });
+  const app = launch(linkTo(`plots/${plots[0].id}`));
   await app.press("Save plot 1 to favourites");
   await app.see("Remove plot 1 from favourites");
-  assert.match(await until(() => device.crashReports[0]), /impactAsync failed/);
+  assert.match(await until(() => device.crashReports.shift()), /impactAsync failed/);
 
   app.openLink(`developments/${id}/contact`);
   await app.press("Call");

@@ -1,5 +1,6 @@
 // `npm run phone:tour -- ios sheet.png` draws the main screens as a release bundle lays them out.
 import assert from "node:assert/strict";
+import { ensureBrowser } from "../scripts/setup/browser.js";
 import { fail } from "../scripts/setup/run.js";
 import { createClient } from "../server/test/client.js";
 import { spawnServer } from "../server/test/command.js";
@@ -12,6 +13,7 @@ import { textOf } from "./host/screen/text.js";
 const [os, sheetFile] = process.argv.slice(2);
 if (!SYSTEMS.includes(os) || !sheetFile)
   fail("Usage: npm run phone:tour -- <ios|android> <sheet.png>");
+await ensureBrowser();
 const { [os]: bundle } = await exportBundles({ systems: [os] });
 
 const MIDDLE = { x: 195, y: 400 };

@@ -10,7 +10,8 @@ let bundles;
 /**
  * Declares a test for each system. `run` is given an empty `server`, a new phone as `device`, and
  * `launch`, which starts the app there with any of `boot`'s options. Launching again kills the app
- * and restarts it. Any error that the app reports fails the test.
+ * and restarts it. Any error fails the test, even one that the app recovers from and sends to
+ * Crashlytics: a test that expects one takes it out of `device.crashReports`.
  */
 export const phoneTest = (title, run) => {
   for (const os of SYSTEMS) {
@@ -21,7 +22,9 @@ export const phoneTest = (title, run) => {
       const launches = [];
       const launch = (options) => {
         launches.at(-1)?.stop();
-        launches.push(boot({ os, bundle, server: server.origin, device, ...options }));
+        launches.push(
+          boot({ os, bundle, server: server.origin, device, hasCrashlytics: true, ...options }),
+        );
         return launches.at(-1);
       };
       try {
@@ -35,6 +38,7 @@ export const phoneTest = (title, run) => {
         launches.flatMap((app) => app.errors),
         [],
       );
+      assert.deepEqual(device.crashReports, []);
     });
   }
 };

@@ -36,12 +36,7 @@ beforeEach(() => {
   // Pins have names only then.
   setScreenReader(true);
   Constants.expoConfig.extra.hasMapsKey = { ios: true, android: true };
-  Location.hasServicesEnabledAsync.mockReset().mockResolvedValue(true);
-  Location.getForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: "undetermined" });
-  Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ status: "granted" });
-  Location.getCurrentPositionAsync
-    .mockReset()
-    .mockResolvedValue({ coords: { latitude: 50.7, longitude: -2 } });
+  Location.resetLocation();
 });
 
 test("acceptance check 1: one development has one pin, and a row with its From price", async () => {

@@ -128,7 +128,12 @@ export const installTurboModules = (phone) => {
       FIREBASE_RAW_JSON: "{}",
     }),
     NativeRNFBTurboCrashlytics: {
-      ...constants({ isCrashlyticsCollectionEnabled: true }),
+      ...constants({
+        isCrashlyticsCollectionEnabled: true,
+        isErrorGenerationOnJSCrashEnabled: true,
+        // Without this, an uncaught error would never reach ExceptionsManager.
+        isCrashlyticsJavascriptExceptionHandlerChainingEnabled: true,
+      }),
       recordErrorPromise: ({ message }) => void device.crashReports.push(message),
     },
     RNMapsAirModule: {
