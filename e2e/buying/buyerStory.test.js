@@ -71,7 +71,7 @@ const untilKept = async (page, plot) => {
     ({ developmentId }) =>
       Object.entries(localStorage).some(
         ([key, row]) => key.includes(developmentId) && row.includes("Living room"),
-      ) && localStorage["state:compare"].match(/[\da-f-]{36}/g).length === 3,
+      ) && JSON.parse(JSON.parse(localStorage["state:compare"]).plotIds).length === 3,
     plot,
   );
 };
