@@ -348,3 +348,13 @@ test("the list needs neither the map's download nor a first answer to succeed", 
   await press(page, "Retry");
   await pins(page, "Larkfield Rise").waitFor();
 });
+
+test("a development stored with swapped coordinates keeps its row, and the others their pins", async (t) => {
+  const [server] = await serverWith(t, WINCHESTER, { ...POOLE, lat: POOLE.lng, lng: POOLE.lat });
+  const page = await openApp(server);
+
+  await see(pins(page, "Larkfield Rise"), "£450k");
+  await mapOf(page).getByText("Southampton").waitFor();
+  assert.equal(await pins(page).count(), 1);
+  await see(page.getByTestId("development-row"), "Harbour Reach");
+});

@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { isInUk } from "@new-homes/domain/catalogue/position";
+import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,6 +24,9 @@ const CLOSEST_FIT = 9.5;
 /** The map with its list: in a sheet when the screen is upright, and else in a panel beside it. */
 const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => {
   const { developments, isLoading } = catalogue;
+  // To take in a position on another continent, the map would leave all the others out of view.
+  const pinned = useMemo(() => developments.filter(isInUk), [developments]);
+  const unseenPins = unseen.filter(isInUk);
   const map = useRef(null);
   const [camera, setCamera] = useState(null);
   const [stop, setStop] = useState(STOPS.half);
@@ -31,7 +35,7 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
   const safe = useSafeAreaInsets();
   const nearMe = useNearMe({
     instead: "the southern region",
-    onResult: (me) => map.current?.fit(me ? surroundings(me, developments) : SOUTHERN_REGION),
+    onResult: (me) => map.current?.fit(me ? surroundings(me, pinned) : SOUTHERN_REGION),
   });
 
   const hasPanel = width >= PANEL_FROM && width > height;
@@ -45,7 +49,7 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
     left: safe.left + reach,
   };
 
-  const places = developments.length > 0 ? developments : SOUTHERN_REGION;
+  const places = pinned.length > 0 ? pinned : SOUTHERN_REGION;
   const centre = camera ? measuredFrom(camera, nearMe.position) : centreOf(places);
   const list = { catalogue, unseen, onOpen, centre, nearMe };
 
@@ -62,7 +66,7 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
             insets={insets}
             onSettle={setCamera}
           >
-            <DevelopmentPins developments={developments} unseen={unseen} onOpen={onOpen} />
+            <DevelopmentPins developments={pinned} unseen={unseen} onOpen={onOpen} />
             {nearMe.position && <YouAreHere {...nearMe.position} />}
           </MapCanvas>
           <MapButtons
@@ -78,8 +82,8 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
       <MapNotices
         style={{ top: safe.top, left: insets.left, right: insets.right }}
         onLayout={({ nativeEvent: { layout } }) => layout.width && setNoticesHeight(layout.height)}
-        unseenCount={unseen.length}
-        onShowUnseen={() => map.current.fit(unseen)}
+        unseenCount={unseenPins.length}
+        onShowUnseen={() => map.current.fit(unseenPins)}
       />
       {hasPanel ? (
         <ListPanel {...list} reach={reach} />
