@@ -51,6 +51,11 @@ export default [
           selector: "Property[key.name='pointerEvents'][value.value=/^box-/]",
           message: "A browser ignores this in an inline style. Use the pointerEvents prop.",
         },
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(Switch|ActivityIndicator|ScrollView|Image|VideoView|WebView)$/] > JSXAttribute[name.name='aria-label']",
+          message: "A phone ignores aria-label on this view. Use accessibilityLabel.",
+        },
       ],
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error",
