@@ -1,6 +1,9 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
-// The system can start the app for this task alone, so it is defined before any screen.
 import "./src/services/push/backgroundTask";
 
-registerRootComponent(App);
+// The system can start the app for the background task alone. Until React renders this, a phone
+// loads no screen and none of the libraries that draw one.
+const Root = () => <App />;
+
+registerRootComponent(Root);

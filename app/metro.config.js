@@ -17,10 +17,12 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // Every release bundle passes here, whether Xcode, Gradle or `expo export` asked for it.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, options, ...rest) => {
-  if (!options.dev && options.platform !== "web" && !isHttps(readBuildSettings().serverUrl)) {
+  if (options.platform === "web") return getTransformOptions(entries, options, ...rest);
+  if (!options.dev && !isHttps(readBuildSettings().serverUrl)) {
     throw new Error("A release build needs API_URL to be an https address.");
   }
-  return getTransformOptions(entries, options, ...rest);
+  // Leaves imports to Babel, which can defer them: see babel.config.js.
+  return { transform: { experimentalImportSupport: false, inlineRequires: true } };
 };
 
 module.exports = withNativeWind(config, {
