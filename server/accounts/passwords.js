@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { availableParallelism } from "node:os";
+import { setTimeout as sleep } from "node:timers/promises";
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
 import { tooManyRequests } from "../http/errors.js";
@@ -9,9 +10,22 @@ const hashing = pLimit(availableParallelism() > 4 ? 2 : 1);
 // Anyone further back would be answered after the app had given up.
 const LONGEST_QUEUE = 400;
 const RETRY_AFTER_S = 10;
+const LONGEST_REST_MS = 250;
+
+let rest;
+
+/** The next hash waits for twice as long as the server had other work during this one. */
+const givingWay = async (work) => {
+  await rest;
+  const before = performance.eventLoopUtilization();
+  const result = await work();
+  const { active } = performance.eventLoopUtilization(before);
+  rest = sleep(Math.min(2 * active, LONGEST_REST_MS));
+  return result;
+};
 
 const inTurn = async (work) => {
-  if (hashing.pendingCount < LONGEST_QUEUE) return hashing(work);
+  if (hashing.pendingCount < LONGEST_QUEUE) return hashing(givingWay, work);
   throw tooManyRequests(RETRY_AFTER_S, "Many people are signing in. Try again in a moment.");
 };
 
