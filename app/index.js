@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
-import "./src/services/push/backgroundTask";
+import "./src/services/alerts/backgroundTask";
 
 // The system can start the app for the background task alone. Until React renders this, a phone
 // loads no screen and none of the libraries that draw one.

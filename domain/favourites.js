@@ -1,5 +1,5 @@
 import { formatPrice } from "./formats/money.js";
-import { visiblePrice } from "./catalogue/plots.js";
+import { visiblePrice } from "./plots/plots.js";
 import { dotted } from "./formats/words.js";
 
 export const MOST_FAVOURITES = 2000;

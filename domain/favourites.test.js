@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { describeChange, savedValuesOf } from "./favourites.js";
-import { PLOT_STATUSES } from "./catalogue/plotStatus.js";
+import { PLOT_STATUSES } from "./plots/plotStatus.js";
 
 const badge = ([savedStatus, savedPriceGbp], [status, priceGbp]) =>
   describeChange({ savedStatus, savedPriceGbp }, { status, priceGbp });

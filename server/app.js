@@ -21,15 +21,15 @@ import { createMailer } from "./mail/index.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
-import serviceRoutes from "./service/index.js";
-import { OPEN_API } from "./service/openApi.js";
+import aboutRoutes from "./about/index.js";
+import { OPEN_API } from "./about/openApi.js";
 import tours from "./tours/index.js";
 import viewings from "./viewings/index.js";
 import appLinks from "./web/appLinks.js";
 import webBuild, { tidyRefusedLinks } from "./web/index.js";
 
 const API_FEATURES = [
-  serviceRoutes,
+  aboutRoutes,
   editorRoutes,
   accounts,
   favourites,

@@ -1,6 +1,6 @@
 import { formatPrice } from "../formats/money.js";
-import { bedroomsInFull, bedroomsRange } from "../catalogue/bedrooms.js";
-import { plotPriceLabel } from "../catalogue/plots.js";
+import { bedroomsInFull, bedroomsRange } from "../homes/bedrooms.js";
+import { plotPriceLabel } from "../plots/plots.js";
 import { formatDay, ukDay } from "../formats/ukTime.js";
 import { dotted } from "../formats/words.js";
 

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { availabilityLabel, fromPriceLabel, settleStatus, summarisePlots } from "./developments.js";
 import { isOfferActive } from "./offers.js";
 import { heroSlides } from "../pictures.js";
-import { PLOT_STATUSES } from "./plotStatus.js";
+import { PLOT_STATUSES } from "../plots/plotStatus.js";
 
 fc.configureGlobal({ seed: 1 });
 const anyPlots = fc.array(

@@ -1,9 +1,9 @@
 import { formatPrice } from "../formats/money.js";
 import { countOf } from "../formats/words.js";
-import { houseTypeKey } from "./houseTypes.js";
-import { barePlotNumber } from "./plots.js";
+import { houseTypeKey } from "../homes/houseTypes.js";
+import { barePlotNumber } from "../plots/plots.js";
 import { isInUk } from "./position.js";
-import { LOWEST_PRICE_GBP } from "./prices.js";
+import { LOWEST_PRICE_GBP } from "../plots/prices.js";
 
 /**
  * What a development holds that no save would accept, since it was stored before the rule was

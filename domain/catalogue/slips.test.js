@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isInUk, isSwapped } from "./position.js";
-import { doubtsAboutPrice, usualPrice } from "./prices.js";
+import { doubtsAboutPrice, usualPrice } from "../plots/prices.js";
 import { slipsIn } from "./slips.js";
 
 const at = ([lat, lng]) => ({ lat, lng });

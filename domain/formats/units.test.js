@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { largestRoom, speakRoom } from "../catalogue/rooms.js";
+import { largestRoom, speakRoom } from "../homes/rooms.js";
 import { formatFeet, formatSquareFeet, toFeetAndInches } from "./units.js";
 
 test("metres become feet and whole inches, and twelve inches carry", () => {

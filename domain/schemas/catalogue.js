@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../catalogue/listingFacts.js";
 import { formatNumber } from "../formats/money.js";
-import { barePlotNumber } from "../catalogue/plots.js";
-import { PLOT_STATUSES } from "../catalogue/plotStatus.js";
+import { barePlotNumber } from "../plots/plots.js";
+import { PLOT_STATUSES } from "../plots/plotStatus.js";
 import { isInUk, isSwapped } from "../catalogue/position.js";
-import { LOWEST_PRICE_GBP } from "../catalogue/prices.js";
+import { LOWEST_PRICE_GBP } from "../plots/prices.js";
 import { toUkE164 } from "../formats/ukPhone.js";
 import { emailForm, id, optionalText, text } from "./text.js";
 

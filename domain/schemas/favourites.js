@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MOST_FAVOURITES } from "../favourites.js";
 import { formatNumber } from "../formats/money.js";
-import { PLOT_STATUSES } from "../catalogue/plotStatus.js";
+import { PLOT_STATUSES } from "../plots/plotStatus.js";
 import { id } from "./text.js";
 
 const PRICE = "The saved price must be a whole number of pounds.";

@@ -1,7 +1,7 @@
 import { newsThatHolds } from "../../domain/alerts/savedPlots.js";
 import { savedPlotsText } from "../../domain/alerts/wording.js";
 import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
-import { comparePlotNumbers } from "../../domain/catalogue/plots.js";
+import { comparePlotNumbers } from "../../domain/plots/plots.js";
 import { inBatches } from "../db/queries.js";
 
 const selectNews = (db, devices) =>

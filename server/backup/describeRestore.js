@@ -1,4 +1,4 @@
-import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
+import { PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
 import { formatPrice } from "../../domain/formats/money.js";
 import { formatMoment } from "../../domain/formats/ukTime.js";
 import { countOf } from "../../domain/formats/words.js";

@@ -1,7 +1,7 @@
 // The catalogue's answers, for the OpenAPI document. Tests hold the real answers to them.
 import { z } from "zod";
 import { DEVELOPMENT_STATUSES } from "../../domain/catalogue/developments.js";
-import { PLOT_STATUSES } from "../../domain/catalogue/plotStatus.js";
+import { PLOT_STATUSES } from "../../domain/plots/plotStatus.js";
 import { MEDIA_KINDS } from "../../domain/schemas/catalogue.js";
 
 const [id, time, string, number] = [z.guid(), z.iso.datetime(), z.string(), z.number()];

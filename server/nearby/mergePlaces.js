@@ -1,6 +1,6 @@
 import { distanceBetween } from "../../domain/formats/distance.js";
 import { placesAround, STATION_KINDS } from "../../domain/nearby.js";
-import { wordKey } from "../tables/readTable.js";
+import { wordKey } from "../spreadsheets/readTable.js";
 
 /** A stop's two sides can be staggered along the road; two shops of one chain can be close. */
 const SAME_PLACE_WITHIN_M = { school: 150, transport: 300, shop: 50 };

@@ -1,5 +1,5 @@
-import { wordKey } from "../tables/readTable.js";
-import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+import { wordKey } from "../spreadsheets/readTable.js";
+import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 
 /** The titles that sales teams give each column, as `titleKey` spells them. */
 const COLUMNS = {

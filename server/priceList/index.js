@@ -4,7 +4,7 @@ import { MAX_PRICE_LIST_BYTES } from "../../domain/uploads.js";
 import { recordRoute } from "../catalogue/editor/checks.js";
 import { conflict, invalid, tooLarge, unsupportedType } from "../http/errors.js";
 import { acceptUploads, overLimit, readUpload } from "../http/upload.js";
-import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 import { applyPriceList, previewPriceList } from "./applyPriceList.js";
 import { readPriceList } from "./readPriceList.js";
 

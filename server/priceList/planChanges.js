@@ -1,9 +1,9 @@
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { plotNumberKey } from "../../domain/catalogue/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
+import { plotNumberKey } from "../../domain/plots/plots.js";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
 import { plotSchema } from "../../domain/schemas/catalogue.js";
-import { wordKey } from "../tables/readTable.js";
+import { wordKey } from "../spreadsheets/readTable.js";
 import { findWarnings } from "./warnings.js";
 
 const listedPlotSchema = plotSchema.pick({

@@ -1,10 +1,10 @@
 import { formatNumber, formatPrice, parsePrice } from "../../domain/formats/money.js";
-import { barePlotNumber } from "../../domain/catalogue/plots.js";
-import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
-import { LOWEST_PRICE_GBP } from "../../domain/catalogue/prices.js";
+import { barePlotNumber } from "../../domain/plots/plots.js";
+import { PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
+import { LOWEST_PRICE_GBP } from "../../domain/plots/prices.js";
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from "../../domain/uploads.js";
-import { readTable, wordKey } from "../tables/readTable.js";
-import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+import { readTable, wordKey } from "../spreadsheets/readTable.js";
+import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 import { readHeading } from "./columns.js";
 
 const STATUS_WORDS = new Map([

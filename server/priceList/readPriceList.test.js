@@ -4,8 +4,8 @@ import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import writeExcelFile from "write-excel-file/node";
 import { formatPrice } from "../../domain/formats/money.js";
-import { PLOT_STATUS_LABELS, PLOT_STATUSES } from "../../domain/catalogue/plotStatus.js";
-import { UnreadableFileError } from "../tables/UnreadableFileError.js";
+import { PLOT_STATUS_LABELS, PLOT_STATUSES } from "../../domain/plots/plotStatus.js";
+import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 import { readPriceList } from "./readPriceList.js";
 
 const SEEDED = { seed: 7, numRuns: 60 };

@@ -1,5 +1,5 @@
-import { PLOT_STATUS_LABELS } from "../../domain/catalogue/plotStatus.js";
-import { doubtsAboutPrice, usualPrice } from "../../domain/catalogue/prices.js";
+import { PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
+import { doubtsAboutPrice, usualPrice } from "../../domain/plots/prices.js";
 import { formatPrice } from "../../domain/formats/money.js";
 
 function* warningsForListedPlot(row, plot, after) {

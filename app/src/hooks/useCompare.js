@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import { MOST_COMPARED, selectComparedIds } from "../redux/slices/compareSlice";
 import { addToCompare, removeFromCompare } from "../services/comparison";
 import { sayNotStored } from "../services/storage/sayNotStored";
-import { announce } from "../utils/announce";
+import { announce } from "../services/screenReader/announce";
 
 const add = (plotId) => addToCompare(plotId).then(() => announce("Added to compare"), sayNotStored);
 

@@ -1,6 +1,6 @@
-import { reportError } from "../services/crashReports";
+import { reportError } from "../services/crashes/crashReports";
 import { shareLink } from "../services/shareLink";
-import { showToast } from "../utils/toast";
+import { showToast } from "../services/toast";
 
 /** A press handler that shares one of the app's links. */
 const useShare = (link) => () =>

@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
-import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/catalogue/plotFilters";
+import { filterChoices, NO_FILTERS, toggleChoice } from "@new-homes/domain/plots/plotFilters";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
@@ -15,7 +15,7 @@ import Text from "../components/ui/Text";
 import Touchable from "../components/ui/Touchable";
 import { PAGE_WIDTH } from "../constants/theme";
 import usePriceFields from "../hooks/search/usePriceFields";
-import useAnnounceChange from "../hooks/useAnnounceChange";
+import useAnnounceChange from "../hooks/screenReader/useAnnounceChange";
 
 const SNAP_POINTS = ["65%", "90%"];
 /** A tap shows its count at once. The rows behind follow in a pause, to be ready on closing. */

@@ -3,12 +3,12 @@ import { createStackNavigator } from "@react-navigation/stack";
 import AlertListener from "../components/alerts/AlertListener";
 import { colours } from "../constants/theme";
 import useSession from "../hooks/account/useSession";
-import CompareScreen from "../screens/CompareScreen";
-import DevelopmentScreen from "../screens/DevelopmentScreen";
-import FloorPlanScreen from "../screens/FloorPlanScreen";
+import CompareScreen from "../screens/plots/CompareScreen";
+import DevelopmentScreen from "../screens/finding/DevelopmentScreen";
+import FloorPlanScreen from "../screens/plots/FloorPlanScreen";
 import NotFoundScreen from "../screens/NotFoundScreen";
-import PlotScreen from "../screens/PlotScreen";
-import TourScreen from "../screens/TourScreen";
+import PlotScreen from "../screens/plots/PlotScreen";
+import TourScreen from "../screens/finding/TourScreen";
 import {
   ForgotPasswordScreen,
   PrivacyScreen,

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { moveFocusTo } from "../utils/keyboardFocus";
+import { moveFocusTo } from "../services/screenReader/keyboardFocus";
 
 const scrollerAround = (element) => {
   if (!element) return null;

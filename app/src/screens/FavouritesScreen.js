@@ -9,7 +9,7 @@ import LoadFailed from "../components/states/LoadFailed";
 import Skeleton, { Bone } from "../components/states/Skeleton";
 import Text from "../components/ui/Text";
 import useSavedPlots from "../hooks/favourites/useSavedPlots";
-import useAnnounceChange from "../hooks/useAnnounceChange";
+import useAnnounceChange from "../hooks/screenReader/useAnnounceChange";
 import useSession from "../hooks/account/useSession";
 
 const Loading = () => (

@@ -1,4 +1,4 @@
-import { announceOnIos } from "../utils/announceOnIos";
+import { announceOnIos } from "./screenReader/announceOnIos";
 import { getConnection, subscribeToConnection } from "./api/connection";
 
 /** Every mounted screen has its own offline banner, so the news is spoken once, from here. */

@@ -1,4 +1,4 @@
-import { startCrashlytics } from "./crashlytics";
-import { reportError } from "./crashReports";
+import { startCrashlytics } from "./crashes/crashlytics";
+import { reportError } from "./crashes/crashReports";
 
 startCrashlytics().catch((error) => reportError(error, "starting Crashlytics"));

@@ -1,5 +1,5 @@
 import { SERVER_URL } from "../constants/api";
-import { showToast } from "../utils/toast";
+import { showToast } from "./toast";
 
 export const shareLink = async ({ title, path }) => {
   const url = `${SERVER_URL}${path}`;

@@ -15,7 +15,7 @@ import { cleanUpAfterOwners } from "./session/cleanUp";
 import keepAccountCurrent from "./session/keepAccountCurrent";
 import { startSession } from "./session/session";
 import followOtherTabs from "./storage/followOtherTabs";
-import { restorePictures } from "./storage/keptPictures";
+import { restorePictures } from "./pictures/keptPictures";
 import { keepQueriesStored, restoreQueries } from "./storage/storedQueries";
 import { VIEWING, viewingSender } from "./viewings/requests";
 

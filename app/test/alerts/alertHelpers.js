@@ -25,7 +25,7 @@ export const untilListening = async (app) => {
 };
 
 /** Resolves after a whole collection, so whatever was going to be shown has been. */
-export const collectNow = (app) => app.require("services/push/collectAlerts").default();
+export const collectNow = (app) => app.require("services/alerts/collectAlerts").default();
 
 /** The whole app, signed in on such a phone, registered and listening. */
 export const launchOptedIn = async (server, { path = "/", ...choices } = {}) => {

@@ -1,6 +1,6 @@
 // Run once for each release, from app/. What it writes is committed, and never changed afterwards.
 //   npx jest --selectProjects ios --testMatch '**/makeFixture.js'
-import { NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { NO_FILTERS } from "@new-homes/domain/plots/plotFilters";
 import { ukDay } from "@new-homes/domain/formats/ukTime";
 import { screen, waitFor } from "@testing-library/react-native";
 import { fillCatalogue } from "../../../e2e/support/screens";

@@ -1,4 +1,4 @@
-import { comparePlotNumbers } from "../../../domain/catalogue/plots.js";
+import { comparePlotNumbers } from "../../../domain/plots/plots.js";
 import { byKey } from "./stock.js";
 
 /** What a restore takes back: the `plots` that differ, and how many `accounts` and `requests` go. */

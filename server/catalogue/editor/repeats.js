@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { PLOT_STATUS_LABELS } from "../../../domain/catalogue/plotStatus.js";
+import { PLOT_STATUS_LABELS } from "../../../domain/plots/plotStatus.js";
 import { id } from "../../../domain/schemas/text.js";
 import { findById } from "../../db/queries.js";
 import { readPlotHistory } from "./queries.js";

@@ -1,8 +1,8 @@
 import { LRUCache } from "lru-cache";
 import { LISTING_FACT_FIELDS } from "../../../domain/catalogue/listingFacts.js";
 import { isVideoUrl } from "../../../domain/pictures.js";
-import { plotNumberSortKey, visiblePrice } from "../../../domain/catalogue/plots.js";
-import { lastReduction } from "../../../domain/catalogue/reductions.js";
+import { plotNumberSortKey, visiblePrice } from "../../../domain/plots/plots.js";
+import { lastReduction } from "../../../domain/plots/reductions.js";
 import { toDevelopment, toOffer } from "../rows.js";
 
 // The database hands over a new copy of every word, and neighbouring plots mostly say the same.

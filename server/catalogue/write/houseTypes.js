@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { houseTypeKey } from "../../../domain/catalogue/houseTypes.js";
+import { houseTypeKey } from "../../../domain/homes/houseTypes.js";
 import { countOf } from "../../../domain/formats/words.js";
 import { deleteById, insertAll } from "../../db/queries.js";
 import { conflict, fieldConflict } from "../../http/errors.js";

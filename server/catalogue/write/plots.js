@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { plotNumberKey } from "../../../domain/catalogue/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/catalogue/plotStatus.js";
-import { rememberPrice } from "../../../domain/catalogue/reductions.js";
+import { plotNumberKey } from "../../../domain/plots/plots.js";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/plots/plotStatus.js";
+import { rememberPrice } from "../../../domain/plots/reductions.js";
 import { deleteById, inBatches, insertAll, isUniqueViolation } from "../../db/queries.js";
 import { fieldConflict, invalid, notFound } from "../../http/errors.js";
 import { removePlotFromOffers } from "./offers.js";

@@ -1,5 +1,5 @@
 import { PLACE_KIND_LABELS } from "../../../domain/nearby.js";
-import { wordKey } from "../../tables/readTable.js";
+import { wordKey } from "../../spreadsheets/readTable.js";
 
 /*
  * A format is known by the columns that it `needs`. `read(cell)` turns a row into a place, or into

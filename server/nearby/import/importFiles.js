@@ -6,7 +6,7 @@ import { formatNumber } from "../../../domain/formats/money.js";
 import { formatMegabytes } from "../../../domain/uploads.js";
 import { countOf } from "../../../domain/formats/words.js";
 import { OperatorError } from "../../OperatorError.js";
-import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
+import { UnreadableFileError } from "../../spreadsheets/UnreadableFileError.js";
 import { replaceLists } from "../placeStore.js";
 import { PlaceSpool } from "./PlaceSpool.js";
 import { describeSkipped, MAX_PLACES_BYTES, readPlaces } from "./readPlaces.js";

@@ -1,6 +1,6 @@
 import { formatNumber } from "../../../domain/formats/money.js";
-import { readTable, wordKey } from "../../tables/readTable.js";
-import { UnreadableFileError } from "../../tables/UnreadableFileError.js";
+import { readTable, wordKey } from "../../spreadsheets/readTable.js";
+import { UnreadableFileError } from "../../spreadsheets/UnreadableFileError.js";
 import { FORMATS } from "./formats.js";
 import { readPosition } from "./position.js";
 

@@ -4,7 +4,7 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { softShadow } from "../../constants/theme";
 import useConnection from "../../hooks/useConnection";
-import { announce } from "../../utils/announce";
+import { announce } from "../../services/screenReader/announce";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";

@@ -121,7 +121,7 @@ test("a banner goes with the buyer whom it was for", async () => {
 
 test("a notification fired through the local PushService opens its development", async () => {
   const local = createLocalPushService();
-  jest.doMock("../../services/push/pushService", () => ({
+  jest.doMock("../../services/alerts/pushService", () => ({
     __esModule: true,
     default: local.service,
   }));
@@ -133,6 +133,6 @@ test("a notification fired through the local PushService opens its development",
     await userEvent.press((await banner()).getByText(OFFER));
     await untilAt(app, { name: "Development", developmentId: id });
   } finally {
-    jest.dontMock("../../services/push/pushService");
+    jest.dontMock("../../services/alerts/pushService");
   }
 });

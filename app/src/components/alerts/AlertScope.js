@@ -7,7 +7,7 @@ import {
 import { useState } from "react";
 import { View } from "react-native";
 import useDevelopments from "../../hooks/catalogue/useDevelopments";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import Chip from "../ui/Chip";
 import Text from "../ui/Text";
 import UnlistedNotice from "./UnlistedNotice";

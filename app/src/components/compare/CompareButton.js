@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import useCompare from "../../hooks/useCompare";
 import { MOST_COMPARED } from "../../redux/slices/compareSlice";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import RoundButton from "../ui/RoundButton";
 
 /** `isInList` names the plot too, to tell one row's button from the next. */

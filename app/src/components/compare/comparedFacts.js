@@ -1,12 +1,12 @@
-import { bedroomsFigure } from "@new-homes/domain/catalogue/bedrooms";
-import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { bedroomsFigure } from "@new-homes/domain/homes/bedrooms";
+import { plotPriceLabel } from "@new-homes/domain/plots/plots";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import {
   formatRoomFeet,
   formatRoomMetres,
   largestRoom,
   speakRoom,
-} from "@new-homes/domain/catalogue/rooms";
+} from "@new-homes/domain/homes/rooms";
 import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/formats/units";
 import { statusTones } from "../../constants/theme";
 

@@ -1,4 +1,4 @@
-import { alignFloors, relativeSides } from "@new-homes/domain/catalogue/floorPlans";
+import { alignFloors, relativeSides } from "@new-homes/domain/homes/floorPlans";
 import { useState } from "react";
 
 /** The floors to choose among, and `cellProps(index)` for each column's plan of the chosen one. */

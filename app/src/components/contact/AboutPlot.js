@@ -1,4 +1,4 @@
-import { plotTitle } from "@new-homes/domain/catalogue/plots";
+import { plotTitle } from "@new-homes/domain/plots/plots";
 import { dotted } from "@new-homes/domain/formats/words";
 import Notice from "../states/Notice";
 import Pill from "../ui/Pill";

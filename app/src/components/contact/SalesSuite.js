@@ -1,7 +1,7 @@
 import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { openURL } from "expo-linking";
 import { View } from "react-native";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";

@@ -1,7 +1,7 @@
 import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { formatDay } from "@new-homes/domain/formats/ukTime";
 import { useEffect } from "react";
-import { announce } from "../../utils/announce";
+import { announce } from "../../services/screenReader/announce";
 import EmptyState from "../states/EmptyState";
 
 const WAITING = {

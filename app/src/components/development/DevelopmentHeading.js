@@ -4,7 +4,7 @@ import {
   isNewRelease,
 } from "@new-homes/domain/catalogue/developments";
 import { View } from "react-native";
-import useAnnounceChange from "../../hooks/useAnnounceChange";
+import useAnnounceChange from "../../hooks/screenReader/useAnnounceChange";
 import useNow from "../../hooks/useNow";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { moveFocusTo } from "../../utils/keyboardFocus";
+import { moveFocusTo } from "../../services/screenReader/keyboardFocus";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 

@@ -1,11 +1,11 @@
 import { countOf } from "@new-homes/domain/formats/words";
 import { heroSlides } from "@new-homes/domain/pictures";
-import { sortForSearch } from "@new-homes/domain/catalogue/plotOrder";
+import { sortForSearch } from "@new-homes/domain/plots/plotOrder";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { PAGE_WIDTH } from "../../constants/theme";
-import useDevelopmentPlots from "../../hooks/catalogue/useDevelopmentPlots";
+import useDevelopmentPlots from "../../hooks/plots/useDevelopmentPlots";
 import AlertPrompt from "../alerts/AlertPrompt";
 import CompareBar from "../compare/CompareBar";
 import BottomBar from "../page/BottomBar";

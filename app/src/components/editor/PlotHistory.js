@@ -1,10 +1,10 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
 import { usePlotHistory } from "../../hooks/editor/useEditorData";
 import useNow from "../../hooks/useNow";
-import { editorPriceLabel } from "../../utils/editor/labels";
+import { editorPriceLabel } from "../../services/editor/labels";
 import ValueRow from "../lists/ValueRow";
 import Pending from "./Pending";
 

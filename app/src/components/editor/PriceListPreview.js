@@ -1,7 +1,7 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { countOf, dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
-import { editorPriceLabel } from "../../utils/editor/labels";
+import { editorPriceLabel } from "../../services/editor/labels";
 import List from "../lists/List";
 import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";

@@ -1,5 +1,5 @@
-import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
-import { plotPriceLabel, plotTitle } from "@new-homes/domain/catalogue/plots";
+import { bedroomsTag } from "@new-homes/domain/homes/bedrooms";
+import { plotPriceLabel, plotTitle } from "@new-homes/domain/plots/plots";
 import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";

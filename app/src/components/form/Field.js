@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { View } from "react-native";
-import { announceOnIos } from "../../utils/announceOnIos";
+import { announceOnIos } from "../../services/screenReader/announceOnIos";
 import Text from "../ui/Text";
 
 /** The classes of an input's outlined box. */

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { createContext, use, useRef } from "react";
 import { View } from "react-native";
 import useHasAppeared from "../../hooks/useHasAppeared";
-import { rowFocusProps } from "../../utils/keyboardFocus";
+import { rowFocusProps } from "../../services/screenReader/keyboardFocus";
 import { TapArea, useTapArea } from "../ui/tapGuard";
 
 const RowCount = createContext(null);

@@ -1,4 +1,4 @@
-import { bedroomsFigure } from "@new-homes/domain/catalogue/bedrooms";
+import { bedroomsFigure } from "@new-homes/domain/homes/bedrooms";
 import { TENURE_LABELS } from "@new-homes/domain/catalogue/listingFacts";
 import { formatSquareFeet, formatSquareMetres } from "@new-homes/domain/formats/units";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { formatRoomFeet, formatRoomMetres, speakRoom } from "@new-homes/domain/catalogue/rooms";
+import { formatRoomFeet, formatRoomMetres, speakRoom } from "@new-homes/domain/homes/rooms";
 import { useState } from "react";
 import { View } from "react-native";
 import { softShadow } from "../../constants/theme";

@@ -2,7 +2,7 @@ import { describeFacts, factsForPlot } from "@new-homes/domain/catalogue/listing
 import { offerAppliesTo } from "@new-homes/domain/catalogue/offers";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { hasHotspot } from "../../utils/hotspots";
+import { hasHotspot } from "@new-homes/domain/plots/hotspots";
 import AlertPrompt from "../alerts/AlertPrompt";
 import ListingFacts from "../development/ListingFacts";
 import OfferBanner from "../development/OfferBanner";

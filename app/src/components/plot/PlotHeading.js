@@ -1,8 +1,8 @@
 import { formatPrice } from "@new-homes/domain/formats/money";
-import { plotPriceLabel, plotTitle, speakPlotChange } from "@new-homes/domain/catalogue/plots";
+import { plotPriceLabel, plotTitle, speakPlotChange } from "@new-homes/domain/plots/plots";
 import { formatDay, ukDay } from "@new-homes/domain/formats/ukTime";
 import { View } from "react-native";
-import useAnnounceChange from "../../hooks/useAnnounceChange";
+import useAnnounceChange from "../../hooks/screenReader/useAnnounceChange";
 import useConnection from "../../hooks/useConnection";
 import useNow from "../../hooks/useNow";
 import Text from "../ui/Text";

@@ -1,5 +1,5 @@
-import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
-import { plotTitle } from "@new-homes/domain/catalogue/plots";
+import { bedroomsTag } from "@new-homes/domain/homes/bedrooms";
+import { plotTitle } from "@new-homes/domain/plots/plots";
 import { formatSquareFeet } from "@new-homes/domain/formats/units";
 import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";

@@ -1,4 +1,4 @@
-import { plotPriceLabel } from "@new-homes/domain/catalogue/plots";
+import { plotPriceLabel } from "@new-homes/domain/plots/plots";
 import { View } from "react-native";
 import Text from "../ui/Text";
 import StatusPill from "./StatusPill";

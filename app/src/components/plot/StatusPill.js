@@ -1,4 +1,4 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { statusTones } from "../../constants/theme";
 import Pill from "../ui/Pill";
 

@@ -1,4 +1,4 @@
-import { CHOICE_LABELS, isChosen } from "@new-homes/domain/catalogue/plotFilters";
+import { CHOICE_LABELS, isChosen } from "@new-homes/domain/plots/plotFilters";
 import { memo } from "react";
 import { View } from "react-native";
 import Chip from "../ui/Chip";

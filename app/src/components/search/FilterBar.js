@@ -1,4 +1,4 @@
-import { activeFilters, NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { activeFilters, NO_FILTERS } from "@new-homes/domain/plots/plotFilters";
 import { ScrollView, View } from "react-native";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";

@@ -1,4 +1,4 @@
-import { NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { NO_FILTERS } from "@new-homes/domain/plots/plotFilters";
 import { useScrollToTop } from "@react-navigation/native";
 import { useCallback, useLayoutEffect, useRef } from "react";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";

@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { colours, softShadow } from "../../constants/theme";
-import useScreenReader from "../../hooks/useScreenReader";
+import useScreenReader from "../../hooks/screenReader/useScreenReader";
 
 const SURFACE = {
   backgroundColor: colours.paper,

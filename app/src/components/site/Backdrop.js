@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { mediaUrl } from "../../utils/mediaUrl";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
 
 // A browser's blur fades out at the edges, so they lie off the screen.
 const ENLARGED = { transform: [{ scale: 1.2 }] };

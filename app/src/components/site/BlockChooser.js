@@ -1,4 +1,4 @@
-import { PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { ScrollView, View } from "react-native";
 import { softShadow } from "../../constants/theme";
 import Chip from "../ui/Chip";

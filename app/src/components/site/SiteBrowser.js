@@ -1,11 +1,11 @@
-import { speakPlotChange } from "@new-homes/domain/catalogue/plots";
+import { speakPlotChange } from "@new-homes/domain/plots/plots";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import useAnnounceChange from "../../hooks/useAnnounceChange";
+import useAnnounceChange from "../../hooks/screenReader/useAnnounceChange";
 import useOnReconnect from "../../hooks/useOnReconnect";
-import useScreenReader from "../../hooks/useScreenReader";
-import { hasHotspot } from "../../utils/hotspots";
+import useScreenReader from "../../hooks/screenReader/useScreenReader";
+import { hasHotspot } from "@new-homes/domain/plots/hotspots";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
 import PlanNote from "./PlanNote";

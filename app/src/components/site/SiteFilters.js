@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { softShadow } from "../../constants/theme";
-import { moveFocusTo } from "../../utils/keyboardFocus";
+import { moveFocusTo } from "../../services/screenReader/keyboardFocus";
 import Chip from "../ui/Chip";
 import { filterMenus } from "./filterMenus";
 

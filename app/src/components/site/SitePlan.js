@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { hasHotspot, hotspotPoint } from "../../utils/hotspots";
+import { hasHotspot, hotspotPoint } from "@new-homes/domain/plots/hotspots";
 import ZoomablePicture from "../zoom/ZoomablePicture";
 import Backdrop from "./Backdrop";
 import BlockChooser from "./BlockChooser";

@@ -1,5 +1,5 @@
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
-import useDevelopmentPlots from "../../hooks/catalogue/useDevelopmentPlots";
+import useDevelopmentPlots from "../../hooks/plots/useDevelopmentPlots";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import EmptyState from "../states/EmptyState";
 import LoadFailed from "../states/LoadFailed";

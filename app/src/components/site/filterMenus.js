@@ -1,11 +1,7 @@
-import { bedroomsChoices } from "@new-homes/domain/catalogue/bedrooms";
+import { bedroomsChoices } from "@new-homes/domain/homes/bedrooms";
 import { formatShortPrice } from "@new-homes/domain/formats/money";
-import {
-  CHOICE_LABELS,
-  filterChoices,
-  toggleChoice,
-} from "@new-homes/domain/catalogue/plotFilters";
-import { priceCeilings } from "../../utils/priceCeilings";
+import { CHOICE_LABELS, filterChoices, toggleChoice } from "@new-homes/domain/plots/plotFilters";
+import { priceCeilings } from "./priceCeilings";
 
 const listOptions = (filters, list, values) =>
   values.map((value) => ({

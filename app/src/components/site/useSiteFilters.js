@@ -1,7 +1,7 @@
-import { activeFilters, matchingPlots, NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { activeFilters, matchingPlots, NO_FILTERS } from "@new-homes/domain/plots/plotFilters";
 import { countOf } from "@new-homes/domain/formats/words";
 import { useMemo, useState } from "react";
-import { announce } from "../../utils/announce";
+import { announce } from "../../services/screenReader/announce";
 
 export const describeMatches = (matches, plots, noun = "plot") =>
   `${matches.length} of ${countOf(plots.length, noun)} ${matches.length === 1 ? "matches" : "match"}`;

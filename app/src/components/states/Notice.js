@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { View } from "react-native";
 import { colours } from "../../constants/theme";
-import { announceOnIos } from "../../utils/announceOnIos";
+import { announceOnIos } from "../../services/screenReader/announceOnIos";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { SERVER_URL } from "../../constants/api";
-import { mediaUrl } from "../../utils/mediaUrl";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
 import Retryable from "../states/Retryable";
 import SlowToLoad from "./SlowToLoad";
 import TourPage from "./TourPage";

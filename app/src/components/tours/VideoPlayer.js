@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { colours } from "../../constants/theme";
-import { mediaUrl } from "../../utils/mediaUrl";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
 import Retryable from "../states/Retryable";
 import SlowToLoad from "./SlowToLoad";
 

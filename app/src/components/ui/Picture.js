@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import useOnReconnect from "../../hooks/useOnReconnect";
-import { mediaUrl } from "../../utils/mediaUrl";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
 import Icon from "./Icon";
 
 /** Apart from Picture so that only failed pictures watch the connection. */

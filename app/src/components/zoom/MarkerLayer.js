@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
-import { areaInView, holdsArea } from "../../utils/zoomGeometry";
+import { areaInView, holdsArea } from "./zoomGeometry";
 import { OWN_LAYER } from "./ownLayer";
 
 /** In points beyond the viewport: how far markers are drawn, and how near their end may come. */

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { mediaUrl } from "../../utils/mediaUrl";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
 
 /** The screen-sized copy shows at once, and stays if the large one cannot be fetched. */
 const PictureCopies = ({ url }) =>

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Platform, View } from "react-native";
-import { centreOf, viewShowing, zoomAbout } from "../../utils/zoomGeometry";
+import { centreOf, viewShowing, zoomAbout } from "./zoomGeometry";
 import RoundButton from "../ui/RoundButton";
 
 const STEP = 1.8;

@@ -2,7 +2,7 @@ import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from "react
 import { PixelRatio, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { positionOf, viewRevealing, viewShowing } from "../../utils/zoomGeometry";
+import { positionOf, viewRevealing, viewShowing } from "./zoomGeometry";
 import MarkerLayer from "./MarkerLayer";
 import { OWN_LAYER } from "./ownLayer";
 import PictureCopies from "./PictureCopies";

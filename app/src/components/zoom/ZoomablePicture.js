@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import { useMemo, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colours } from "../../constants/theme";
-import { mediaUrl } from "../../utils/mediaUrl";
-import { frameOf } from "../../utils/zoomGeometry";
+import { mediaUrl } from "../../services/pictures/mediaUrl";
+import { frameOf } from "./zoomGeometry";
 import Retryable from "../states/Retryable";
 import ZoomStage from "./ZoomStage";
 

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { zoomAbout } from "../../utils/zoomGeometry";
+import { zoomAbout } from "./zoomGeometry";
 
 const REST_AFTER_MS = 120;
 const ZOOM_PER_PIXEL = 0.002;

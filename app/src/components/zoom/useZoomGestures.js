@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, withDecay } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { clampView, panRange, pointAt, zoomAbout } from "../../utils/zoomGeometry";
+import { clampView, panRange, pointAt, zoomAbout } from "./zoomGeometry";
 
 const DOUBLE_TAP_ZOOM = 2.5;
 const DOUBLE_TAP_GAP_MS = 220;

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { reframe, viewShowing } from "../../utils/zoomGeometry";
+import { reframe, viewShowing } from "./zoomGeometry";
 
 const GLIDE = { duration: 260 };
 

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useConfirm } from "../../contexts/ConfirmProvider";
 import { deleteAccount, fetchDependence } from "../../services/session/deletion";
 import { signOut } from "../../services/session/session";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import useUnsentFavourites from "../favourites/useUnsentFavourites";
 import useSession from "./useSession";
 

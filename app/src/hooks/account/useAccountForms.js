@@ -11,7 +11,7 @@ import {
   resetPassword,
   signIn,
 } from "../../services/session/credentials";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import useServerForm from "../useServerForm";
 
 // Follows a person from one of these forms to the next. As a route parameter it would end up in

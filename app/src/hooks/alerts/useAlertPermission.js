@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { reportError } from "../../services/crashReports";
-import pushService from "../../services/push/pushService";
-import { openSettings, readPermission } from "../../services/push/tray";
+import { reportError } from "../../services/crashes/crashReports";
+import pushService from "../../services/alerts/pushService";
+import { openSettings, readPermission } from "../../services/alerts/tray";
 
 // A query, so that it is read again on each return to the app, such as from Settings.
 const permissionQuery = { queryKey: ["alertPermission"], queryFn: readPermission };

@@ -1,8 +1,8 @@
 import { ALERTS_OFF } from "@new-homes/domain/alerts/audience";
 import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
-import { preferencesQuery, savePreferences } from "../../services/push/preferences";
-import pushService from "../../services/push/pushService";
-import { showToast } from "../../utils/toast";
+import { preferencesQuery, savePreferences } from "../../services/alerts/preferences";
+import pushService from "../../services/alerts/pushService";
+import { showToast } from "../../services/toast";
 import useSession from "../account/useSession";
 import useAfterSignIn from "./useAfterSignIn";
 import useAlertPermission from "./useAlertPermission";

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from "react";
 import { openNotice } from "../../navigation/openNotice";
-import { reportError } from "../../services/crashReports";
-import pushService from "../../services/push/pushService";
-import * as tray from "../../services/push/tray";
+import { reportError } from "../../services/crashes/crashReports";
+import pushService from "../../services/alerts/pushService";
+import * as tray from "../../services/alerts/tray";
 import { onCleanUp } from "../../services/session/cleanUp";
 
 const SHOWN_FOR_MS = 10_000;

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { preferencesQuery } from "../../services/push/preferences";
+import { preferencesQuery } from "../../services/alerts/preferences";
 import useSession from "../account/useSession";
 import useCatalogue from "../catalogue/useCatalogue";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useConfirm } from "../../contexts/ConfirmProvider";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 
 /**
  * For a change with no form. `run(work, {question, done})` asks first if there is a `question`, and

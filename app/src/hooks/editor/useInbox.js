@@ -2,7 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { refreshEditorData } from "../../services/editor/editorCache";
 import { deleteRequest, inboxQuery, markRequest } from "../../services/editor/inbox";
-import { deleteQuestion } from "../../utils/editor/questions";
+import { deleteQuestion } from "../../services/editor/questions";
 import useAction from "./useAction";
 import { useWhileInFront } from "./useEditorQuery";
 import useNewRequestCount from "./useNewRequestCount";

@@ -4,7 +4,7 @@ import { useConfirm } from "../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../services/editor/conflicts";
 import { pickPriceList } from "../../services/editor/pickFile";
 import { applyPriceList, previewPriceList } from "../../services/editor/uploads";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 import useLeaveGuard from "./forms/useLeaveGuard";
 
 const questionFor = ({ changes, warnings }) => {

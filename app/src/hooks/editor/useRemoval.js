@@ -1,8 +1,8 @@
 import { useConfirm } from "../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../services/editor/conflicts";
-import { deleteAnywayQuestion, deleteQuestion } from "../../utils/editor/questions";
-import { changesBetween } from "../../utils/editor/versions";
-import { showToast } from "../../utils/toast";
+import { deleteAnywayQuestion, deleteQuestion } from "../../services/editor/questions";
+import { changesBetween } from "../../services/editor/fields/versions";
+import { showToast } from "../../services/toast";
 import useAction from "./useAction";
 
 /**

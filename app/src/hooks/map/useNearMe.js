@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { findMyPosition } from "../../services/location";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../../services/toast";
 
 const PROBLEMS = {
   denied: "Location access is turned off for this app.",

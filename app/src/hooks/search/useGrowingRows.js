@@ -1,4 +1,4 @@
-import { firstForSearch } from "@new-homes/domain/catalogue/plotOrder";
+import { firstForSearch } from "@new-homes/domain/plots/plotOrder";
 import { useMemo, useState } from "react";
 
 const FIRST_ROWS = 100;

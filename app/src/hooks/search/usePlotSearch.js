@@ -1,8 +1,8 @@
-import { matchingPlots } from "@new-homes/domain/catalogue/plotFilters";
+import { matchingPlots } from "@new-homes/domain/plots/plotFilters";
 import { useCallback, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { filtersChanged, selectSearchFilters } from "../../redux/slices/searchFiltersSlice";
-import useAllPlots from "../catalogue/useAllPlots";
+import useAllPlots from "../plots/useAllPlots";
 import useDevelopments from "../catalogue/useDevelopments";
 
 /** The stored filters and their `matches`, in no order. `countFor(filters)` tries out others. */

@@ -1,5 +1,5 @@
 import { formatPrice } from "@new-homes/domain/formats/money";
-import { readPriceRange } from "@new-homes/domain/catalogue/plotFilters";
+import { readPriceRange } from "@new-homes/domain/plots/plotFilters";
 import { useEffect, useRef, useState } from "react";
 
 /** "450," and a maximum of "4" are both steps towards a good price, so an error waits for a pause. */

@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { clearSentDraft, getDraft, setDraft } from "../../services/viewings/drafts";
 import { requestViewing } from "../../services/viewings/requests";
-import usePlot from "../catalogue/usePlot";
+import usePlot from "../plots/usePlot";
 import useServerForm from "../useServerForm";
 import useSharedDraft from "./useSharedDraft";
 import useUnsentRequests from "./useUnsentRequests";

@@ -1,4 +1,4 @@
-import { NO_FILTERS } from "@new-homes/domain/catalogue/plotFilters";
+import { NO_FILTERS } from "@new-homes/domain/plots/plotFilters";
 import { createSlice } from "@reduxjs/toolkit";
 
 const searchFiltersSlice = createSlice({

@@ -10,7 +10,7 @@ import MenuRow from "../../components/lists/MenuRow";
 import Pill from "../../components/ui/Pill";
 import SectionHeading from "../../components/lists/SectionHeading";
 import Text from "../../components/ui/Text";
-import { developmentPill } from "../../utils/editor/labels";
+import { developmentPill } from "../../services/editor/labels";
 
 const SCREENS = {
   plots: "Plots",

@@ -13,7 +13,7 @@ import Pill from "../../components/ui/Pill";
 import SectionHeading from "../../components/lists/SectionHeading";
 import { useEditorDevelopments } from "../../hooks/editor/useEditorData";
 import useNewRequestCount from "../../hooks/editor/useNewRequestCount";
-import { developmentPill } from "../../utils/editor/labels";
+import { developmentPill } from "../../services/editor/labels";
 
 const EditorHomeScreen = ({ navigation }) => {
   const query = useEditorDevelopments();

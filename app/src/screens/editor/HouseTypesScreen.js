@@ -1,4 +1,4 @@
-import { bedroomsTag } from "@new-homes/domain/catalogue/bedrooms";
+import { bedroomsTag } from "@new-homes/domain/homes/bedrooms";
 import { formatSquareMetres } from "@new-homes/domain/formats/units";
 import { countOf, dotted } from "@new-homes/domain/formats/words";
 import RecordListPage from "../../components/editor/RecordListPage";

@@ -8,7 +8,7 @@ import Button from "../../components/ui/Button";
 import EmptyState from "../../components/states/EmptyState";
 import List from "../../components/lists/List";
 import { useInbox } from "../../hooks/editor/useInbox";
-import { REQUEST_LABELS } from "../../utils/editor/labels";
+import { REQUEST_LABELS } from "../../services/editor/labels";
 
 const InboxScreen = () => {
   const [state, setState] = useState(null);

@@ -4,7 +4,7 @@ import Thumbnail from "../../components/editor/Thumbnail";
 import withDevelopment, { NEW } from "../../components/editor/withDevelopment";
 import RoundButton from "../../components/ui/RoundButton";
 import useMediaOrder from "../../hooks/editor/useMediaOrder";
-import { MEDIA_LABELS } from "../../utils/editor/labels";
+import { MEDIA_LABELS } from "../../services/editor/labels";
 
 const STEPS = { up: -1, down: 1 };
 

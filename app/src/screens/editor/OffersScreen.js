@@ -6,7 +6,7 @@ import RecordRow from "../../components/editor/RecordRow";
 import withDevelopment, { NEW } from "../../components/editor/withDevelopment";
 import Pill from "../../components/ui/Pill";
 import useNow from "../../hooks/useNow";
-import { isRunning, offerPill } from "../../utils/editor/labels";
+import { isRunning, offerPill } from "../../services/editor/labels";
 
 const lastEndingFirst = (a, b) => Date.parse(b.endsAt) - Date.parse(a.endsAt);
 

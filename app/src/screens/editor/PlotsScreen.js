@@ -1,4 +1,4 @@
-import { plotNumberKey, plotTitle } from "@new-homes/domain/catalogue/plots";
+import { plotNumberKey, plotTitle } from "@new-homes/domain/plots/plots";
 import { dotted } from "@new-homes/domain/formats/words";
 import { useState } from "react";
 import RecordListPage from "../../components/editor/RecordListPage";
@@ -6,8 +6,8 @@ import RecordRow from "../../components/editor/RecordRow";
 import withDevelopment, { NEW } from "../../components/editor/withDevelopment";
 import TextField from "../../components/form/TextField";
 import StatusPill from "../../components/plot/StatusPill";
-import { editorPriceLabel } from "../../utils/editor/labels";
-import { hasHotspot } from "../../utils/hotspots";
+import { editorPriceLabel } from "../../services/editor/labels";
+import { hasHotspot } from "@new-homes/domain/plots/hotspots";
 
 const SEARCH_FROM = 12;
 

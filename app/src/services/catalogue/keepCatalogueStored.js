@@ -1,6 +1,6 @@
 import afterAppearing from "../../utils/afterAppearing";
 import oneAtATime from "../../utils/oneAtATime";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 import { getCatalogue, subscribeToCatalogue, updateCatalogue } from "./cache";
 import createCatalogueStorage from "./catalogueStorage";
 import { isPacked } from "./packEntry";

@@ -1,4 +1,4 @@
-import { floorPlansOf } from "@new-homes/domain/catalogue/floorPlans";
+import { floorPlansOf } from "@new-homes/domain/homes/floorPlans";
 import queryClient from "../api/queryClient";
 import { getCatalogue, subscribeToCatalogue } from "./cache";
 import { detailQuery } from "./queries";

@@ -1,4 +1,4 @@
-import { plotNumberSortKey } from "@new-homes/domain/catalogue/plots";
+import { plotNumberSortKey } from "@new-homes/domain/plots/plots";
 
 // How the server's answers become the device's one copy of the catalogue. Answers can arrive in
 // any order, so versions decide what is kept. Whatever did not change keeps its identity.

@@ -1,9 +1,9 @@
 import { selectOutbox } from "../../redux/slices/outboxSlice";
 import store from "../../redux/store";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../toast";
 import client from "../api/client";
 import queryClient from "../api/queryClient";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 import { ownerId as deviceOwnerId } from "../session/session";
 import { saveQueries } from "../storage/storedQueries";
 import { listAfter, queuedFor } from "./changes";

@@ -1,4 +1,4 @@
-import { plotTitle } from "@new-homes/domain/catalogue/plots";
+import { plotTitle } from "@new-homes/domain/plots/plots";
 import { namesRemembered } from "../../redux/slices/favouritesSlice";
 import store, { wasLost } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
@@ -9,8 +9,8 @@ import { getCatalogue } from "../catalogue/cache";
 import { keepDevelopments } from "../catalogue/keepCatalogueStored";
 import { detailQuery } from "../catalogue/queries";
 import { needsDetail } from "../catalogue/selectors";
-import { reportError } from "../crashReports";
-import { keepPictures, retryPictures } from "../storage/keptPictures";
+import { reportError } from "../crashes/crashReports";
+import { keepPictures, retryPictures } from "../pictures/keptPictures";
 import { getSavedPlots, subscribeToSavedPlots } from "./currentFavourites";
 
 // Long, because a picture may be missing for good, or too large for the signal or the device.

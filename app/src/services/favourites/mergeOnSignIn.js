@@ -1,7 +1,7 @@
 import { guestFavouritesSet } from "../../redux/slices/favouritesSlice";
 import { selectUserId } from "../../redux/slices/sessionSlice";
 import store, { watchStore } from "../../redux/store";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 import { enqueue } from "../outbox/outbox";
 import { signedInId } from "../session/session";
 import { OUTBOX_KIND } from "./changes";

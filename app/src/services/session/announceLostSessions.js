@@ -1,4 +1,4 @@
-import { showToast } from "../../utils/toast";
+import { showToast } from "../toast";
 import { onSessionLost } from "./session";
 
 const WORDS = {

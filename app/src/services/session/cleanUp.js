@@ -2,10 +2,10 @@ import { selectOwnerId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
 import createSignal from "../../utils/createSignal";
 import queryClient from "../api/queryClient";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 import { FAVOURITES_KEY } from "../favourites/accountFavourites";
-import { PREFERENCES_KEY } from "../push/preferences";
-import { emptyTrayIfLeft } from "../push/registration";
+import { PREFERENCES_KEY } from "../alerts/preferences";
+import { emptyTrayIfLeft } from "../alerts/registration";
 import { clearDrafts } from "../viewings/drafts";
 import { ownerId } from "./session";
 

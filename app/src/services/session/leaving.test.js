@@ -158,7 +158,7 @@ describe("a second device", () => {
   test("learns of the deletion in the background, and empties its tray", async () => {
     const { server, buyer, app, untilWiped } = await setUp();
     const centre = Object.assign(notificationCentre(app.device), { permission: "granted" });
-    const collectAlerts = app.require("services/push/collectAlerts").default;
+    const collectAlerts = app.require("services/alerts/collectAlerts").default;
     await collectAlerts();
     await app.toBackground();
     await server.make.development();

@@ -3,7 +3,7 @@ import { version } from "../../../package.json";
 import { launchApp, launchServices, startServer } from "../../../test/launchApp";
 import { listReleases, phoneFrom } from "../../../test/releases/devices";
 
-jest.mock("../crashReports");
+jest.mock("../crashes/crashReports");
 
 /** What the running app knows, in terms that outlive any one format. */
 const holdings = (app) => {
@@ -68,7 +68,9 @@ describe.each(listReleases())("what %s stored", (release) => {
     expect(await screen.findByText("£450,000")).toBeOnTheScreen();
     const [entry] = Object.values(app.require("services/catalogue/cache").getCatalogue().entries);
     const { imageUrl } = entry.detail.houseTypes[0].floorPlans[0];
-    expect(device.files.has(app.require("utils/mediaUrl").mediaUrl(imageUrl))).toBe(true);
+    expect(device.files.has(app.require("services/pictures/mediaUrl").mediaUrl(imageUrl))).toBe(
+      true,
+    );
   });
 });
 

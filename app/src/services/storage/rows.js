@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 
 const readRow = async (key) => {
   try {

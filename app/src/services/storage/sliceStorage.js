@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isPlainObject } from "@reduxjs/toolkit";
 import oneAtATime from "../../utils/oneAtATime";
 import { makeRoom } from "../catalogue/keepCatalogueStored";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 
 // Left to itself, redux-persist overwrites a row that it failed to read with the defaults, and
 // `flush()` resolves even when the write failed. This storage engine does neither.

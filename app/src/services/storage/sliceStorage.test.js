@@ -1,7 +1,7 @@
 import { latestLaunch } from "../../../test/createDevice";
 import createSliceStorage from "./sliceStorage";
 
-jest.mock("../crashReports");
+jest.mock("../crashes/crashReports");
 
 const { storage } = latestLaunch().device;
 const KEY = "state:example";

@@ -9,10 +9,10 @@ import {
   selectRefused,
 } from "../../redux/slices/viewingsSlice";
 import store, { confirmStored } from "../../redux/store";
-import { showToast } from "../../utils/toast";
+import { showToast } from "../toast";
 import client from "../api/client";
 import { getConnection } from "../api/connection";
-import { reportError } from "../crashReports";
+import { reportError } from "../crashes/crashReports";
 import { enqueue } from "../outbox/outbox";
 import { ownerId } from "../session/session";
 import { storageAdvice } from "../storage/storageAdvice";

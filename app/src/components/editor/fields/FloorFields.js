@@ -1,8 +1,8 @@
 import { use } from "react";
 import { get, useFieldArray, useFormState } from "react-hook-form";
 import { View } from "react-native";
-import { toInputs } from "../../../utils/editor/fieldKinds";
-import { floorFields, roomFields } from "../../../utils/editor/recordFields";
+import { toInputs } from "../../../services/editor/fields/fieldKinds";
+import { floorFields, roomFields } from "../../../services/editor/fields/recordFields";
 import { FieldError } from "../../form/Field";
 import Button from "../../ui/Button";
 import RoundButton from "../../ui/RoundButton";

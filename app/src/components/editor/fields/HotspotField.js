@@ -1,7 +1,7 @@
 import { use, useCallback, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { hasHotspot, hotspotPoint } from "../../../utils/hotspots";
+import { hasHotspot, hotspotPoint } from "@new-homes/domain/plots/hotspots";
 import Field from "../../form/Field";
 import Hotspots from "../../site/hotspots/Hotspots";
 import { hotspotOf, placesOf } from "../../site/hotspots/places";

@@ -1,5 +1,5 @@
-import { sortForSearch } from "@new-homes/domain/catalogue/plotOrder";
-import { hotspotPoint } from "../../../utils/hotspots";
+import { sortForSearch } from "@new-homes/domain/plots/plotOrder";
+import { hotspotPoint } from "@new-homes/domain/plots/hotspots";
 import { createGrid } from "./grid";
 
 const SAME_PLACE = 0.002;

@@ -5,7 +5,7 @@ import {
   createDevelopment,
   saveSalesSuite,
 } from "../../../services/editor/developments";
-import { developmentFields, salesSuiteFields } from "../../../utils/editor/recordFields";
+import { developmentFields, salesSuiteFields } from "../../../services/editor/fields/recordFields";
 import useRecordForm from "./useRecordForm";
 
 /** With no `development` it starts a draft, and then opens it. */

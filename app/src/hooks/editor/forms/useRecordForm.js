@@ -2,10 +2,10 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { z } from "zod";
 import { useConfirm } from "../../../contexts/ConfirmProvider";
 import { savedMeanwhile } from "../../../services/editor/conflicts";
-import { differences, toInputs, toValues } from "../../../utils/editor/fieldKinds";
-import { changesBetween, mergeVersions } from "../../../utils/editor/versions";
+import { differences, toInputs, toValues } from "../../../services/editor/fields/fieldKinds";
+import { changesBetween, mergeVersions } from "../../../services/editor/fields/versions";
 import randomId from "../../../utils/randomId";
-import { showToast } from "../../../utils/toast";
+import { showToast } from "../../../services/toast";
 import useServerForm from "../../useServerForm";
 import useLeaveGuard from "./useLeaveGuard";
 

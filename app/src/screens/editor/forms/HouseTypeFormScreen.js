@@ -6,7 +6,7 @@ import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import usePartForm from "../../../hooks/editor/forms/usePartForm";
-import { houseTypeFields } from "../../../utils/editor/recordFields";
+import { houseTypeFields } from "../../../services/editor/fields/recordFields";
 
 const HouseTypeFormScreen = ({ development, record }) => {
   const state = usePartForm({

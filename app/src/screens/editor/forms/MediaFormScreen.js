@@ -5,7 +5,7 @@ import FormPage from "../../../components/editor/form/FormPage";
 import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import usePartForm from "../../../hooks/editor/forms/usePartForm";
-import { mediaFields, tourAddressField } from "../../../utils/editor/recordFields";
+import { mediaFields, tourAddressField } from "../../../services/editor/fields/recordFields";
 
 /** What the picker offers for each kind. A tour page has an address instead. */
 const SOURCES = { image: "images", tour_panorama: "images", video: "videos" };

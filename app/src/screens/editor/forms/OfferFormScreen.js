@@ -6,7 +6,7 @@ import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import useNow from "../../../hooks/useNow";
-import { offerFields } from "../../../utils/editor/recordFields";
+import { offerFields } from "../../../services/editor/fields/recordFields";
 
 const OfferFormScreen = ({ development, record }) => {
   const state = usePartForm({

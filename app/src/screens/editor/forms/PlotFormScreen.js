@@ -1,4 +1,4 @@
-import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/catalogue/plotStatus";
+import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { plotSchema } from "@new-homes/domain/schemas/catalogue";
 import HotspotField from "../../../components/editor/fields/HotspotField";
 import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
@@ -9,8 +9,8 @@ import RecordField from "../../../components/editor/form/RecordField";
 import PlotHistory from "../../../components/editor/PlotHistory";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import usePartForm from "../../../hooks/editor/forms/usePartForm";
-import { plotQuestions } from "../../../utils/editor/questions";
-import { plotFields } from "../../../utils/editor/recordFields";
+import { plotQuestions } from "../../../services/editor/questions";
+import { plotFields } from "../../../services/editor/fields/recordFields";
 
 const PlotFormScreen = ({ development, record }) => {
   const { houseTypes } = development;

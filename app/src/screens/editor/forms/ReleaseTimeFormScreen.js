@@ -4,7 +4,7 @@ import RecordField from "../../../components/editor/form/RecordField";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import { useReleaseTimeForm } from "../../../hooks/editor/useRelease";
 import useNow from "../../../hooks/useNow";
-import { alertNotice } from "../../../utils/editor/questions";
+import { alertNotice } from "../../../services/editor/questions";
 
 const ReleaseTimeFormScreen = ({ development }) => (
   <FormPage

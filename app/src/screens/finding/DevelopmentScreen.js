@@ -1,0 +1,105 @@
+import { memo, useState } from "react";
+import { Keyboard, View } from "react-native";
+import AboveCompareBar from "../../components/compare/AboveCompareBar";
+import DevelopmentSkeleton from "../../components/development/DevelopmentSkeleton";
+import DevelopmentTabs, { knownTab } from "../../components/development/DevelopmentTabs";
+import OverviewTab from "../../components/development/OverviewTab";
+import Pane from "../../components/development/Pane";
+import NearbyTab from "../../components/nearby/NearbyTab";
+import NoLongerListed from "../../components/page/NoLongerListed";
+import Page from "../../components/page/Page";
+import ShareButton from "../../components/page/ShareButton";
+import TopBar from "../../components/page/TopBar";
+import SiteViewTab from "../../components/site/SiteViewTab";
+import ToursTab from "../../components/tours/ToursTab";
+import LoadFailed from "../../components/states/LoadFailed";
+import useDevelopment from "../../hooks/catalogue/useDevelopment";
+import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
+import useScreenTitle from "../../hooks/useScreenTitle";
+import { ContactTab } from "../../navigation/lazyScreens";
+
+/** Overview leads with the hero; these need the room, and get a compact header. Hidden ones stay mounted. */
+const FULL_HEIGHT_TABS = {
+  site: memo(SiteViewTab),
+  tours: memo(ToursTab),
+  nearby: memo(NearbyTab),
+  contact: memo(ContactTab),
+};
+
+const DevelopmentScreen = ({ navigation, route }) => {
+  const { developmentId, plotId } = route.params;
+  const tab = knownTab(route.params.tab);
+  const { development, error, isWithdrawn } = useDevelopment(developmentId);
+  const live = useLiveRefresh();
+  const [hasChosenTab, setHasChosenTab] = useState(false);
+  useScreenTitle(development?.name);
+
+  if (!development || isWithdrawn) {
+    return (
+      <Page>
+        <TopBar />
+        {isWithdrawn ? (
+          <NoLongerListed what="development" />
+        ) : error ? (
+          <LoadFailed
+            what="this development"
+            onRetry={live.refresh}
+            isRetrying={live.isRefreshing}
+          />
+        ) : (
+          <DevelopmentSkeleton />
+        )}
+      </Page>
+    );
+  }
+
+  const chooseTab = (name) => {
+    // A hidden tab stays mounted, and on a phone its field would keep the keyboard.
+    Keyboard.dismiss();
+    setHasChosenTab(true);
+    // The plot belongs to the tab that was opened for it.
+    navigation.setParams({
+      tab: name === "overview" ? undefined : name,
+      ...(name !== tab && { plotId: undefined }),
+    });
+  };
+  const tabs = <DevelopmentTabs tab={tab} takesFocus={hasChosenTab} onChoose={chooseTab} />;
+  const share = (
+    <ShareButton
+      title={`${development.name}, ${development.town}`}
+      path={`/developments/${developmentId}`}
+    />
+  );
+
+  return (
+    <View className="flex-1">
+      <Pane isShown={tab === "overview"}>
+        <OverviewTab
+          development={development}
+          isActive={tab === "overview"}
+          tabs={tabs}
+          share={share}
+          onChooseTab={chooseTab}
+          {...live}
+        />
+      </Pane>
+      <Pane isShown={tab !== "overview"}>
+        <Page isWide>
+          <View className="w-full max-w-page self-center">
+            <TopBar title={development.name}>{share}</TopBar>
+          </View>
+          {tabs}
+          <AboveCompareBar>
+            {Object.entries(FULL_HEIGHT_TABS).map(([name, Tab]) => (
+              <Pane key={name} isShown={tab === name}>
+                <Tab developmentId={developmentId} plotId={plotId} isActive={tab === name} />
+              </Pane>
+            ))}
+          </AboveCompareBar>
+        </Page>
+      </Pane>
+    </View>
+  );
+};
+
+export default DevelopmentScreen;

@@ -1,0 +1,130 @@
+import {
+  COUNCIL_TAX_BANDS,
+  ENERGY_RATINGS,
+  TENURE_LABELS,
+} from "@new-homes/domain/catalogue/listingFacts";
+import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
+import { Platform } from "react-native";
+import * as field from "./fieldKinds";
+import { MEDIA_LABELS } from "../labels";
+
+const NAME = { autoCapitalize: "words" };
+const WHOLE = { inputMode: "numeric" };
+const LONG = { multiline: true };
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
+// The decimal keypad has no minus sign, and much of the region lies west of Greenwich.
+const SIGNED = {
+  inputMode: undefined,
+  keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "numeric" }),
+};
+
+const letters = (list) => list.map((letter) => [letter, letter]);
+
+const listingFacts = (noneLabel) => ({
+  propertyStyle: field.text("Property style", { placeholder: "Semi-detached house" }),
+  tenure: field.choice("Tenure", Object.entries(TENURE_LABELS), { noneLabel }),
+  leaseYears: field.number("Lease length (years)", WHOLE),
+  serviceChargeGbp: field.pounds("Service or estate charge (£ a year)"),
+  councilTaxBand: field.choice("Council tax band", letters(COUNCIL_TAX_BANDS), { noneLabel }),
+  energyRating: field.choice("Predicted energy rating", letters(ENERGY_RATINGS), { noneLabel }),
+  parking: field.text("Parking", { placeholder: "Garage and driveway" }),
+});
+
+export const developmentFields = {
+  name: field.text("Name", NAME),
+  town: field.text("Town", NAME),
+  county: field.text("County", NAME),
+  summary: field.text("Summary", LONG),
+  lat: field.number("Latitude", SIGNED),
+  lng: field.number("Longitude", SIGNED),
+  heroMediaUrl: field.upload("Hero picture or video", { mediaTypes: ["images", "videos"] }),
+  heroIsCgi: field.toggle("The hero is computer-generated"),
+  sitePlanImageUrl: field.upload("Site plan", {
+    hint: "Plots keep their places when the plan is replaced, so keep its framing the same.",
+  }),
+  ...listingFacts("Not stated"),
+};
+
+export const salesSuiteFields = {
+  name: field.text("Name (optional)", NAME),
+  phone: field.phone("Phone"),
+  email: field.text("E-mail", { inputMode: "email", ...VERBATIM }),
+  openingHours: field.text("Opening hours", LONG),
+  address: field.text("Address", LONG),
+};
+
+export const roomFields = {
+  name: field.text("Room name"),
+  lengthM: field.number("Length (m)"),
+  widthM: field.number("Width (m)"),
+};
+
+const describeRoom = ({ name, lengthM, widthM }) => `${name} (${lengthM} × ${widthM} m)`;
+
+export const floorFields = {
+  floorLabel: field.text("Floor name"),
+  imageUrl: field.upload("Floor plan"),
+  rooms: field.listOf("Rooms", {
+    fields: roomFields,
+    nameField: "name",
+    describeItem: describeRoom,
+  }),
+};
+
+const describeFloor = ({ floorLabel, rooms }) =>
+  [floorLabel, ...rooms.map(describeRoom)].join(", ");
+
+export const houseTypeFields = {
+  name: field.text("Name", NAME),
+  bedrooms: field.number("Bedrooms", WHOLE),
+  bathrooms: field.number("Bathrooms", WHOLE),
+  areaM2: field.number("Floor area (m²)"),
+  imageUrl: field.upload("Picture"),
+  floorPlans: field.listOf("Floors", {
+    fields: floorFields,
+    nameField: "floorLabel",
+    describeItem: describeFloor,
+  }),
+};
+
+export const plotFields = ({ houseTypes }) => ({
+  status: field.choice("Status", Object.entries(PLOT_STATUS_LABELS)),
+  priceGbp: field.pounds("Price (£)", { hint: "Left empty, it reads “Price to be confirmed”." }),
+  plotNumber: field.text("Plot number", { autoCapitalize: "characters", autoCorrect: false }),
+  houseTypeId: field.choice(
+    "House type",
+    houseTypes.map(({ id, name }) => [id, name]),
+  ),
+  completionNote: field.text("Completion note", { placeholder: "Ready spring 2028" }),
+  hotspotX: field.share("Place across the plan"),
+  hotspotY: field.share("Place down the plan"),
+  ...listingFacts("As the development"),
+});
+
+export const offerFields = ({ plots }) => ({
+  title: field.text("Title"),
+  body: field.text("Details", LONG),
+  startsAt: field.moment("Start"),
+  endsAt: field.moment("End", { defaultTime: "23:59" }),
+  plotIds: field.choices(
+    "Applies to",
+    plots.map(({ id, plotNumber }) => [id, `Plot ${plotNumber}`]),
+    { noneLabel: "All plots" },
+  ),
+});
+
+export const mediaFields = {
+  kind: field.choice("Kind", Object.entries(MEDIA_LABELS)),
+  url: field.upload("File"),
+  title: field.text("Title"),
+  isCgi: field.toggle("Computer-generated"),
+};
+
+/** Takes the place of `mediaFields.url` for a page that is kept elsewhere. */
+export const tourAddressField = field.text("Tour page address", {
+  inputMode: "url",
+  placeholder: "https://",
+  ...VERBATIM,
+});
+
+export const releaseFields = { publishAt: field.moment("Release") };
