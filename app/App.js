@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./src/components/ErrorBoundary";
 import Toasts from "./src/components/Toasts";
-import ConfirmProvider from "./src/contexts/ConfirmProvider";
+import ConfirmProvider from "./src/modals/ConfirmProvider";
 import DataProvider from "./src/contexts/DataProvider";
 import RootNavigator from "./src/navigation/RootNavigator";
 

@@ -1,6 +1,6 @@
 import { Component } from "react";
 import { View } from "react-native";
-import { reportError } from "../services/crashes/crashReports";
+import { reportError } from "../utils/crashes/crashReports";
 import EmptyState from "./states/EmptyState";
 
 /** Offers a way back instead of a blank screen. `onLeave` runs before the content is drawn again. */

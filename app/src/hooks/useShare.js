@@ -1,4 +1,4 @@
-import { reportError } from "../services/crashes/crashReports";
+import { reportError } from "../utils/crashes/crashReports";
 import { shareLink } from "../services/shareLink";
 import { showToast } from "../services/toast";
 

@@ -8,11 +8,17 @@ import EditorTabScreen from "../screens/EditorTabScreen";
 import FavouritesScreen from "../screens/FavouritesScreen";
 import MapScreen from "../screens/finding/MapScreen";
 import SearchScreen from "../screens/finding/SearchScreen";
-import { AccountScreen } from "./lazyScreens";
+import { AccountScreen, EditorNavigator } from "./lazyScreens";
 import { screenLayout } from "./screenLayout";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
+
+const EditorTab = ({ navigation }) => (
+  <EditorTabScreen navigation={navigation}>
+    <EditorNavigator />
+  </EditorTabScreen>
+);
 
 const TabNavigator = () => {
   const changedCount = useChangedCount();
@@ -54,7 +60,7 @@ const TabNavigator = () => {
       {/* Always a route, so that a link to it can lead a guest through sign-in. */}
       <Tabs.Screen
         name="Editor"
-        component={EditorTabScreen}
+        component={EditorTab}
         options={{
           title: "Editor",
           icon: "create",

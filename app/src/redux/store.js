@@ -1,6 +1,6 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore, PERSIST, FLUSH, REHYDRATE } from "redux-persist";
-import createSliceStorage from "../services/storage/sliceStorage";
+import createSliceStorage from "./sliceStorage";
 import { MIGRATIONS } from "./migrations";
 import { owned } from "./owned";
 import alerts from "./slices/alertsSlice";

@@ -3,7 +3,6 @@ import HeldWork from "../components/editor/HeldWork";
 import Page from "../components/page/Page";
 import EmptyState from "../components/states/EmptyState";
 import useSession from "../hooks/account/useSession";
-import { EditorNavigator } from "../navigation/lazyScreens";
 import { selectEditorId } from "../redux/slices/sessionSlice";
 
 const WayIn = ({ user, hasLapsed, navigation }) => {
@@ -30,15 +29,15 @@ const WayIn = ({ user, hasLapsed, navigation }) => {
   return <EmptyState icon="create-outline" title="For sales editors" {...way} />;
 };
 
-/** Anyone may follow a link to the Editor, but only an editor downloads it. */
-const EditorTabScreen = ({ navigation }) => {
+/** Anyone may follow a link to the Editor, but only an editor gets its `children`, or downloads them. */
+const EditorTabScreen = ({ navigation, children }) => {
   const { user, isEditor } = useSession();
   const editorId = useSelector(selectEditorId);
   return (
     <>
       {editorId && (
         <HeldWork key={editorId} isShown={isEditor}>
-          <EditorNavigator />
+          {children}
         </HeldWork>
       )}
       {!isEditor && (

@@ -1,4 +1,5 @@
 import { readLink } from "@new-homes/domain/links";
+import { useLinkBuilder } from "@react-navigation/native";
 import { useEffect } from "react";
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
@@ -6,7 +7,6 @@ import PlotSkeleton from "../components/plot/PlotSkeleton";
 import EmptyState from "../components/states/EmptyState";
 import LoadFailed from "../components/states/LoadFailed";
 import useMendedLink from "../hooks/catalogue/useMendedLink";
-import { routeOf } from "../navigation/linking";
 
 const UNKNOWN = {
   icon: "compass-outline",
@@ -24,12 +24,13 @@ const DAMAGED = {
 const NotFoundScreen = ({ navigation, route }) => {
   const { cutShort } = readLink(route.path ?? "");
   const { link, isLoading, error, retry } = useMendedLink(cutShort);
+  const { buildAction } = useLinkBuilder();
 
   useEffect(() => {
     if (!link) return;
-    const { name, params } = routeOf(link);
+    const { name, params } = buildAction(link).payload;
     navigation.replace(name, params);
-  }, [link, navigation]);
+  }, [link, buildAction, navigation]);
 
   const renderBody = () => {
     if (link || isLoading) return <PlotSkeleton />;

@@ -1,4 +1,4 @@
-import { startCrashlytics } from "./crashes/crashlytics";
-import { reportError } from "./crashes/crashReports";
+import { startCrashlytics } from "../utils/crashes/crashlytics";
+import { reportError } from "../utils/crashes/crashReports";
 
 startCrashlytics().catch((error) => reportError(error, "starting Crashlytics"));

@@ -1,6 +1,6 @@
 import interFile from "@fontsource-variable/inter/files/inter-latin-wght-normal.woff2";
 import { Asset } from "expo-asset";
-import { reportError } from "./crashes/crashReports";
+import { reportError } from "../utils/crashes/crashReports";
 
 const KEEP_FILES_AFTER_MS = 4000;
 

@@ -1,3 +1,4 @@
+import { FAVOURITES } from "../redux/slices/outboxSlice";
 import announceGoingOffline from "./announceGoingOffline";
 import { watchForeground, whileInFront } from "./api/foreground";
 import keepCatalogueLive from "./catalogue/keepCatalogueLive";
@@ -6,7 +7,6 @@ import { runClock } from "./clock";
 import { keepComparedNames } from "./comparison";
 import { forgetWhenEditorLeaves } from "./editor/editorCache";
 import { favouritesSender } from "./favourites/accountFavourites";
-import { OUTBOX_KIND as FAVOURITES } from "./favourites/changes";
 import keepSavedPlots from "./favourites/keepSavedPlots";
 import mergeOnSignIn from "./favourites/mergeOnSignIn";
 import { runOutbox } from "./outbox/outbox";

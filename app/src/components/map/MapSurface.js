@@ -3,7 +3,7 @@ import { useCallback, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
 import useScreenReader from "../../hooks/screenReader/useScreenReader";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { MAX_ZOOM, MIN_ZOOM } from "./camera";
 import MAP_COLOURS from "./mapColours";
 import { HasScreenReader } from "./MapPin";

@@ -1,6 +1,6 @@
 import { use, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import LoadFailed from "../states/LoadFailed";
 import LeafletContext from "./leaflet/LeafletContext";
 import MapControls from "./leaflet/MapControls";

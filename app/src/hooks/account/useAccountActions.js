@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useConfirm } from "../../contexts/ConfirmProvider";
+import { useConfirm } from "../../contexts/ConfirmContext";
 import { deleteAccount, fetchDependence } from "../../services/session/deletion";
 import { signOut } from "../../services/session/session";
 import { showToast } from "../../services/toast";

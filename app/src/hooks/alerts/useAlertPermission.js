@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import pushService from "../../services/alerts/pushService";
 import { openSettings, readPermission } from "../../services/alerts/tray";
 

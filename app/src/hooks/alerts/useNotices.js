@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { openNotice } from "../../navigation/openNotice";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import pushService from "../../services/alerts/pushService";
 import * as tray from "../../services/alerts/tray";
 import { onCleanUp } from "../../services/session/cleanUp";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useConfirm } from "../../contexts/ConfirmProvider";
+import { useConfirm } from "../../contexts/ConfirmContext";
 import { showToast } from "../../services/toast";
 
 /**

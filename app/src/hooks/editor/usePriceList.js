@@ -1,6 +1,6 @@
 import { countOf } from "@new-homes/domain/formats/words";
 import { useState } from "react";
-import { useConfirm } from "../../contexts/ConfirmProvider";
+import { useConfirm } from "../../contexts/ConfirmContext";
 import { savedMeanwhile } from "../../services/editor/conflicts";
 import { pickPriceList } from "../../services/editor/pickFile";
 import { applyPriceList, previewPriceList } from "../../services/editor/uploads";

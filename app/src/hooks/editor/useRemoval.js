@@ -1,4 +1,4 @@
-import { useConfirm } from "../../contexts/ConfirmProvider";
+import { useConfirm } from "../../contexts/ConfirmContext";
 import { savedMeanwhile } from "../../services/editor/conflicts";
 import { deleteAnywayQuestion, deleteQuestion } from "../../services/editor/questions";
 import { changesBetween } from "../../services/editor/fields/versions";

@@ -2,7 +2,7 @@ import { MOST_FAVOURITES } from "@new-homes/domain/favourites";
 import { formatNumber } from "@new-homes/domain/formats/money";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useSyncExternalStore } from "react";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { getFavourites, subscribeToFavourites } from "../../services/favourites/currentFavourites";
 import { prepareUndo, removeFavourite, savePlot } from "../../services/favourites/editFavourites";
 import { sayNotStored } from "../../services/storage/sayNotStored";

@@ -1,7 +1,7 @@
 import { describeChange } from "@new-homes/domain/favourites";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { reportError } from "../../services/crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { getFavourites } from "../../services/favourites/currentFavourites";
 import { markPlotSeen } from "../../services/favourites/editFavourites";
 import { useIsSaved } from "./useHeart";

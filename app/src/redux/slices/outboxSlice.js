@@ -1,6 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { OUTBOX_KIND as FAVOURITES } from "../../services/favourites/changes";
 import { ownerLeft } from "../owned";
+
+/** The kind of entry that holds a change to an account's favourites. */
+export const FAVOURITES = "favourites";
 
 const isFavourites = ({ kind }) => kind === FAVOURITES;
 

@@ -7,6 +7,7 @@ import OverviewTab from "../../components/development/OverviewTab";
 import Pane from "../../components/development/Pane";
 import NearbyTab from "../../components/nearby/NearbyTab";
 import NoLongerListed from "../../components/page/NoLongerListed";
+import onDemand from "../../components/page/onDemand";
 import Page from "../../components/page/Page";
 import ShareButton from "../../components/page/ShareButton";
 import TopBar from "../../components/page/TopBar";
@@ -16,7 +17,9 @@ import LoadFailed from "../../components/states/LoadFailed";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import useScreenTitle from "../../hooks/useScreenTitle";
-import { ContactTab } from "../../navigation/lazyScreens";
+
+// Its form brings zod, which the browser need not download to show a price.
+const ContactTab = onDemand(() => import("../../components/contact/ContactTab"));
 
 /** Overview leads with the hero; these need the room, and get a compact header. Hidden ones stay mounted. */
 const FULL_HEIGHT_TABS = {

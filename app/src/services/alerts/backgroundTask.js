@@ -3,7 +3,7 @@ import * as TaskManager from "expo-task-manager";
 import { selectAlertDevice } from "../../redux/slices/alertsSlice";
 import store, { storeRestored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { startSession } from "../session/session";
 import collectAlerts from "./collectAlerts";
 

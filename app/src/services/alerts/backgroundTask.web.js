@@ -1,4 +1,4 @@
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import collectAlerts from "./collectAlerts";
 import { thisDevice } from "./registration";
 

@@ -10,7 +10,7 @@ import store, { confirmStored } from "../../redux/store";
 import createSignal from "../../utils/createSignal";
 import oneAtATime from "../../utils/oneAtATime";
 import client from "../api/client";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { checkForDeletions } from "../session/deletion";
 import { asDevice, settleRegistration, thisDevice } from "./registration";
 import * as tray from "./tray";

@@ -5,7 +5,7 @@ import backOff from "../api/backOff";
 import { getConnection } from "../api/connection";
 import { onStreamEvent } from "../api/eventStream";
 import { getCatalogue, subscribeToCatalogue } from "../catalogue/cache";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { getFavourites } from "../favourites/currentFavourites";
 import { signedInId } from "../session/session";
 import collectAlerts from "./collectAlerts";

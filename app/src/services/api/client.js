@@ -1,6 +1,6 @@
 import axios from "axios";
 import { API_URL } from "../../constants/api";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import ApiError from "./ApiError";
 import { noteFailure } from "./connection";
 

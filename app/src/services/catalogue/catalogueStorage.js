@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { readRows, sizeOf } from "../storage/rows";
 import { EMPTY_CATALOGUE } from "./merge";
 import { packEntry, unpackEntry } from "./packEntry";

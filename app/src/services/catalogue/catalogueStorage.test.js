@@ -6,7 +6,7 @@ import { EMPTY_CATALOGUE } from "./merge";
 import { isPacked, packEntry, plotsAmong, unpackEntry } from "./packEntry";
 import { selectIdsWithoutPlots, selectPlot, selectSummaries } from "./selectors";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../../utils/crashes/crashReports");
 
 const { device } = latestLaunch();
 const NOTHING_KEPT = new Set();

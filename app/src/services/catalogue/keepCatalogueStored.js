@@ -1,6 +1,7 @@
+import { offerRoom } from "../../redux/sliceStorage";
 import afterAppearing from "../../utils/afterAppearing";
 import oneAtATime from "../../utils/oneAtATime";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { getCatalogue, subscribeToCatalogue, updateCatalogue } from "./cache";
 import createCatalogueStorage from "./catalogueStorage";
 import { isPacked } from "./packEntry";
@@ -8,11 +9,6 @@ import { indexOf } from "./selectors";
 
 const storage = createCatalogueStorage();
 let keptIds = new Set();
-
-export const restoreCatalogue = async () => {
-  const catalogue = await storage.load();
-  updateCatalogue(() => catalogue);
-};
 
 /** When the device is full, a smaller cache with current prices beats a larger stale one. */
 const saveCatalogue = oneAtATime(async () => {
@@ -28,10 +24,16 @@ const saveCatalogue = oneAtATime(async () => {
 });
 
 /** Gives up part of the cache for something that cannot be fetched again. False if none is left. */
-export const makeRoom = async () => {
+const makeRoom = async () => {
   if (!storage.shrink()) return false;
   await saveCatalogue();
   return true;
+};
+
+export const restoreCatalogue = async () => {
+  offerRoom(makeRoom);
+  const catalogue = await storage.load();
+  updateCatalogue(() => catalogue);
 };
 
 export const noteDevelopmentUsed = storage.noteUsed;

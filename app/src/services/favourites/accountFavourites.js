@@ -3,7 +3,7 @@ import store from "../../redux/store";
 import { showToast } from "../toast";
 import client from "../api/client";
 import queryClient from "../api/queryClient";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { ownerId as deviceOwnerId } from "../session/session";
 import { saveQueries } from "../storage/storedQueries";
 import { listAfter, queuedFor } from "./changes";

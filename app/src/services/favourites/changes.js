@@ -1,7 +1,7 @@
+import { FAVOURITES } from "../../redux/slices/outboxSlice";
+
 // A change is `{type: "save" | "seen" | "remove", plotId, values?}` or `{type: "merge", favourites}`.
 // These are the server's rules too, so the device can show a change before the server has it.
-
-export const OUTBOX_KIND = "favourites";
 
 const APPLY = {
   save: (byPlot, { plotId, values }) => byPlot.set(plotId, { plotId, ...values }),
@@ -22,4 +22,4 @@ export const applyChanges = (favourites, changes) => {
 export const listAfter = (favourites, change) => [...applyChanges(favourites, [change]).values()];
 
 export const queuedFor = (ownerId, entries) =>
-  entries.filter((entry) => entry.kind === OUTBOX_KIND && entry.ownerId === ownerId);
+  entries.filter((entry) => entry.kind === FAVOURITES && entry.ownerId === ownerId);

@@ -1,9 +1,10 @@
 import { savedValuesOf } from "@new-homes/domain/favourites";
 import { guestFavouritesSet, namesRemembered } from "../../redux/slices/favouritesSlice";
+import { FAVOURITES } from "../../redux/slices/outboxSlice";
 import store, { confirmStored } from "../../redux/store";
 import { enqueue } from "../outbox/outbox";
 import { ownerId, signedInId } from "../session/session";
-import { listAfter, OUTBOX_KIND } from "./changes";
+import { listAfter } from "./changes";
 import { getAccountFavourites, getFavourites } from "./currentFavourites";
 
 // Each edit shows at once and resolves when it is in storage. If it cannot be stored, it is taken
@@ -28,7 +29,7 @@ const changeGuestList = async (change) => {
   }
 };
 
-const changeAccount = (change) => enqueue(OUTBOX_KIND, change, ownerId());
+const changeAccount = (change) => enqueue(FAVOURITES, change, ownerId());
 
 const changeWhereHeld = (change) =>
   Promise.all([

@@ -9,7 +9,7 @@ import { getCatalogue } from "../catalogue/cache";
 import { keepDevelopments } from "../catalogue/keepCatalogueStored";
 import { detailQuery } from "../catalogue/queries";
 import { needsDetail } from "../catalogue/selectors";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { keepPictures, retryPictures } from "../pictures/keptPictures";
 import { getSavedPlots, subscribeToSavedPlots } from "./currentFavourites";
 

@@ -1,16 +1,16 @@
 import { guestFavouritesSet } from "../../redux/slices/favouritesSlice";
 import { selectUserId } from "../../redux/slices/sessionSlice";
+import { FAVOURITES } from "../../redux/slices/outboxSlice";
 import store, { watchStore } from "../../redux/store";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { enqueue } from "../outbox/outbox";
 import { signedInId } from "../session/session";
-import { OUTBOX_KIND } from "./changes";
 
 /** The guest's favourites leave their list only once the merge is safely in the queue. */
 const handOverGuestList = async (userId) => {
   const favourites = store.getState().favourites.guest;
   if (!userId || favourites.length === 0) return;
-  await enqueue(OUTBOX_KIND, { type: "merge", favourites }, userId);
+  await enqueue(FAVOURITES, { type: "merge", favourites }, userId);
   const handedOver = new Set(favourites.map(({ plotId }) => plotId));
   const { guest } = store.getState().favourites;
   store.dispatch(guestFavouritesSet(guest.filter(({ plotId }) => !handedOver.has(plotId))));

@@ -6,7 +6,7 @@ import oneAtATime from "../../utils/oneAtATime";
 import randomId from "../../utils/randomId";
 import ApiError from "../api/ApiError";
 import backOff from "../api/backOff";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 
 // What the buyer did and the server has yet to hear. Entries of one kind go in order. Each kind
 // has its own lane, so that trouble with one does not hold up another.

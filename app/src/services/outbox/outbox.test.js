@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { createDevice, launchServices, startServer } from "../../../test/launchApp";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../../utils/crashes/crashReports");
 
 const setUp = async () => {
   const server = await startServer();

@@ -1,7 +1,7 @@
 import { pictureAtSize } from "@new-homes/domain/pictures";
 import { SERVER_URL } from "../../constants/api";
 import { getConnection } from "../api/connection";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import pictureFiles from "./pictureFiles";
 
 // A stored picture's address never gets new contents, so a copy never needs refreshing.

@@ -2,7 +2,7 @@ import { selectOwnerId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
 import createSignal from "../../utils/createSignal";
 import queryClient from "../api/queryClient";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { FAVOURITES_KEY } from "../favourites/accountFavourites";
 import { PREFERENCES_KEY } from "../alerts/preferences";
 import { emptyTrayIfLeft } from "../alerts/registration";

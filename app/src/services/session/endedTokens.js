@@ -1,7 +1,7 @@
 import oneAtATime from "../../utils/oneAtATime";
 import ApiError from "../api/ApiError";
 import client from "../api/client";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import createVault from "../storage/createVault";
 
 // A token that was signed out is kept only to tell the server so, which may have to wait for signal.

@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { selectUserId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
 import ApiError from "../api/ApiError";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { fetchAccountFavourites } from "../favourites/accountFavourites";
 import { refreshPreferences } from "../alerts/preferences";
 import { checkForDeletions } from "./deletion";

@@ -11,7 +11,7 @@ import store, { confirmStored, storeRestored, wasLost } from "../../redux/store"
 import createSignal from "../../utils/createSignal";
 import oneAtATime from "../../utils/oneAtATime";
 import client from "../api/client";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import createVault from "../storage/createVault";
 import { endToken } from "./endedTokens";
 import { announceLeaving, onLeftElsewhere } from "./otherTabs";

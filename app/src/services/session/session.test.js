@@ -2,7 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import { execFileSync } from "node:child_process";
 import { createDevice, launchServices, startServer } from "../../../test/launchApp";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../../utils/crashes/crashReports");
 
 const CLI = require.resolve("../../../../server/cli/main.js");
 const HOUR_MS = 60 * 60 * 1000;

@@ -1,5 +1,5 @@
 import { rereadStored } from "../../redux/store";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 
 /** What a buyer would lose if one tab wrote over another's. Who is signed in stays with each tab. */
 const SHARED = {

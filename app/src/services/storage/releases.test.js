@@ -3,7 +3,7 @@ import { version } from "../../../package.json";
 import { launchApp, launchServices, startServer } from "../../../test/launchApp";
 import { listReleases, phoneFrom } from "../../../test/releases/devices";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../../utils/crashes/crashReports");
 
 /** What the running app knows, in terms that outlive any one format. */
 const holdings = (app) => {

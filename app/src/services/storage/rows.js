@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 
 const readRow = async (key) => {
   try {

@@ -1,5 +1,5 @@
 import { showToast } from "../toast";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { storageAdvice } from "./storageAdvice";
 
 /** For a buyer's change that was undone because `confirmStored` rejected. */

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import oneAtATime from "../../utils/oneAtATime";
 import queryClient from "../api/queryClient";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { readRows, sizeOf } from "./rows";
 
 // A query with `meta: { persist: true }` survives a restart, in a row of its own. Whatever has data

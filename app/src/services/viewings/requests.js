@@ -12,7 +12,7 @@ import store, { confirmStored } from "../../redux/store";
 import { showToast } from "../toast";
 import client from "../api/client";
 import { getConnection } from "../api/connection";
-import { reportError } from "../crashes/crashReports";
+import { reportError } from "../../utils/crashes/crashReports";
 import { enqueue } from "../outbox/outbox";
 import { ownerId } from "../session/session";
 import { storageAdvice } from "../storage/storageAdvice";

@@ -4,7 +4,7 @@ import { format } from "date-fns/format";
 import { createDevice, launchServices, startServer } from "../../../test/launchApp";
 import { phoneFrom } from "../../../test/releases/devices";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../../utils/crashes/crashReports");
 
 const NAME = "Sam Lee";
 const REQUESTS = { method: "POST", path: "/viewing-requests" };

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useConfirm } from "../../../contexts/ConfirmProvider";
+import { useConfirm } from "../../../contexts/ConfirmContext";
 import useUnloadWarning from "./useUnloadWarning";
 
 const QUESTION = {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { z } from "zod";
-import { useConfirm } from "../../../contexts/ConfirmProvider";
+import { useConfirm } from "../../../contexts/ConfirmContext";
 import { savedMeanwhile } from "../../../services/editor/conflicts";
 import { differences, toInputs, toValues } from "../../../services/editor/fields/fieldKinds";
 import { changesBetween, mergeVersions } from "../../../services/editor/fields/versions";

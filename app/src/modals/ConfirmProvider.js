@@ -1,12 +1,8 @@
-import { createContext, useCallback, useContext, useEffect, useState } from "react";
-import ConfirmModal from "../modals/ConfirmModal";
+import { useCallback, useEffect, useState } from "react";
+import { ConfirmContext } from "../contexts/ConfirmContext";
 import { selectUserId } from "../redux/slices/sessionSlice";
 import { watchStore } from "../redux/store";
-
-const ConfirmContext = createContext(null);
-
-/** `await confirm({title, message, confirmLabel, cancelLabel, isDestructive})` gives the answer. */
-export const useConfirm = () => useContext(ConfirmContext);
+import ConfirmModal from "./ConfirmModal";
 
 const ConfirmProvider = ({ children }) => {
   const [asked, setAsked] = useState(null);

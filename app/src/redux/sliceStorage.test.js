@@ -1,7 +1,7 @@
-import { latestLaunch } from "../../../test/createDevice";
+import { latestLaunch } from "../../test/createDevice";
 import createSliceStorage from "./sliceStorage";
 
-jest.mock("../crashes/crashReports");
+jest.mock("../utils/crashes/crashReports");
 
 const { storage } = latestLaunch().device;
 const KEY = "state:example";

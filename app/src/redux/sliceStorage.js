@@ -1,8 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isPlainObject } from "@reduxjs/toolkit";
-import oneAtATime from "../../utils/oneAtATime";
-import { makeRoom } from "../catalogue/keepCatalogueStored";
-import { reportError } from "../crashes/crashReports";
+import oneAtATime from "../utils/oneAtATime";
+import { reportError } from "../utils/crashes/crashReports";
 
 // Left to itself, redux-persist overwrites a row that it failed to read with the defaults, and
 // `flush()` resolves even when the write failed. This storage engine does neither.
@@ -22,6 +21,13 @@ const overDefaults = (stored, defaults) => {
     overDefaults(stored[name], defaults[name]),
   ]);
   return { ...stored, ...Object.fromEntries(fields) };
+};
+
+let makeRoom = () => false;
+
+/** When the device is full, `shrink` is called until the write fits or it resolves to false. */
+export const offerRoom = (shrink) => {
+  makeRoom = shrink;
 };
 
 const writeMakingRoom = async (key, text) => {
