@@ -1,13 +1,13 @@
+const { CLAIMED_PATHS } = require("@new-homes/domain/publicLinks");
 const { privacyManifest, purposeStrings } = require("./config/applePrivacy");
 const { hasFirebase, isHttps, readBuildSettings } = require("./config/buildSettings");
 const { pluginsFor } = require("./config/plugins");
 const { version } = require("./package.json");
 const { colours } = require("./src/constants/theme");
 
-const LINKS = [
-  ...["/", "/search", "/favourites", "/account", "/compare", "/privacy"].map((path) => ({ path })),
-  ...["/editor", "/plots/", "/developments/"].map((pathPrefix) => ({ pathPrefix })),
-];
+const LINKS = CLAIMED_PATHS.map((path) =>
+  path.endsWith("*") ? { pathPrefix: path.slice(0, -1) } : { path },
+);
 
 // Libraries and Expo's template ask for these. "Near me" needs no more than a rough position.
 const UNUSED_PERMISSIONS = [

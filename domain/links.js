@@ -1,4 +1,5 @@
 // Links reach us through messages and signs, which cut them short and run punctuation into them.
+import { PUBLIC_PAGES } from "./publicLinks.js";
 
 const ID_LENGTH = 36;
 const WHOLE_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -6,10 +7,13 @@ const WHOLE_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const SHORTEST_START = 8;
 
 const RECORD_LINK = /^\/(plots|developments)(?:\/([0-9a-fA-F-]*)[^/]*(.*))?$/;
-/** What may follow a record's id. Anything else opens the record itself. */
-const PARTS = {
-  plots: /^\/floor-plan/,
-  developments: /^\/(site|nearby|contact|tours(\/[0-9a-f-]{36})?)/,
+
+/** The longest of the pages under a record that `rest` starts with. With none, the record opens. */
+const pageIn = (kind, rest) => {
+  const patterns = PUBLIC_PAGES.filter((page) => page.startsWith(`/${kind}/:`))
+    .map((page) => page.replace(/^[^:]*:\w+/, "").replace(/:\w+/g, `[0-9a-f-]{${ID_LENGTH}}`))
+    .sort((a, b) => b.length - a.length);
+  return new RegExp(`^(${patterns.join("|")})`).exec(rest)[0];
 };
 
 /** The link without what was run into it. No path of ours holds more than letters, digits and dashes. */
@@ -31,8 +35,7 @@ export const readLink = (given) => {
   if (!kind) return { link };
 
   const start = idText.slice(0, ID_LENGTH).toLowerCase();
-  const linkTo = (id) =>
-    `/${kind}/${id}${PARTS[kind].exec(rest)?.[0] ?? ""}${link.slice(path.length)}`;
+  const linkTo = (id) => `/${kind}/${id}${pageIn(kind, rest)}${link.slice(path.length)}`;
   if (WHOLE_ID.test(start)) return { link: linkTo(start) };
 
   const mend = (ids) => {

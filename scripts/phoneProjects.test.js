@@ -7,6 +7,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
+import { CLAIMED_PATHS } from "../domain/publicLinks.js";
 import { fromRoot } from "./setup/run.js";
 
 const NOT_COPIED = /app[/\\](node_modules|dist|ios|android|\.expo|\.env.*)$/;
@@ -181,6 +182,11 @@ test("with settings in app/.env", async (t) => {
     assert.doesNotMatch(projects.printed, /»|warn/i);
     assert.match(manifest, /android-maps-key/);
     assert.match(manifest, /android:host="homes.example.com" android:pathPrefix="\/plots\/"/);
+    const claims = [...manifest.matchAll(/android:path(Prefix)?="([^"]*)"/g)];
+    assert.deepEqual(
+      claims.map(([, isPrefix, start]) => (isPrefix ? `${start}*` : start)),
+      CLAIMED_PATHS,
+    );
     assert.match(appDelegate, /provideAPIKey\("ios-maps-key"\)/);
     assert.match(appDelegate, /FirebaseApp\.configure\(\)/);
     assertStartsWithAndWithoutScene({ plist, appDelegate });

@@ -64,6 +64,7 @@ export const everyScreen = ({ development, offer, tour }) => {
       [`/plots/${plot}`, /^Living room/, "this plot"],
       [`/plots/${plot}/floor-plan`, /^Ground floor/, "this floor plan"],
       ["/compare", /^Largest room$/, /^Not available offline$/],
+      ["/updates", /^No updates to catch up on$/],
       ["/sign-in", /^Welcome back$/],
       ["/register", /^Create account$/],
       ["/forgot-password", /^(Send me a code|We’ll reset it for you)$/],

@@ -1,12 +1,8 @@
-// As in app/app.config.js. Pictures, tours and the API are left to the browser.
-const APP_PATHS = [
-  ...["/", "/search", "/favourites", "/account", "/compare", "/privacy"],
-  ...["/editor*", "/plots/*", "/developments/*"],
-];
+import { CLAIMED_PATHS } from "../../domain/publicLinks.js";
 
 const appleAssociation = (appId) => ({
   applinks: {
-    details: [{ appIDs: [appId], components: APP_PATHS.map((path) => ({ "/": path })) }],
+    details: [{ appIDs: [appId], components: CLAIMED_PATHS.map((path) => ({ "/": path })) }],
   },
   webcredentials: { apps: [appId] },
 });

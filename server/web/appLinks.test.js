@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { CLAIMED_PATHS } from "../../domain/publicLinks.js";
 import { createClient } from "../test/client.js";
 import { startServer } from "../test/server.js";
 
@@ -20,6 +21,7 @@ test("the association files name the configured apps", async (t) => {
   assert.deepEqual(appIDs, ["ABCDE12345.com.example.newhomes"]);
   assert.deepEqual(apple.body.webcredentials.apps, appIDs);
   assert.ok(components.some((component) => component["/"] === "/plots/*"));
+  assert.deepEqual(components.flatMap(Object.values), CLAIMED_PATHS);
   assert.deepEqual(android.body[0].target, {
     namespace: "android_app",
     package_name: "com.example.newhomes",

@@ -1,4 +1,5 @@
 import { readLink, tidyLink } from "@new-homes/domain/links";
+import { PUBLIC_LINKS } from "@new-homes/domain/publicLinks";
 import { getStateFromPath } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { SERVER_URL } from "../constants/api";
@@ -25,6 +26,11 @@ const editorScreens = {
   MediaForm: `${DEVELOPMENT}/media/:recordId`,
 };
 
+const [tabs, stack] = [{}, {}];
+for (const [screen, { path, isInTabBar }] of Object.entries(PUBLIC_LINKS)) {
+  (isInTabBar ? tabs : stack)[screen] = path.slice(1);
+}
+
 /** A link that is cut short goes to NotFound, which looks for its record. */
 const stateOf = (path, config) => {
   const { link } = readLink(path);
@@ -45,27 +51,20 @@ export const linking = {
     screens: {
       Tabs: {
         screens: {
-          Map: "",
-          Search: "search",
-          Favourites: "favourites",
-          Account: "account",
-          Editor: { path: "editor", initialRouteName: "EditorHome", screens: editorScreens },
+          ...tabs,
+          Editor: { path: tabs.Editor, initialRouteName: "EditorHome", screens: editorScreens },
         },
       },
-      Development: "developments/:developmentId/:tab?",
-      Tour: "developments/:developmentId/tours/:mediaId",
-      Plot: "plots/:plotId",
-      FloorPlan: "plots/:plotId/floor-plan",
-      Compare: "compare",
+      ...stack,
+      // Nobody shares these, so a phone does not hand them to the app.
       Updates: "updates",
       SignIn: "sign-in",
       Register: "register",
       ForgotPassword: "forgot-password",
-      Privacy: "privacy",
       NotFound: "*",
     },
   },
 };
 
-/** The screen that a link opens, as `{name, params}`. */
+/** The screen that a link opens, as `{name, params}`, and for the tab bar also its `state`. */
 export const routeOf = (link) => stateOf(link, linking.config).routes.at(-1);
