@@ -1,3 +1,5 @@
+import { ALERT_KINDS } from "./kinds.js";
+
 export const ALERTS_OFF = { enabled: false, developmentIds: [], savedPlots: false };
 
 const ALL = "all";
@@ -10,8 +12,10 @@ const topicsOf = ({ enabled, developmentIds, savedPlots }) => {
 };
 
 /** The topics through which an alert can reach someone. */
-const topicsFor = ({ kind, developmentId }) =>
-  ({ new_development: [ALL], offer: [ALL, developmentId], saved_plot: [SAVED_PLOTS] })[kind] ?? [];
+const topicsFor = ({ kind, developmentId }) => {
+  const topics = { all: [ALL], development: [ALL, developmentId], savedPlots: [SAVED_PLOTS] };
+  return topics[ALERT_KINDS[kind]?.audience] ?? [];
+};
 
 export const wantsAnyAlerts = (preferences) => topicsOf(preferences).length > 0;
 

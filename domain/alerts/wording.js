@@ -61,12 +61,8 @@ export const savedPlotsText = (development, items) => {
   };
 };
 
-/** Stands for many alerts at once. New developments are named first, then the latest news. */
-export const summaryText = (alerts) => {
-  const isRelease = (alert) => Number(alert.kind === "new_development");
-  const ordered = [...alerts].reverse().sort((a, b) => isRelease(b) - isRelease(a));
-  return {
-    title: `${alerts.length} updates on new homes`,
-    body: listSome([...new Set(ordered.map((alert) => alert.title))]),
-  };
-};
+/** Stands for many alerts at once, and names the first few. */
+export const summaryText = (alerts) => ({
+  title: `${alerts.length} updates on new homes`,
+  body: listSome([...new Set(alerts.map((alert) => alert.title))]),
+});

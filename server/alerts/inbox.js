@@ -1,7 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { wasListening } from "../../domain/alerts/audience.js";
-import { offerText, releaseText } from "../../domain/alerts/wording.js";
-import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
+import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { toCursor } from "../catalogue/cursor.js";
 import { gather } from "./gather.js";
 import { NEVER_SET, toPreferences } from "./preferences.js";
@@ -9,26 +8,20 @@ import { readSavedPlotAlerts } from "./savedPlotAlerts.js";
 
 const WORDING_KEPT_MS = 1000;
 
-/** Every release that buyers can still see, and every offer still running there. */
-const readPublicAlerts = async (db) => {
-  const now = new Date().toISOString();
+/** Every shared alert that is still true, of a development that buyers can see. */
+const readSharedAlerts = async ({ db, catalogue }) => {
+  const mirror = await catalogue.current();
   const rows = await db
     .selectFrom("alerts")
-    .innerJoin("developments", "developments.id", "alerts.developmentId")
-    .leftJoin("offers", "offers.id", "alerts.offerId")
-    .select(["alerts.id", "kind", "alerts.developmentId", "alerts.version"])
-    .select(["name", "town", "figures", "offers.title", "endsAt"])
-    .where("kind", "in", ["new_development", "offer"])
-    .where("status", "in", VISIBLE_STATUSES)
-    // The instance that started an offer may have a clock that is ahead of this one.
-    .where((eb) =>
-      eb("kind", "=", "new_development").or(eb("phase", "=", "active").and("endsAt", ">", now)),
-    )
+    .selectAll()
+    .where("kind", "in", SHARED_KINDS)
     .execute();
-  return rows.map(({ id, kind, developmentId, version, name, town, figures, ...offer }) => {
-    const development = { name, town, ...JSON.parse(figures) };
-    const text = kind === "offer" ? offerText(development, offer, now) : releaseText(development);
-    return { id, kind, developmentId, plotId: null, version, ...text };
+  const now = Date.now();
+  return rows.flatMap(({ id, kind, developmentId, offerId, plotIds, version }) => {
+    const shown = mirror.shown(developmentId);
+    const text =
+      shown && ALERT_KINDS[kind].text({ ...shown, offerId, plotIds: JSON.parse(plotIds), now });
+    return text ? { id, kind, developmentId, plotId: null, version, ...text } : [];
   });
 };
 
@@ -36,12 +29,12 @@ const readPublicAlerts = async (db) => {
  * Returns the function that answers a device. Alerts are worded when collected, not when made, so
  * one that waited a week gives today's price. All devices at one version share that work.
  */
-export const createInbox = (db) => {
-  const publicAlerts = new LRUCache({
+export const createInbox = ({ db, catalogue }) => {
+  const sharedAlerts = new LRUCache({
     max: 8,
     ttl: WORDING_KEPT_MS,
     ignoreFetchAbort: true,
-    fetchMethod: () => readPublicAlerts(db),
+    fetchMethod: () => readSharedAlerts({ db, catalogue }),
   });
   // Devices that were looked up together arrive here together, so there is nothing to wait for.
   const savedPlotAlerts = gather(0, (devices) => readSavedPlotAlerts(db, devices));
@@ -57,7 +50,7 @@ export const createInbox = (db) => {
 
     const hasPlotNews = device.latestSavedPlotNews > device.cursor;
     const personal = hasPlotNews ? await savedPlotAlerts(device) : [];
-    const alerts = [...(await publicAlerts.fetch(cursor)), ...personal]
+    const alerts = [...(await sharedAlerts.fetch(cursor)), ...personal]
       .filter(isDue)
       .sort((a, b) => a.version - b.version)
       .map(({ version, ...alert }) => alert);

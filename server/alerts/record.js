@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
 import { isPostgres } from "../db/postgres.js";
 import { inBatches } from "../db/queries.js";
@@ -72,11 +73,9 @@ const recordSavedPlots = async (change, developmentId) => {
  * restored backup announces it again, devices know it for a repeat.
  */
 export const recordAlerts = async (change) => {
-  for (const { id } of change.released) {
-    await insertAlert(change, { id: `release-${id}`, kind: "new_development", developmentId: id });
-  }
-  for (const { id, developmentId } of change.startedOffers) {
-    await insertAlert(change, { id: `offer-${id}`, kind: "offer", developmentId, offerId: id });
+  for (const kind of SHARED_KINDS) {
+    for (const alert of ALERT_KINDS[kind].causes(change))
+      await insertAlert(change, { ...alert, kind });
   }
   for (const id of new Set(change.plotChanges.map(({ after }) => after.developmentId))) {
     await recordSavedPlots(change, id);

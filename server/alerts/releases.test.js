@@ -109,6 +109,26 @@ test("nobody hears of an offer that has ended or been deleted", async (t) => {
   assert.deepEqual(await phone.titles(), []);
 });
 
+test("nobody hears of an offer once none of its plots can be bought", async (t) => {
+  const server = await startServer(t);
+  const development = await server.make.development({ plots: [{}, { status: "coming_soon" }] });
+  const [first, second] = development.plots.map(({ id }) => id);
+  const [early, late] = [await optIn(server), await optIn(server)];
+  const offers = [];
+  for (const plotIds of [[first], [first, second], null]) {
+    offers.push(await server.make.offer(development, { plotIds }));
+  }
+
+  await server.change.plot(first, { status: "reserved" });
+  assert.deepEqual(
+    (await early.collect()).map((alert) => alert.id),
+    offers.slice(1).map(({ id }) => `offer-${id}`),
+  );
+  await server.change.plot(second, { status: "available", priceGbp: 450_000 });
+  await server.change.plot(second, { status: "reserved" });
+  assert.deepEqual(await late.titles(), []);
+});
+
 test("the release alert covers an offer that started while it was a draft", async (t) => {
   const server = await startServer(t);
   const phone = await optIn(server);

@@ -24,7 +24,7 @@ const tokenOf = (request) => request.headers["x-push-token"] ?? "";
 
 export default async function alertRoutes(app) {
   const { db } = app;
-  const readInbox = createInbox(db);
+  const readInbox = createInbox(app);
   const findDevice = gather(LOOK_UP_WAIT_MS, (tokens) => findDevices(db, tokens));
   const moveCursor = gather(ACKNOWLEDGEMENT_WAIT_MS, (moves) => moveCursors(db, moves));
   const deviceOf = async (request) =>

@@ -1,13 +1,10 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { softShadow } from "../constants/theme";
+import { softShadow, TOAST_CLEARANCE } from "../constants/theme";
 import Icon from "./ui/Icon";
 import Text from "./ui/Text";
 import Touchable from "./ui/Touchable";
-
-// Clears the tab bar or main action, and the compare bar above either.
-const BOTTOM_CLEARANCE = 140;
 
 const PillToast = ({ isVisible, hide, props: { title, message, icon, action, onPress } }) => {
   const closeThen = (handler) => () => {
@@ -59,15 +56,8 @@ const config = {
 };
 
 const Toasts = () => {
-  const { top, bottom } = useSafeAreaInsets();
-  return (
-    <Toast
-      config={config}
-      type="pill"
-      topOffset={top + 8}
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
-    />
-  );
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} type="pill" bottomOffset={bottom + TOAST_CLEARANCE} />;
 };
 
 export default Toasts;

@@ -34,5 +34,7 @@ const softShadow = { boxShadow: "0 0 12px rgba(0, 0, 0, 0.12)" };
 const PAGE_WIDTH = 720;
 /** With its rule, and above the home bar. Large text can make it taller. */
 const TAB_BAR_HEIGHT = 57;
+/** Clears the tab bar or main action, and the compare bar above either. */
+const TOAST_CLEARANCE = 140;
 
-module.exports = { colours, statusTones, softShadow, PAGE_WIDTH, TAB_BAR_HEIGHT };
+module.exports = { colours, statusTones, softShadow, PAGE_WIDTH, TAB_BAR_HEIGHT, TOAST_CLEARANCE };

@@ -1,4 +1,6 @@
+import { linkOf } from "@new-homes/domain/alerts/notices";
 import { CommonActions, StackActions } from "@react-navigation/native";
+import { routeOf } from "./linking";
 import { navigationRef } from "./navigationRef";
 
 /** Pushed, so that Back returns to whatever the alert interrupted, typed text included. */
@@ -11,13 +13,11 @@ const toScreen = (name, params = {}) => {
   return isThere ? null : StackActions.push(name, params);
 };
 
-const actionFor = ({ kind, developmentId, plotId, alertIds }) => {
-  if (alertIds?.length > 1) return toScreen("Updates");
-  if (plotId) return toScreen("Plot", { plotId });
-  if (kind === "saved_plot") {
-    return CommonActions.navigate("Tabs", { screen: "Favourites" }, { pop: true });
-  }
-  return toScreen("Development", { developmentId });
+const actionFor = (notice) => {
+  const { name, params, state } = routeOf(linkOf(notice));
+  if (!state) return toScreen(name, params);
+  const [tab] = state.routes;
+  return CommonActions.navigate(name, { screen: tab.name, params: tab.params }, { pop: true });
 };
 
 /** Goes to what a notice is about. A tap that launches the app can come before the navigator. */

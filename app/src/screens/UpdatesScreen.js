@@ -1,7 +1,7 @@
+import { iconOf } from "@new-homes/domain/alerts/notices";
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
-import { iconFor } from "../components/alerts/alertIcons";
 import List from "../components/lists/List";
 import MenuRow from "../components/lists/MenuRow";
 import Page from "../components/page/Page";
@@ -18,7 +18,7 @@ const UpdatesScreen = () => {
   const { bottom } = useSafeAreaInsets();
   const renderItem = ({ item: alert }) => (
     <MenuRow
-      icon={`${iconFor(alert)}-outline`}
+      icon={`${iconOf(alert)}-outline`}
       label={alert.title}
       detail={`${alert.body}\nAs of ${formatMoment(alert.collectedAt, now)}`}
       onPress={() => openNotice(alert)}

@@ -159,6 +159,16 @@ export class Mirror {
     ));
   }
 
+  /** A `development` and a way to its plots by id, or null if buyers cannot see it. */
+  shown(id) {
+    const { summary, plots } = this.#entries.get(id) ?? {};
+    if (!summary) return null;
+    return {
+      development: summary,
+      getPlots: (ids) => ids.flatMap((each) => plots.get(each) ?? []),
+    };
+  }
+
   /** Null for a development that buyers cannot see. */
   detailAnswer(id) {
     const entry = this.#entries.get(id);

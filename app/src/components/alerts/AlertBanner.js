@@ -1,24 +1,19 @@
+import { iconOf } from "@new-homes/domain/alerts/notices";
 import { useEffect } from "react";
 import { View } from "react-native";
-import Animated, { FadeInUp } from "react-native-reanimated";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { softShadow } from "../../constants/theme";
-import useConnection from "../../hooks/useConnection";
+import { softShadow, TOAST_CLEARANCE } from "../../constants/theme";
 import { announce } from "../../services/screenReader/announce";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import AlertIcon from "./AlertIcon";
-import { iconFor } from "./alertIcons";
 
-// It sits below a screen's top bar, which holds Back and the heart, and the offline banner moves.
-const TOP_BAR_HEIGHT = 60;
-const OFFLINE_BANNER_HEIGHT = 56;
-
+/** It sits where toasts do, since the top of a screen holds Back, the heart and the price. */
 const AlertBanner = ({ notice, onOpen, onClose }) => {
   const { title, body } = notice;
-  const { top } = useSafeAreaInsets();
-  const { isOffline } = useConnection();
+  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     announce(`${title}. ${body}`);
   }, [title, body]);
@@ -28,12 +23,12 @@ const AlertBanner = ({ notice, onOpen, onClose }) => {
       testID="alert-banner"
       className="absolute inset-x-0 items-center px-3"
       pointerEvents="box-none"
-      style={{ top: top + TOP_BAR_HEIGHT + (isOffline ? OFFLINE_BANNER_HEIGHT : 0) }}
+      style={{ bottom: bottom + TOAST_CLEARANCE }}
     >
-      <Animated.View entering={FadeInUp} style={{ width: "100%", maxWidth: 480 }}>
+      <Animated.View entering={FadeInDown} style={{ width: "100%", maxWidth: 480 }}>
         <View className="flex-row items-center rounded-sheet bg-paper pr-1" style={softShadow}>
           <Touchable className="flex-1 flex-row items-center gap-3 py-3 pl-3" onPress={onOpen}>
-            <AlertIcon name={iconFor(notice)} />
+            <AlertIcon name={iconOf(notice)} />
             <View className="flex-1">
               <Text variant="strong" numberOfLines={3}>
                 {title}

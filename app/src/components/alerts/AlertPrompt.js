@@ -1,5 +1,6 @@
 import { wantsAlert } from "@new-homes/domain/alerts/audience";
 import { withAllDevelopments, withDevelopment } from "@new-homes/domain/alerts/choices";
+import { promised } from "@new-homes/domain/alerts/kinds";
 import { View } from "react-native";
 import useAlertPreferences from "../../hooks/alerts/useAlertPreferences";
 import useHeart from "../../hooks/favourites/useHeart";
@@ -42,9 +43,9 @@ const PromptCard = ({ title, message, label, whenOn, isOn, edit, onAccept }) => 
 const ReleasePrompt = () => (
   <PromptCard
     title="Hear of new developments first"
-    message="Get a notification for each new development and special offer."
+    message={`Get a notification for each ${promised("each")}.`}
     label="Turn on alerts"
-    whenOn="You will hear of each new development and special offer."
+    whenOn={`You will hear of each ${promised("each")}.`}
     isOn={(preferences) => wantsAlert(preferences, { kind: "new_development" })}
     edit={withAllDevelopments}
   />
@@ -53,9 +54,9 @@ const ReleasePrompt = () => (
 const DevelopmentPrompt = ({ development: { id, name } }) => (
   <PromptCard
     title={`Keep up with ${name}`}
-    message="Get a notification of offers here, and when a plot that you save becomes available."
+    message={`Get a notification of ${promised("here")} here, and when a plot that you save becomes available.`}
     label="Turn on alerts"
-    whenOn="You will hear of offers here. Save a plot to hear when it becomes available."
+    whenOn={`You will hear of ${promised("here")} here. Save a plot to hear when it becomes available.`}
     isOn={(preferences) =>
       preferences.savedPlots && wantsAlert(preferences, { kind: "offer", developmentId: id })
     }
