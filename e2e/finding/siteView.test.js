@@ -15,6 +15,7 @@ import {
   restingBox,
   tilesOn,
   turnsReserved,
+  zoomedBy,
 } from "../support/sitePlan.js";
 
 const houseTypes = [{}, { name: "The Rowan", bedrooms: 4 }];
@@ -129,6 +130,8 @@ for (const viewport of [PHONE, SMALL_PHONE, { width: 844, height: 390 }]) {
     const { page } = await openSite(t, { viewport });
     await assertInView(page, [1, 2, 3, 4, 5, 6, 7, 8, 9]);
 
+    await zoomedBy(page, () => press(page, "Zoom in"));
+    await zoomedBy(page, () => press(page, "Zoom in"));
     await chooseStatus(page, "Reserved");
     await assertInView(page, [4]);
     await chooseStatus(page, "Sold");

@@ -27,7 +27,8 @@ const SiteFilters = ({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        className="grow-0"
+        // No wider than its chips, or it would take the taps meant for what lies beside them.
+        className="max-w-full grow-0 self-start"
         contentContainerClassName="gap-1.5 px-4 py-2"
       >
         {menus.map(({ name, summary }) => (

@@ -53,7 +53,7 @@ const SitePlan = ({ development, plots, filters, matchingIds, plotId, onTap, onE
     if (followedFilters.current === filters) return;
     followedFilters.current = filters;
     setSelectedId((id) => (matchingIds?.has(id) === false ? undefined : id));
-    if (lit.length > 0) plan.current?.show(lit);
+    plan.current?.keepInView(lit);
   }, [filters, matchingIds, lit]);
 
   const pick = (point, size) => {

@@ -2,7 +2,7 @@ import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from "react
 import { PixelRatio, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { positionOf, viewRevealing, viewShowing } from "./zoomGeometry";
+import { positionOf, showsAll, viewRevealing, viewShowing } from "./zoomGeometry";
 import MarkerLayer from "./MarkerLayer";
 import { OWN_LAYER } from "./ownLayer";
 import PictureCopies from "./PictureCopies";
@@ -27,6 +27,9 @@ const ZoomStage = ({ ref, url, label, frame, opensOn, onTap, renderMarkers }) =>
 
   useImperativeHandle(ref, () => ({
     show: (points) => view.glideTo(viewShowing(frame, points)),
+    keepInView: (points) => {
+      if (!showsAll(frame, view.read(), points)) view.glideTo(viewShowing(frame, points));
+    },
     reveal: (point) => view.glideTo(viewRevealing(frame, view.read(), point)),
   }));
 

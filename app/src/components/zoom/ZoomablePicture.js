@@ -36,7 +36,8 @@ const Loader = ({ url, onLoad, onError }) => (
  *   further room at the bottom, for something that comes and goes.
  * - `maxSide` is the longest side, in points, at full zoom.
  * - A picture that fails gets a message and Retry, unless `onError` takes that on.
- * - `ref` offers `show(points)` and `reveal(point)`.
+ * - `ref` offers `show(points)`, `keepInView(points)`, which moves only if one is out of view,
+ *   and `reveal(point)`.
  */
 const ZoomablePicture = ({
   url,

@@ -106,6 +106,14 @@ export const viewRevealing = (frame, view, point) => {
   return viewPlacing(frame, point, uncovered, view.scale);
 };
 
+/** Whether every point lies in the viewport, clear of the insets. */
+export const showsAll = (frame, view, points) => {
+  const { viewport, insets } = frame;
+  const from = pointAt(frame, view, { x: insets.left, y: insets.top });
+  const to = pointAt(frame, view, { x: viewport.width, y: viewport.height - insets.bottom });
+  return points.every(({ x, y }) => x >= from.x && x <= to.x && y >= from.y && y <= to.y);
+};
+
 /** The area of the picture that lies in the viewport, or within `margin` points of it. */
 export const areaInView = (frame, view, margin) => {
   const { width, height } = frame.viewport;
