@@ -58,7 +58,12 @@ const contentOf = (box, screen) => {
     return element("div", styles, escaped(lines.map((line) => line.trimEnd()).join("\n")));
   }
   if (/ExpoImage/.test(name) && props.source?.[0]) {
-    const styles = { width: "100%", height: "100%", "object-fit": props.contentFit };
+    const styles = {
+      width: "100%",
+      height: "100%",
+      "object-fit": props.contentFit,
+      filter: props.blurRadius && `blur(${px(props.blurRadius)})`,
+    };
     return element("img", styles, "", `src="${props.source[0].uri}"`);
   }
   if (/SvgView/.test(name)) {
