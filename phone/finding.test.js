@@ -86,7 +86,7 @@ phoneTest(
     location.status = "granted";
     device.position = { latitude: 51.0923, longitude: -1.308 };
     await app.press("Near me");
-    await app.see(/Winchester, Hampshire · 2\smiles/);
+    await app.see(/\s2\smiles from you$/);
     assert.equal(location.timesAsked, 1);
   },
 );
