@@ -2,6 +2,8 @@ import { waitFor } from "@testing-library/react-native";
 import { launchServices, startServer } from "../../../test/launchApp";
 
 jest.mock("../../utils/crashes/crashReports");
+const mockForgetDrawn = jest.fn();
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: mockForgetDrawn } }));
 
 const setUp = async () => {
   const server = await startServer();
@@ -90,7 +92,7 @@ test("a failed download is tried again though the connection never looked lost",
   await waitFor(() => expect(keptSizes(app)).toEqual(["screen.webp", "zoom.webp"]));
 });
 
-test.each([0, 5, 40])("a copy cut off at %i bytes is not shown, and is replaced", async (size) => {
+test.each([0, 5, 40])("a copy that 1.0.0 cut off at %i bytes is replaced", async (size) => {
   const { server, imageUrl, plot, app } = await setUp();
   const { device } = app;
   await editsOf(app).savePlot(plot);
@@ -98,16 +100,30 @@ test.each([0, 5, 40])("a copy cut off at %i bytes is not shown, and is replaced"
   await app.kill();
   const [[screenUri, whole], [zoomUri]] = device.files;
   device.files.set(screenUri, whole.slice(0, size));
+  device.storage.delete("pictures:1:areWhole");
+  mockForgetDrawn.mockClear();
 
   device.isOnline = false;
   const next = await launchServices(server, { device });
   const { mediaUrl } = next.require("services/pictures/mediaUrl");
-  const forgetDrawn = jest.spyOn(require("expo-image").Image, "clearDiskCache").mockResolvedValue();
   expect(mediaUrl(imageUrl)).toBe(server.origin + imageUrl);
   expect(mediaUrl(imageUrl, "zoom")).toBe(zoomUri);
 
   await next.goOnline();
   await waitFor(() => expect(mediaUrl(imageUrl)).toBe(screenUri));
   expect(device.files.get(screenUri)).toEqual(whole);
-  expect(forgetDrawn).toHaveBeenCalled();
+  expect(mockForgetDrawn).toHaveBeenCalled();
+});
+
+test("after the first launch, no kept picture is opened to check it", async () => {
+  const { server, plot, app } = await setUp();
+  const { device } = app;
+  await editsOf(app).savePlot(plot);
+  await waitFor(() => expect(device.files.size).toBe(2));
+  await app.kill();
+  for (const uri of device.files.keys()) device.files.set(uri, new Uint8Array());
+
+  device.isOnline = false;
+  await launchServices(server, { device });
+  expect(device.files.size).toBe(2);
 });

@@ -79,6 +79,7 @@ const COSTS = {
   "catalogue:1:index": ["hasCursor"],
   "catalogue:1:confirmedAt": ["isDated"],
   "catalogue:1:": ["development", "prices", "room", "hasCursor"],
+  "pictures:1:": [],
   'query:1:["about"': ["isSample"],
   'query:1:["alertPreferences"': ["alertsOn"],
   'query:1:["favourites"': ["favourites"],
