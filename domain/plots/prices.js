@@ -4,7 +4,7 @@ import { formatPrice } from "../formats/money.js";
 export const LOWEST_PRICE_GBP = 10_000;
 
 /** A difference of over 20% is more often a slip than a decision. */
-export const isBigPriceChange = (fromGbp, toGbp) =>
+const isBigPriceChange = (fromGbp, toGbp) =>
   Boolean(fromGbp && toGbp) && Math.abs(toGbp - fromGbp) * 5 > fromGbp;
 
 /** The middle price of these plots, or null if none has a price. */

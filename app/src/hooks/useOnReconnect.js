@@ -1,22 +1,7 @@
-import { useEffect, useRef } from "react";
-import { getConnection, subscribeToConnection } from "../services/api/connection";
-
-const isOffline = () => getConnection().failure !== null;
+import { useEffect } from "react";
+import { onReconnect } from "../services/api/connection";
 
 /** Calls `handler` each time the app goes from offline to online. It causes no render itself. */
-const useOnReconnect = (handler) => {
-  const latest = useRef(handler);
-  useEffect(() => {
-    latest.current = handler;
-  });
-  useEffect(() => {
-    let wasOffline = isOffline();
-    return subscribeToConnection(() => {
-      const hasReconnected = wasOffline && !isOffline();
-      wasOffline = isOffline();
-      if (hasReconnected) latest.current();
-    });
-  }, []);
-};
+const useOnReconnect = (handler) => useEffect(() => onReconnect(handler), [handler]);
 
 export default useOnReconnect;

@@ -1,8 +1,8 @@
 import { wantsAlert } from "@new-homes/domain/alerts/audience";
 import { selectOwnerId, selectUserId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
-import backOff from "../api/backOff";
 import { getConnection } from "../api/connection";
+import createRetry from "../api/createRetry";
 import { onStreamEvent } from "../api/eventStream";
 import { getCatalogue, subscribeToCatalogue } from "../catalogue/cache";
 import { reportError } from "../../utils/crashes/crashReports";
@@ -34,21 +34,18 @@ const onPolledChange = (listener) => {
 /** Collects now and whenever an alert may be waiting, until the returned function is called. */
 const keepCollecting = () => {
   let preferences = null;
-  let failures = 0;
-  let isStopped = false;
-  let retry;
+  const retry = createRetry(() => collect());
 
   const collect = async () => {
     // What was known may have just changed, so until the answer comes every alert is of concern.
     preferences = null;
     try {
       preferences = await collectAlerts();
-      failures = 0;
+      retry.reset();
     } catch (error) {
       // The client has dealt with a failed request. Anything else is a fault on the device.
       if (error.name !== "ApiError") reportError(error, "collecting alerts");
-      clearTimeout(retry);
-      if (!isStopped) retry = setTimeout(collect, backOff(++failures));
+      retry.later();
     }
   };
 
@@ -59,14 +56,10 @@ const keepCollecting = () => {
     onPreferencesChanged(collect),
     watchStore(selectUserId, collect),
     watchStore(selectOwnerId, collect),
+    retry.stop,
   ];
   collect();
-
-  return () => {
-    isStopped = true;
-    clearTimeout(retry);
-    stops.forEach((stop) => stop());
-  };
+  return () => stops.forEach((stop) => stop());
 };
 
 export default keepCollecting;

@@ -4,7 +4,7 @@ import { reportError } from "../../utils/crashes/crashReports";
 import ApiError from "./ApiError";
 import { noteFailure } from "./connection";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Rejects with an ApiError. services/session adds the token, and the `signedInAs` option. No answer

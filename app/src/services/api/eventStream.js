@@ -1,7 +1,7 @@
 import { createParser } from "eventsource-parser";
 import { API_URL } from "../../constants/api";
 import createSignal from "../../utils/createSignal";
-import backOff from "./backOff";
+import createRetry from "./createRetry";
 
 /** The server pings every 20 s. `fetch` has no timeout, so silence is how a dead link shows. */
 const LONGEST_SILENCE_MS = 45_000;
@@ -31,20 +31,23 @@ const readEvents = async (signal, onEvent) => {
 /** Keeps the stream open, reconnecting as needed, until the returned function is called. */
 export const openEventStream = () => {
   let isWanted = true;
-  let failures = 0;
   let request;
-  let timer;
+  let silence;
+  const retry = createRetry(() => connect());
 
-  const after = (ms, action) => {
-    clearTimeout(timer);
-    timer = setTimeout(action, ms);
+  const hangUp = () => {
+    clearTimeout(silence);
+    request.abort();
   };
-  const hangUp = () => request.abort();
+  const expectWord = () => {
+    clearTimeout(silence);
+    silence = setTimeout(hangUp, LONGEST_SILENCE_MS);
+  };
 
   const hear = ({ event, data }) => {
     if (!isWanted) return;
-    failures = 0;
-    after(LONGEST_SILENCE_MS, hangUp);
+    retry.reset();
+    expectWord();
     events.emit(event, data ? JSON.parse(data) : null);
   };
 
@@ -53,19 +56,19 @@ export const openEventStream = () => {
     if (!isWanted) return;
     hangUp();
     events.emit("closed");
-    after(backOff(++failures), connect);
+    retry.later();
   };
 
   const connect = () => {
     request = new AbortController();
-    after(LONGEST_SILENCE_MS, hangUp);
+    expectWord();
     readEvents(request.signal, hear).then(reconnect, reconnect);
   };
 
   connect();
   return () => {
     isWanted = false;
-    clearTimeout(timer);
+    retry.stop();
     hangUp();
     events.emit("closed");
   };

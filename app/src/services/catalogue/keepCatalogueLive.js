@@ -1,6 +1,6 @@
 import ApiError from "../api/ApiError";
-import backOff from "../api/backOff";
 import { getConnection, noteFailure, noteStream, subscribeToConnection } from "../api/connection";
+import createRetry from "../api/createRetry";
 import { onStreamEvent, openEventStream } from "../api/eventStream";
 import watchNetwork from "../api/watchNetwork";
 import { confirmPrices, getCatalogue, subscribeToCatalogue, updateCatalogue } from "./cache";
@@ -51,30 +51,19 @@ const followStream = () => {
 
 /** While the offline banner shows, tries again until the server answers. */
 const retryAfterFailures = () => {
-  let failures = 0;
+  const retry = createRetry(syncCatalogue);
   let failedAt = 0;
   let seen = null;
-  let timer;
   const unsubscribe = subscribeToConnection(() => {
     const { failure } = getConnection();
     if (failure === seen) return;
     seen = failure;
-    if (!failure) {
-      clearTimeout(timer);
-      timer = undefined;
-    } else if (timer === undefined) {
-      failures = Date.now() - failedAt > OUTAGE_GAP_MS ? 1 : failures + 1;
-      failedAt = Date.now();
-      timer = setTimeout(() => {
-        timer = undefined;
-        syncCatalogue();
-      }, backOff(failures));
-    }
+    if (!failure) return retry.cancel();
+    if (Date.now() - failedAt > OUTAGE_GAP_MS) retry.reset();
+    failedAt = Date.now();
+    retry.later();
   });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+  return () => [unsubscribe, retry.stop].forEach((stop) => stop());
 };
 
 /** Syncs, streams and recovers from outages until the returned function is called. */

@@ -2,8 +2,8 @@ import { plotTitle } from "@new-homes/domain/plots/plots";
 import { namesRemembered } from "../../redux/slices/favouritesSlice";
 import store, { wasLost } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
-import backOff from "../api/backOff";
-import { getConnection, subscribeToConnection } from "../api/connection";
+import { getConnection, onReconnect } from "../api/connection";
+import createRetry from "../api/createRetry";
 import queryClient from "../api/queryClient";
 import { getCatalogue } from "../catalogue/cache";
 import { keepDevelopments } from "../catalogue/keepCatalogueStored";
@@ -54,45 +54,32 @@ const keepOnDevice = oneAtATime(async () => {
 
 /** Keeps each saved plot's details and floor plans on the device, for a site with no signal. */
 const keepSavedPlots = () => {
-  let isRunning = true;
-  let failures = 0;
-  let timer = null;
-
   const keep = async () => {
     const hasAll = await keepOnDevice().catch((error) => reportError(error, "keeping saved plots"));
-    if (hasAll) failures = 0;
-    else if (isRunning) timer ??= setTimeout(retry, backOff(++failures, LONGEST_RETRY_MS));
+    if (hasAll) retry.reset();
+    else retry.later();
   };
-
-  const retry = () => {
-    clearTimeout(timer);
-    timer = null;
+  const keepAfresh = () => {
     retryPictures();
     keep();
   };
+  const retry = createRetry(keepAfresh, LONGEST_RETRY_MS);
 
   let savedPlots = getSavedPlots();
-  let { failure } = getConnection();
-  retry();
+  keepAfresh();
   const stops = [
     subscribeToSavedPlots(() => {
       if (savedPlots === getSavedPlots()) return;
       savedPlots = getSavedPlots();
       keep();
     }),
-    subscribeToConnection(() => {
-      const hadFailed = failure !== null;
-      ({ failure } = getConnection());
-      if (!hadFailed || failure) return;
-      failures = 0;
-      retry();
+    onReconnect(() => {
+      retry.reset();
+      keepAfresh();
     }),
+    retry.stop,
   ];
-  return () => {
-    isRunning = false;
-    clearTimeout(timer);
-    stops.forEach((stop) => stop());
-  };
+  return () => stops.forEach((stop) => stop());
 };
 
 export default keepSavedPlots;

@@ -5,7 +5,7 @@ import store, { confirmStored, watchStore } from "../../redux/store";
 import oneAtATime from "../../utils/oneAtATime";
 import randomId from "../../utils/randomId";
 import ApiError from "../api/ApiError";
-import backOff from "../api/backOff";
+import createRetry from "../api/createRetry";
 import { reportError } from "../../utils/crashes/crashReports";
 
 // What the buyer did and the server has yet to hear. Entries of one kind go in order. Each kind
@@ -18,8 +18,7 @@ const isOwnerSignedIn = ({ ownerId }) =>
   ownerId !== null && ownerId === selectUserId(store.getState());
 
 const createLane = (kind, { send, onRefused, needsOwner = false }) => {
-  let failures = 0;
-  let timer;
+  const retry = createRetry(() => drain());
   let isOpen = true;
   const awaitingRun = [];
 
@@ -40,16 +39,16 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
   };
 
   const drain = oneAtATime(async () => {
-    clearTimeout(timer);
+    retry.cancel();
     try {
       for (let entry = nextEntry(); isOpen && entry; entry = nextEntry()) {
         if (beingWritten.has(entry.id)) return;
         await deliver(entry);
-        failures = 0;
+        retry.reset();
       }
     } catch (error) {
       if (!(error instanceof ApiError)) reportError(error, `sending ${kind}`);
-      if (isOpen) timer = setTimeout(drain, backOff(++failures));
+      retry.later();
     } finally {
       awaitingRun.splice(0).forEach((resolve) => resolve());
     }
@@ -63,7 +62,7 @@ const createLane = (kind, { send, onRefused, needsOwner = false }) => {
 
   const close = () => {
     isOpen = false;
-    clearTimeout(timer);
+    retry.stop();
   };
 
   return { drain, attempt, close };

@@ -5,7 +5,7 @@ import { createGrid } from "./grid";
  * where there is room for one, and a dot elsewhere.
  */
 
-export const BADGE_SIZE = 26;
+const BADGE_SIZE = 26;
 const DOT_SIZE = 11;
 const SELECTED_SCALE = 1.4;
 const CHARACTER_WIDTH = 6.5;
