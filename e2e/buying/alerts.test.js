@@ -7,7 +7,7 @@ import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
 import { eventually } from "../support/lists.js";
 import { untilStored } from "../support/network.js";
-import { openTab, press, see, seeNo } from "../support/see.js";
+import { openTab, press, see, seeNo, text } from "../support/see.js";
 import { fillCredentials } from "../support/signIn.js";
 
 const BUYER = { email: "buyer@example.com", password: "a long enough password" };
@@ -132,7 +132,7 @@ test("a coming-soon plot's prompt leads to an alert when it is released", async 
   await see(page, "Plot 1 at Larkfield Rise has been released");
 });
 
-test("the banner leaves Back and the heart free, and deleting the account leaves nothing", async (t) => {
+test("the banner leaves Back, the heart and the price free, and deleting the account leaves nothing", async (t) => {
   const server = await startServer(t);
   const { plots } = await server.make.development({ plots: [{}, {}] });
   const turnOn = (page) => press(page, "Saved plots", "switch");
@@ -152,7 +152,23 @@ test("the banner leaves Back and the heart free, and deleting the account leaves
   await banner.waitFor();
 
   const heart = page.getByRole("button", { name: "Remove plot 1 from favourites" });
-  await heart.first().click({ trial: true });
+  const uncovered = [
+    heart,
+    page.getByRole("button", { name: "Back" }),
+    text(page, "Plot 1 · The Alder"),
+    text(page, "£440,000"),
+    page.getByRole("button", { name: "Arrange a viewing" }),
+  ];
+  for (const viewport of [
+    { width: 320, height: 568 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(viewport);
+    for (const each of uncovered) {
+      const [cover, box] = [await banner.boundingBox(), await each.first().boundingBox()];
+      assert.ok(box.y + box.height <= cover.y || cover.y + cover.height <= box.y, String(each));
+    }
+  }
   await press(page, "Back");
   await openTab(page, "Account");
   await press(page, "Delete account");

@@ -1,11 +1,29 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
+import { PUBLIC_PAGES } from "../../domain/publicLinks.js";
+import { makePicture } from "../../server/test/builders/pictures.js";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
 import { openApp } from "../support/app.js";
 import { LAN_HOST } from "../support/browser.js";
+import { fillCatalogue } from "../support/screens.js";
 import { press, see } from "../support/see.js";
+
+test("every public link opens a screen of its own", async (t) => {
+  const server = await startServer(t);
+  const { development, tour } = await fillCatalogue(server, await makePicture(server));
+  const ids = { developmentId: development.id, plotId: development.plots[0].id, mediaId: tour.id };
+  const page = await openApp(server);
+  for (const pattern of PUBLIC_PAGES) {
+    const link = pattern.replace(/:(\w+)/g, (_match, name) => ids[name]);
+    await page.goto(link);
+    // The navigator has set both the title and the address once its first screen has a name.
+    await page.waitForFunction(() => document.title.endsWith(" · New Homes"));
+    assert.doesNotMatch(await page.title(), /not found/, link);
+    assert.equal(new URL(page.url()).pathname, link);
+  }
+});
 
 test("an unknown link says so, and leads to the map", async (t) => {
   const server = await startServer(t);
