@@ -1,3 +1,5 @@
+import { PLOT_ONLY_FACTS, SHARED_FACTS } from "../../domain/catalogue/listingFacts.js";
+import { mapValues } from "../../domain/mapValues.js";
 import { createRandom, stableId } from "../random.js";
 import { floorsOf } from "./floors.js";
 import { floorAreaOf } from "./houseTypes.js";
@@ -7,6 +9,10 @@ const SEASONS = ["winter", "spring", "summer", "autumn"];
 const MONTHS_TO_BUILD = { available: 0, reserved: 0, coming_soon: 8 };
 
 export const daysFrom = (now, days) => new Date(now + days * DAY_MS).toISOString();
+
+/** What a sample development or house type says of each fact, or else the fact's own `sample`. */
+const sampleFacts = (facts, source) =>
+  mapValues(facts, ({ sample }, field) => source[field] ?? sample);
 
 function completionNote(status, progress, now) {
   if (status === "sold") return null;
@@ -51,6 +57,7 @@ function plotRecords(developmentId, source, homes, now) {
       priceGbp: status === "coming_soon" && random.chance(0.5) ? null : priceGbp,
       hotspotX,
       hotspotY,
+      ...sampleFacts(PLOT_ONLY_FACTS, houseType),
       completionNote: completionNote(status, progress, now),
       propertyStyle: houseType.propertyStyle,
       councilTaxBand: "CDEF"[houseType.bedrooms - 2 + Number(priceGbp > 440_000)],
@@ -82,7 +89,7 @@ function salesSuiteRecord({ name, town, postcode }) {
 
 /** A development's records, without pictures. Each of `homes` is a house type and a hotspot. */
 export function developmentRecords(source, homes, now) {
-  const { name, town, county, lat, lng, summary, serviceChargeGbp, releasedDaysAgo } = source;
+  const { name, town, county, lat, lng, summary, releasedDaysAgo } = source;
   const id = stableId(name);
   const plots = plotRecords(id, source, homes, now);
   return {
@@ -93,10 +100,7 @@ export function developmentRecords(source, homes, now) {
     lat,
     lng,
     summary,
-    tenure: "freehold",
-    serviceChargeGbp,
-    energyRating: "A",
-    parking: "Driveway with car charger",
+    ...sampleFacts(SHARED_FACTS, source),
     releasedAt: releasedDaysAgo === null ? null : daysFrom(now, -releasedDaysAgo),
     salesSuite: salesSuiteRecord(source),
     houseTypes: [...new Set(source.houseTypes)].map((houseType) => houseTypeRecord(id, houseType)),

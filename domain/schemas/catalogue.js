@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { COUNCIL_TAX_BANDS, ENERGY_RATINGS, TENURE_LABELS } from "../catalogue/listingFacts.js";
+import { LISTING_FACTS, SHARED_FACTS } from "../catalogue/listingFacts.js";
 import { formatNumber } from "../formats/money.js";
 import { barePlotNumber } from "../plots/plots.js";
 import { PLOT_STATUSES } from "../plots/plotStatus.js";
 import { isInUk, isSwapped } from "../catalogue/position.js";
 import { LOWEST_PRICE_GBP } from "../plots/prices.js";
 import { toUkE164 } from "../formats/ukPhone.js";
+import { mapValues } from "../mapValues.js";
 import { emailForm, id, optionalText, text } from "./text.js";
 
 export const MEDIA_KINDS = ["tour_panorama", "tour_web", "video", "image"];
@@ -44,14 +45,10 @@ const address = (label, asText = optionalText) =>
     `${label} must be an uploaded file or an https address.`,
   );
 
-const listingFacts = {
-  tenure: z.enum(Object.keys(TENURE_LABELS), "Choose a tenure.").nullish(),
-  leaseYears: wholeNumber("Lease length", 1, 9999).nullish(),
-  serviceChargeGbp: wholeNumber("The yearly charge", 0, 1_000_000).nullish(),
-  councilTaxBand: z.enum(COUNCIL_TAX_BANDS, "Choose a band from A to H.").nullish(),
-  energyRating: z.enum(ENERGY_RATINGS, "Choose a rating from A to G.").nullish(),
-  propertyStyle: optionalText("Property style", { max: 80 }),
-  parking: optionalText("Parking", { max: 160 }),
+const factSchema = ({ kind, label, inErrors = label, options, min = 0, max }) => {
+  if (kind === "text") return optionalText(inErrors, { max });
+  if (kind === "choice") return z.enum(Object.keys(options), `Choose ${inErrors}.`).nullish();
+  return wholeNumber(inErrors, min, max).nullish();
 };
 
 const unlessSavedSince = { expectedUpdatedAt: instant("expectedUpdatedAt").optional() };
@@ -84,7 +81,7 @@ const developmentFields = z.object({
   sitePlanImageUrl: address("The site plan"),
   heroMediaUrl: address("The hero"),
   heroIsCgi: yesOrNo,
-  ...listingFacts,
+  ...mapValues(SHARED_FACTS, factSchema),
 });
 
 export const developmentSchema = developmentFields.superRefine(obeying(findPositionProblem));
@@ -109,13 +106,13 @@ export const salesSuiteSchema = z.object({
   ...unlessSavedSince,
 });
 
-export const roomSchema = z.object({
+const roomSchema = z.object({
   name: text("Room name", { max: 80 }),
   lengthM: number("Length", 0.1, 100),
   widthM: number("Width", 0.1, 100),
 });
 
-export const floorPlanSchema = z.object({
+const floorPlanSchema = z.object({
   floorLabel: text("Floor name", { max: 60 }),
   imageUrl: address("The floor plan"),
   rooms: list(roomSchema, "rooms", 60).optional(),
@@ -141,8 +138,7 @@ export const plotSchema = z.object({
   priceGbp: wholeNumber("Price", LOWEST_PRICE_GBP, 100_000_000).nullish(),
   hotspotX: number("The place across the plan", 0, 1).nullish(),
   hotspotY: number("The place down the plan", 0, 1).nullish(),
-  completionNote: optionalText("Completion note", { max: 300 }),
-  ...listingFacts,
+  ...mapValues(LISTING_FACTS, factSchema),
 });
 
 export const plotChangesSchema = changesTo(plotSchema);

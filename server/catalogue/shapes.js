@@ -1,6 +1,8 @@
 // The catalogue's answers, for the OpenAPI document. Tests hold the real answers to them.
 import { z } from "zod";
 import { DEVELOPMENT_STATUSES } from "../../domain/catalogue/developments.js";
+import { PLOT_ONLY_FACTS, SHARED_FACTS } from "../../domain/catalogue/listingFacts.js";
+import { mapValues } from "../../domain/mapValues.js";
 import { PLOT_STATUSES } from "../../domain/plots/plotStatus.js";
 import { MEDIA_KINDS } from "../../domain/schemas/catalogue.js";
 
@@ -10,15 +12,7 @@ const [maybeTime, maybeString, maybeNumber] = [time, string, number].map((type) 
 const partOfDevelopment = (fields) =>
   z.object({ id, developmentId: id, ...fields, updatedAt: time });
 
-const listingFacts = z.object({
-  tenure: maybeString,
-  leaseYears: maybeNumber,
-  serviceChargeGbp: maybeNumber,
-  councilTaxBand: maybeString,
-  energyRating: maybeString,
-  propertyStyle: maybeString,
-  parking: maybeString,
-});
+const factShape = ({ kind }) => (["text", "choice"].includes(kind) ? maybeString : maybeNumber);
 
 export const salesSuiteShape = partOfDevelopment({
   name: maybeString,
@@ -58,8 +52,8 @@ export const plotShape = partOfDevelopment({
   reducedAt: maybeTime,
   hotspotX: maybeNumber,
   hotspotY: maybeNumber,
-  completionNote: maybeString,
-  ...listingFacts.partial().shape,
+  ...mapValues(PLOT_ONLY_FACTS, factShape),
+  ...mapValues(SHARED_FACTS, (fact) => factShape(fact).optional()),
   version: number,
 });
 
@@ -91,7 +85,7 @@ const developmentShape = z.object({
   sitePlanImageUrl: maybeString,
   heroMediaUrl: maybeString,
   heroIsCgi: z.boolean(),
-  ...listingFacts.shape,
+  ...mapValues(SHARED_FACTS, factShape),
   fromPriceGbp: maybeNumber,
   availableCount: number,
   reservedCount: number,

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
+import { LISTING_FACTS } from "../../domain/catalogue/listingFacts.js";
 import { createClient } from "../test/client.js";
 import { runCommand } from "../test/command.js";
 import { temporaryFolder } from "../test/folders.js";
@@ -24,7 +25,7 @@ const KEPT = ["<b onload=x>&amp;", `'"; drop table--\\`, "🏡👩‍👩‍👧
 const UNSTORABLE = ["nul\0 in text", "half \ud83c emoji"];
 // These have a form of their own, so they may refuse any of the above.
 const NOT_FREE_TEXT =
-  /^(status|savedStatus|state|kind|tenure|councilTaxBand|energyRating|phone|email|password|code|pushToken|preferredDate|\d+)$|(id|url|At|cursor)$/i;
+  /^(status|savedStatus|state|kind|phone|email|password|code|pushToken|preferredDate|\d+)$|(id|url|At|cursor)$/i;
 
 test("in every text field, awkward text is kept as it is or refused by name", async (t) => {
   const server = await startServer(t, { env: { TRUST_PROXY: "true" } });
@@ -37,7 +38,7 @@ test("in every text field, awkward text is kept as it is or refused by name", as
     const { body: example } = exampleRequest(route, records);
     const fields = pathsIn(example).filter((field) => typeof valueAt(example, field) === "string");
     for (const field of fields) {
-      const isFree = !NOT_FREE_TEXT.test(field.at(-1));
+      const isFree = !NOT_FREE_TEXT.test(field.at(-1)) && !LISTING_FACTS[field.at(-1)]?.options;
       freeFields += isFree;
       for (const text of [...KEPT, ...UNSTORABLE]) {
         const { id, headers, body } = exampleRequest(route, records);

@@ -1,3 +1,5 @@
+import { PRICE_LIST_FACTS } from "../../domain/catalogue/listingFacts.js";
+import { mapValues } from "../../domain/mapValues.js";
 import { wordKey } from "../spreadsheets/readTable.js";
 import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 
@@ -7,7 +9,7 @@ const COLUMNS = {
   houseType: /^(house|home|property|unit)?type(name)?$/,
   price: /^(asking|list|sale|sales|selling|current|release|plot)?prices?(gbp)?$/,
   status: /^((plot|sale|sales|current)?status|availability)$/,
-  completion: /^(estimated|est|anticipated|expected|build)?completion(date|note)?$/,
+  ...mapValues(PRICE_LIST_FACTS, ({ column }) => column.titles),
 };
 
 const titleKey = (title) => wordKey(title.replace(/\([^()]*\)/g, ""));
@@ -43,17 +45,16 @@ function checkPriceTitles(titles, columns) {
 export function readHeading(titles) {
   const keys = titles.map(titleKey);
   const isOtherPrice = (at) => COLUMNS.price.test(keys[at]) && says(NOT_ASKED_TODAY, titles[at]);
-  const matches = Object.entries(COLUMNS).map(([column, pattern]) => ({
-    column,
-    positions: [...keys.keys()].filter((at) => pattern.test(keys[at]) && !isOtherPrice(at)),
-  }));
-  const columns = Object.fromEntries(matches.map((match) => [match.column, match.positions[0]]));
+  const matches = mapValues(COLUMNS, (pattern) =>
+    [...keys.keys()].filter((at) => pattern.test(keys[at]) && !isOtherPrice(at)),
+  );
+  const columns = mapValues(matches, ([first]) => first);
   const hasValues = columns.status !== undefined || keys.some((key) => key.includes("price"));
   if (columns.plotNumber === undefined || !hasValues) return null;
 
-  const doubled = matches.find(({ positions }) => positions.length > 1);
+  const doubled = Object.values(matches).find((positions) => positions.length > 1);
   if (doubled) {
-    const both = quoted(doubled.positions.slice(0, 2).map((at) => titles[at]));
+    const both = quoted(doubled.slice(0, 2).map((at) => titles[at]));
     throw new UnreadableFileError(`The columns ${both} mean the same. Rename or delete one.`);
   }
   checkPriceTitles(titles, columns);

@@ -1,5 +1,7 @@
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
+import { PRICE_LIST_FACTS } from "../../domain/catalogue/listingFacts.js";
+import { mapValues } from "../../domain/mapValues.js";
 import { plotNumberKey } from "../../domain/plots/plots.js";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
 import { plotSchema } from "../../domain/schemas/catalogue.js";
@@ -9,7 +11,7 @@ import { findWarnings } from "./warnings.js";
 const listedPlotSchema = plotSchema.pick({
   plotNumber: true,
   priceGbp: true,
-  completionNote: true,
+  ...mapValues(PRICE_LIST_FACTS, () => true),
 });
 
 /** Spreadsheets drop and add zeros, and people add spaces: "007", "7.0" and "7" are one plot. */
@@ -32,19 +34,13 @@ function finder(records, nameOf, looseKey) {
   };
 }
 
-const valuesOf = ({ priceGbp, status, completionNote }) => ({
-  priceGbp,
-  status,
-  completionNote,
-});
-
 const statusWord = (status) => PLOT_STATUS_LABELS[status].toLowerCase();
 
 /** What a row leaves empty stays as it is. A new plot with no status is on sale if it has a price. */
 const valuesAfter = (row, plot) => ({
   priceGbp: row.priceGbp ?? plot?.priceGbp ?? null,
   status: row.status ?? plot?.status ?? (row.priceGbp ? "available" : "coming_soon"),
-  completionNote: row.completionNote ?? plot?.completionNote ?? null,
+  ...mapValues(PRICE_LIST_FACTS, (_fact, field) => row[field] ?? plot?.[field] ?? null),
 });
 
 function houseTypeError({ plotNumber, houseTypeName }, plot, namedTypes, houseTypes) {
@@ -98,7 +94,7 @@ export function planChanges(rows, { plots, houseTypes }) {
       continue;
     }
 
-    const [before, after] = [plot ? valuesOf(plot) : null, valuesAfter(row, plot)];
+    const [before, after] = [plot ? valuesAfter({}, plot) : null, valuesAfter(row, plot)];
     const houseType = plot ? houseTypes.find(({ id }) => id === plot.houseTypeId) : namedTypes[0];
     goodLines.push({ row, plot, after: { ...place, ...after, houseTypeId: houseType.id } });
     if (isDeepStrictEqual(before, after)) {

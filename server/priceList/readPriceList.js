@@ -1,4 +1,6 @@
+import { PRICE_LIST_FACTS } from "../../domain/catalogue/listingFacts.js";
 import { formatNumber, formatPrice, parsePrice } from "../../domain/formats/money.js";
+import { mapValues } from "../../domain/mapValues.js";
 import { barePlotNumber } from "../../domain/plots/plots.js";
 import { PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
 import { LOWEST_PRICE_GBP } from "../../domain/plots/prices.js";
@@ -50,6 +52,20 @@ function readValues({ price, status: statusCell }) {
   return { ...fromPrice, status };
 }
 
+/** A cell that is no value of its fact's kind stays as it is, for the plot's schema to refuse. */
+export function readFact({ kind, options }, cell) {
+  if (kind === "text") return cell;
+  if (kind !== "choice") return parsePrice(cell) ?? cell;
+  return Object.keys(options).find((value) => wordKey(options[value]) === wordKey(cell)) ?? cell;
+}
+
+const readFacts = (line) =>
+  Object.fromEntries(
+    Object.entries(PRICE_LIST_FACTS)
+      .filter(([field]) => line[field])
+      .map(([field, fact]) => [field, readFact(fact, line[field])]),
+  );
+
 const isValue = (cell) => parsePrice(cell) !== null || STATUS_WORDS.has(wordKey(cell));
 
 /** Totals, phase headings and footnotes. An unquoted footnote spreads over cells at its commas. */
@@ -61,10 +77,7 @@ function isRemark(cells, line) {
 }
 
 function readRow({ cells, overflows }, columns) {
-  const entries = Object.entries(columns).map(([column, at]) => [column, cells[at] ?? ""]);
-  const line = Object.fromEntries(
-    entries.map(([key, cell]) => [key, EMPTY.test(cell) ? "" : cell]),
-  );
+  const line = mapValues(columns, (at) => (cells[at] ?? "").replace(EMPTY, ""));
   if (isRemark(cells, line)) return null;
 
   if (SPREADSHEET_ERROR.test(line.plotNumber)) {
@@ -82,7 +95,7 @@ function readRow({ cells, overflows }, columns) {
   return {
     plotNumber,
     houseTypeName: line.houseType || undefined,
-    completionNote: line.completion || undefined,
+    ...readFacts(line),
     ...readValues(line),
   };
 }
@@ -102,7 +115,7 @@ function checkForSecondPrice({ row, cells }, priceGbp, { titles, columns, rivals
 
 /**
  * Reads a CSV or XLSX price list into `rows`. Each has its `row` number and `plotNumber`, and then
- * an `error` or whichever of `houseTypeName`, `priceGbp`, `status` and `completionNote` it gives.
+ * an `error` or whichever of `houseTypeName`, `priceGbp`, `status` and the facts it gives.
  */
 export async function readPriceList(bytes) {
   const table = await readTable(bytes, {

@@ -55,7 +55,7 @@ test("a list reads the same however it was typed and saved", async () => {
       await rowsOf(await as.save([...as.above, ...table], as.separator, as.lineEnd)),
       plots.map((values, at) => {
         const row = as.above.length + at + 2;
-        return { row, plotNumber: String(at + 1), completionNote: undefined, ...values };
+        return { row, plotNumber: String(at + 1), ...values };
       }),
     );
   });

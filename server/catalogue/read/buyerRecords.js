@@ -1,5 +1,5 @@
 import { LRUCache } from "lru-cache";
-import { LISTING_FACT_FIELDS } from "../../../domain/catalogue/listingFacts.js";
+import { PLOT_ONLY_FACTS, SHARED_FACTS } from "../../../domain/catalogue/listingFacts.js";
 import { isVideoUrl } from "../../../domain/pictures.js";
 import { plotNumberSortKey, visiblePrice } from "../../../domain/plots/plots.js";
 import { lastReduction } from "../../../domain/plots/reductions.js";
@@ -23,7 +23,6 @@ export const toBuyerPlot = (row, houseType) => {
     reducedAt,
     hotspotX: row.hotspotX,
     hotspotY: row.hotspotY,
-    completionNote: shared(row.completionNote),
     houseTypeName: houseType.name,
     bedrooms: houseType.bedrooms,
     bathrooms: houseType.bathrooms,
@@ -32,8 +31,8 @@ export const toBuyerPlot = (row, houseType) => {
     updatedAt: shared(row.updatedAt),
     version: row.version,
   };
-  for (const field of LISTING_FACT_FIELDS)
-    if (row[field] !== null) plot[field] = shared(row[field]);
+  for (const field in PLOT_ONLY_FACTS) plot[field] = shared(row[field]);
+  for (const field in SHARED_FACTS) if (row[field] !== null) plot[field] = shared(row[field]);
   return plot;
 };
 

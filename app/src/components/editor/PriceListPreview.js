@@ -1,3 +1,4 @@
+import { PRICE_LIST_FACTS, wordFact } from "@new-homes/domain/catalogue/listingFacts";
 import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { countOf, dotted } from "@new-homes/domain/formats/words";
 import { View } from "react-native";
@@ -6,16 +7,28 @@ import List from "../lists/List";
 import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 
-const FACTS = [
-  editorPriceLabel,
-  ({ status }) => PLOT_STATUS_LABELS[status],
-  ({ completionNote }) => completionNote,
+const COLUMNS = [
+  { word: editorPriceLabel },
+  { word: ({ status }) => PLOT_STATUS_LABELS[status] },
+  ...Object.entries(PRICE_LIST_FACTS).map(([field, fact]) => ({
+    word: (plot) => (plot[field] == null ? null : wordFact(fact, plot[field])),
+    // Text speaks for itself, but a letter or a figure does not.
+    prefix: fact.kind === "text" ? "" : `${fact.label}: `,
+    whenEmpty: fact.column.whenEmpty,
+  })),
 ];
 
 const describeChange = ({ before, after }) => {
-  if (!before) return dotted("New plot", ...FACTS.map((fact) => fact(after)));
-  const changed = FACTS.filter((fact) => fact(before) !== fact(after));
-  return changed.map((fact) => `${fact(before) ?? "No note"} → ${fact(after)}`).join("\n");
+  if (!before) {
+    const given = COLUMNS.filter(({ word }) => word(after));
+    return dotted("New plot", ...given.map(({ word, prefix = "" }) => prefix + word(after)));
+  }
+  return COLUMNS.filter(({ word }) => word(before) !== word(after))
+    .map(
+      ({ word, prefix = "", whenEmpty = "Not stated" }) =>
+        `${prefix}${word(before) ?? whenEmpty} → ${word(after)}`,
+    )
+    .join("\n");
 };
 
 const section = (heading, rows) => (rows.length > 0 ? [{ heading }, ...rows] : []);

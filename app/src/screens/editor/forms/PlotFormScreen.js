@@ -1,3 +1,4 @@
+import { PLOT_ONLY_FACTS } from "@new-homes/domain/catalogue/listingFacts";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { plotSchema } from "@new-homes/domain/schemas/catalogue";
 import HotspotField from "../../../components/editor/fields/HotspotField";
@@ -48,7 +49,9 @@ const PlotFormScreen = ({ development, record }) => {
       <RecordField name="status" options={statuses} />
       <RecordField name="priceGbp" onSubmitEditing={record && state.submit} />
       {record && identity}
-      <RecordField name="completionNote" />
+      {Object.keys(PLOT_ONLY_FACTS).map((name) => (
+        <RecordField key={name} name={name} />
+      ))}
       <HotspotField development={development} plotId={record?.id} />
       <ListingFactFields intro="Give only those that differ from the development’s." />
       {record && (

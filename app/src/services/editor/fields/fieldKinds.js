@@ -1,6 +1,7 @@
 import { formatNumber, formatPrice, parsePrice } from "@new-homes/domain/formats/money";
 import { formatUkPhone } from "@new-homes/domain/formats/ukPhone";
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
+import { mapValues } from "@new-homes/domain/mapValues";
 
 // A field says how one value of a record appears in a form. `toInput` and `toValue` convert it each
 // way, `describe` puts it in words, and `props` go to the control for its `kind`. What is valid is
@@ -91,14 +92,11 @@ export const choices = (label, options, props) =>
       options.flatMap(([value, name]) => (values.includes(value) ? name : [])).join(", "),
   })(label, { options, isMultiple: true, ...props });
 
-export const mapFields = (fields, convert) =>
-  Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, convert(field, name)]));
-
 export const toInputs = (fields, record) =>
-  mapFields(fields, (field, name) => field.toInput(record?.[name]));
+  mapValues(fields, (field, name) => field.toInput(record?.[name]));
 
 export const toValues = (fields, inputs) =>
-  mapFields(fields, (field, name) => field.toValue(inputs[name]));
+  mapValues(fields, (field, name) => field.toValue(inputs[name]));
 
 /**
  * A list of records, such as a house type's floors. Each is known by its `nameField`, and

@@ -1,8 +1,5 @@
-import {
-  COUNCIL_TAX_BANDS,
-  ENERGY_RATINGS,
-  TENURE_LABELS,
-} from "@new-homes/domain/catalogue/listingFacts";
+import { PLOT_ONLY_FACTS, SHARED_FACTS } from "@new-homes/domain/catalogue/listingFacts";
+import { mapValues } from "@new-homes/domain/mapValues";
 import { PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
 import { Platform } from "react-native";
 import * as field from "./fieldKinds";
@@ -18,17 +15,13 @@ const SIGNED = {
   keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "numeric" }),
 };
 
-const letters = (list) => list.map((letter) => [letter, letter]);
-
-const listingFacts = (noneLabel) => ({
-  propertyStyle: field.text("Property style", { placeholder: "Semi-detached house" }),
-  tenure: field.choice("Tenure", Object.entries(TENURE_LABELS), { noneLabel }),
-  leaseYears: field.number("Lease length (years)", WHOLE),
-  serviceChargeGbp: field.pounds("Service or estate charge (£ a year)"),
-  councilTaxBand: field.choice("Council tax band", letters(COUNCIL_TAX_BANDS), { noneLabel }),
-  energyRating: field.choice("Predicted energy rating", letters(ENERGY_RATINGS), { noneLabel }),
-  parking: field.text("Parking", { placeholder: "Garage and driveway" }),
-});
+const factFields = (facts, noneLabel = "Not stated") =>
+  mapValues(facts, ({ kind, label, unit, options, placeholder }) => {
+    const title = unit ? `${label} (${unit})` : label;
+    if (kind === "choice") return field.choice(title, Object.entries(options), { noneLabel });
+    if (kind === "wholeNumber") return field.number(title, WHOLE);
+    return kind === "pounds" ? field.pounds(title) : field.text(title, { placeholder });
+  });
 
 export const developmentFields = {
   name: field.text("Name", NAME),
@@ -42,7 +35,7 @@ export const developmentFields = {
   sitePlanImageUrl: field.upload("Site plan", {
     hint: "Plots keep their places when the plan is replaced, so keep its framing the same.",
   }),
-  ...listingFacts("Not stated"),
+  ...factFields(SHARED_FACTS),
 };
 
 export const salesSuiteFields = {
@@ -95,10 +88,10 @@ export const plotFields = ({ houseTypes }) => ({
     "House type",
     houseTypes.map(({ id, name }) => [id, name]),
   ),
-  completionNote: field.text("Completion note", { placeholder: "Ready spring 2028" }),
+  ...factFields(PLOT_ONLY_FACTS),
   hotspotX: field.share("Place across the plan"),
   hotspotY: field.share("Place down the plan"),
-  ...listingFacts("As the development"),
+  ...factFields(SHARED_FACTS, "As the development"),
 });
 
 export const offerFields = ({ plots }) => ({

@@ -1,6 +1,7 @@
 // Two editors' versions of a record, each set against the `base` that both began from. Inside a
 // list this goes item by item, so that one editor's room and another's floor picture both survive.
-import { differences, isSame, mapFields } from "./fieldKinds";
+import { mapValues } from "@new-homes/domain/mapValues";
+import { differences, isSame } from "./fieldKinds";
 
 const hasSameName = ({ nameField }, one, other) => one[nameField] === other[nameField];
 
@@ -53,7 +54,7 @@ const mergeList = (items, base, theirs, mine) => {
 
 /** Their values with my changes made to them. Where both changed the same thing, mine stands. */
 export const mergeVersions = (fields, base, theirs, mine) =>
-  mapFields(fields, (field, name) => {
+  mapValues(fields, (field, name) => {
     const [before, their, my] = [base?.[name], theirs[name], mine[name]];
     if (isSame(field, before, my)) return their;
     if (isSame(field, before, their)) return my;
