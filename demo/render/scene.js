@@ -1,10 +1,11 @@
-import { distance, fromPlace, hull } from "../site/geometry.js";
+import { polygonHull } from "d3-polygon";
+import { distance, fromPlace } from "../site/geometry.js";
 import { createPen } from "./pen.js";
 import { glow, gradient } from "./svg.js";
 
 function shadowOf(thing, sun) {
   const onGround = ([x, y, z]) => [x - (z * sun[0]) / sun[2], y - (z * sun[1]) / sun[2]];
-  return thing.solids.map((solid) => hull(solid.map(fromPlace(thing)).map(onGround)));
+  return thing.solids.map((solid) => polygonHull(solid.map(fromPlace(thing)).map(onGround)));
 }
 
 // Near the ground, whatever is further than this stands behind something else.

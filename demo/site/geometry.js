@@ -77,19 +77,3 @@ export function ribbon(places, halfWidth) {
   ];
   return [...edge(-halfWidth), ...edge(halfWidth).reverse()];
 }
-
-const turnOf = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
-
-/** The convex hull, anticlockwise. */
-export function hull(points) {
-  const sorted = points.toSorted((a, b) => a[0] - b[0] || a[1] - b[1]);
-  const half = (run) => {
-    const chain = [];
-    for (const point of run) {
-      while (chain.length > 1 && turnOf(chain.at(-2), chain.at(-1), point) <= 0) chain.pop();
-      chain.push(point);
-    }
-    return chain.slice(0, -1);
-  };
-  return [...half(sorted), ...half(sorted.toReversed())];
-}

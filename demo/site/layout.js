@@ -4,7 +4,7 @@ import { distance, fromPlace, intoPlace, isInOval, oval, walkCurve } from "./geo
 export const ROAD_HALF_WIDTH = 2.7;
 export const STREET_HALF_WIDTH = 4.4;
 export const FRONT_GARDEN = 5.5;
-export const BACK_GARDEN = 9;
+const BACK_GARDEN = 9;
 export const DRIVE = 3.4;
 const SIDE_PATH = 1;
 const OUTER_WALLS = 0.6;

@@ -1,4 +1,4 @@
-import { createHash, randomInt } from "node:crypto";
+import { hash, randomInt } from "node:crypto";
 import { hashPassword } from "./passwords.js";
 import { storePasswordHash } from "./users.js";
 
@@ -9,7 +9,7 @@ export const CODE_LIFETIME_MINUTES = 30;
 const ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
 const CODE_LENGTH = 8;
 
-const digest = (code) => createHash("sha256").update(code).digest("base64url");
+const digest = (code) => hash("sha256", code, "base64url");
 
 /** Earlier codes stay good until they expire, since e-mails can arrive in any order. */
 export const issueResetCode = async (db, userId) => {

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { readCursor } from "../catalogue/cursor.js";
 import { inBatches } from "../db/queries.js";
 import { readPosition } from "./position.js";
@@ -6,7 +6,7 @@ import { readPosition } from "./position.js";
 const MOST_DEVICES_EACH = 100;
 
 /** A token is all it takes to read someone's alerts, so the database holds only its hash. */
-export const hashOf = (token) => createHash("sha256").update(token).digest("base64url");
+export const hashOf = (token) => hash("sha256", token, "base64url");
 
 /** A new device starts from now. One that a restore has forgotten starts from that restore. */
 const startingCursor = async (db, lastCursor) => {
@@ -77,7 +77,7 @@ export const findDevices = async (db, tokens) => {
   for (const batch of inBatches(hashes)) {
     for (const device of await selectDevices(db, batch)) found.set(device.tokenHash, device);
   }
-  return hashes.map((hash) => found.get(hash));
+  return hashes.map((tokenHash) => found.get(tokenHash));
 };
 
 /** Moves each `{tokenHash, version}` forward, and never back, in one commit. */

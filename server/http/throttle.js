@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { tooManyRequests } from "./errors.js";
 
 // Keys are made of e-mail and network addresses, which need not be kept.
-const digest = (key) => createHash("sha256").update(key).digest("base64url");
+const digest = (key) => hash("sha256", key, "base64url");
 
 /**
  * Counts one attempt at `key`, and gives the `count` in its window and the `secondsLeft` of that.

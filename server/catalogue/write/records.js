@@ -25,7 +25,7 @@ export const toColumns = (fields) =>
   );
 
 /** Always later than before, so that `expectedUpdatedAt` tells two saves in one millisecond apart. */
-export const nextUpdatedAt = (change, row) =>
+const nextUpdatedAt = (change, row) =>
   new Date(Math.max(Date.parse(change.now), Date.parse(row.updatedAt) + 1)).toISOString();
 
 export const insertRecord = (change, table, fields) =>

@@ -15,7 +15,7 @@ export const placeAt = (metres, category, name, kind = null) => ({
 });
 
 /** Two schools, eight bus stops and a station beyond them all. There are no shops. */
-export const VILLAGE_PLACES = [
+const VILLAGE_PLACES = [
   placeAt(1250, "school", "Moor Academy", "secondary"),
   placeAt(-850, "school", "St Mary’s Primary", "primary"),
   ...[1, 2, 3, 4, 5, 6, 7, 8].map((stop) =>
