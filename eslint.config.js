@@ -3,11 +3,43 @@ import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 
-const forbidImports = (files, group, message) => ({
-  files,
+/** The folders of app/src, from the top. Each may import only those after it, and the domain. */
+const LAYERS = [
+  "navigation",
+  "screens",
+  "modals",
+  "components",
+  "hooks",
+  "contexts",
+  "services",
+  "redux",
+  "utils",
+  "constants",
+  "styling",
+];
+
+const forbidImports = (folder, ...patterns) => ({
+  files: [`${folder}/**`],
   ignores: ["**/*.test.js"],
-  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+  rules: { "no-restricted-imports": ["error", { patterns }] },
 });
+
+const above = (...folders) => ({
+  regex: `^(\\.\\./)+(${folders.join("|")})/`,
+  message: "Imports run one way: see docs/architecture.md.",
+});
+
+const NO_REQUESTS = {
+  group: ["axios", "**/services/api/**"],
+  message: "Screens reach the server through hooks.",
+};
+
+const holdLayer = (layer, depth) =>
+  forbidImports(
+    `app/src/${layer}`,
+    above("server", ...LAYERS.slice(0, depth)),
+    ...(depth < LAYERS.indexOf("hooks") ? [NO_REQUESTS] : []),
+  );
 
 export default [
   { ignores: ["app/dist/", "app/.expo/", "app/android/", "app/ios/", "data/"] },
@@ -75,15 +107,10 @@ export default [
     files: ["app/**/*.test.js", "app/test/**"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  forbidImports(["domain/**"], ["node:*", "**/server/**", "**/app/**"], "The rules do no I/O."),
-  forbidImports(
-    ["app/src/{screens,components,modals}/**"],
-    ["axios", "**/services/api", "**/services/api/**"],
-    "Screens reach the server through hooks.",
-  ),
-  forbidImports(
-    ["app/src/{services,redux,utils,constants}/**"],
-    ["**/screens/**", "**/components/**", "**/modals/**", "**/hooks/**"],
-    "Imports run one way: screens, hooks, services, domain.",
-  ),
+  ...LAYERS.map(holdLayer),
+  forbidImports("server", above("app/src")),
+  forbidImports("domain", above("app/src", "server"), {
+    group: ["node:*"],
+    message: "The rules do no I/O.",
+  }),
 ];

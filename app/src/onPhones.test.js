@@ -45,7 +45,7 @@ const launch = async (path, { isEditor } = {}) => {
 
 test.each(["guest", "editor"])("every screen of a %s keeps the phone's rules", async (person) => {
   const { app, records } = await launch(() => "/", { isEditor: person === "editor" });
-  const { navigationRef } = app.require("navigation/navigationRef");
+  const { navigationRef } = app.require("services/navigationRef");
   const { linking } = app.require("navigation/linking");
   const [plot] = records.development.plots;
   await app.require("services/favourites/editFavourites").savePlot(plot);

@@ -90,7 +90,7 @@ export const launchApp = async (server, path = "/", options = {}) => {
     await app.kill();
     return launchApp(server, nextPath, { device });
   };
-  const { navigationRef } = app.require("navigation/navigationRef");
+  const { navigationRef } = app.require("services/navigationRef");
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return app;
 };

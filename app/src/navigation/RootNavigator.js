@@ -17,7 +17,7 @@ import {
   UpdatesScreen,
 } from "./lazyScreens";
 import { linking } from "./linking";
-import { navigationRef } from "./navigationRef";
+import { navigationRef } from "../services/navigationRef";
 import TabNavigator from "./TabNavigator";
 import useStackProps, { NARROW_BACK_SWIPE } from "./useStackProps";
 

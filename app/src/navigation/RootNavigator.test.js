@@ -14,7 +14,7 @@ test("the back swipe keeps to the margin of screens with something to drag", asy
   const server = await startServer();
   const { id: developmentId, plots } = await server.make.development();
   const app = await launchApp(server);
-  const { navigationRef } = app.require("navigation/navigationRef");
+  const { navigationRef } = app.require("services/navigationRef");
 
   const reaches = [];
   for (const name of ["Development", "Plot", "FloorPlan", "Tour"]) {

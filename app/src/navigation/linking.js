@@ -65,6 +65,3 @@ export const linking = {
     },
   },
 };
-
-/** The screen that a link opens, as `{name, params}`, and for the tab bar also its `state`. */
-export const routeOf = (link) => stateOf(link, linking.config).routes.at(-1);

@@ -7,14 +7,15 @@ import MenuRow from "../components/lists/MenuRow";
 import Page from "../components/page/Page";
 import TopBar from "../components/page/TopBar";
 import EmptyState from "../components/states/EmptyState";
+import useOpenNotice from "../hooks/alerts/useOpenNotice";
 import useNow from "../hooks/useNow";
-import { openNotice } from "../navigation/openNotice";
 import { selectSummarised } from "../redux/slices/alertsSlice";
 
 /** Each alert that a summary stood for, with its time, since a price in one may have moved on. */
 const UpdatesScreen = () => {
   const alerts = useSelector(selectSummarised);
   const now = useNow();
+  const openNotice = useOpenNotice();
   const { bottom } = useSafeAreaInsets();
   const renderItem = ({ item: alert }) => (
     <MenuRow

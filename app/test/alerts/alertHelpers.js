@@ -36,6 +36,6 @@ export const launchOptedIn = async (server, { path = "/", ...choices } = {}) => 
 };
 
 export const currentRoute = (app) => {
-  const { name, params } = app.require("navigation/navigationRef").navigationRef.getCurrentRoute();
+  const { name, params } = app.require("services/navigationRef").navigationRef.getCurrentRoute();
   return { name, ...params };
 };

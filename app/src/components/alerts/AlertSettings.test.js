@@ -107,7 +107,7 @@ test("a guest who turns back at sign-in is not opted in by signing in later", as
   const app = await launchApp(server, "/account");
   await flip(MAIN, true);
   await waitFor(() => expect(currentRoute(app).name).toBe("SignIn"));
-  app.require("navigation/navigationRef").navigationRef.goBack();
+  app.require("services/navigationRef").navigationRef.goBack();
   await waitFor(() => expect(currentRoute(app).name).toBe("Account"));
 
   const buyer = await server.make.buyer();

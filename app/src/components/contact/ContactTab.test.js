@@ -158,7 +158,7 @@ describe("with two forms in the stack", () => {
   const openSecond = async () => {
     const { app, development } = await openContact();
     await fillIn();
-    const { navigationRef } = app.require("navigation/navigationRef");
+    const { navigationRef } = app.require("services/navigationRef");
     navigationRef.navigate("Plot", { plotId: development.plots[0].id });
     await userEvent.press(await screen.findByRole("button", { name: "Arrange a viewing" }));
     await waitFor(() => expect(names()).toHaveLength(2));
@@ -196,7 +196,7 @@ test("after signing out, neither a draft nor an open confirmation is left", asyn
   await fillIn();
   await press("Send");
   await screen.findByText(/call you on 07700 900123/);
-  const { navigationRef } = app.require("navigation/navigationRef");
+  const { navigationRef } = app.require("services/navigationRef");
   navigationRef.navigate("Plot", { plotId: development.plots[0].id });
   await userEvent.press(await screen.findByRole("button", { name: "Arrange a viewing" }));
   await userEvent.paste(await screen.findByLabelText("Your name"), NAME);

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from "react";
-import { openNotice } from "../../navigation/openNotice";
 import { reportError } from "../../utils/crashes/crashReports";
 import pushService from "../../services/alerts/pushService";
 import * as tray from "../../services/alerts/tray";
 import { onCleanUp } from "../../services/session/cleanUp";
+import useOpenNotice from "./useOpenNotice";
 
 const SHOWN_FOR_MS = 10_000;
 
@@ -11,6 +11,7 @@ const SHOWN_FOR_MS = 10_000;
 const useNotices = () => {
   const [queue, setQueue] = useState([]);
   const [notice] = queue;
+  const openNotice = useOpenNotice();
 
   const close = useCallback(({ id }) => setQueue((all) => all.filter((n) => n.id !== id)), []);
 
@@ -24,7 +25,7 @@ const useNotices = () => {
       onCleanUp(() => setQueue([])),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [close]);
+  }, [close, openNotice]);
 
   // One that is not also in the system's list would be lost, so it stays until it is closed.
   useEffect(() => {

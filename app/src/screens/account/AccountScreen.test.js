@@ -14,7 +14,7 @@ test("signing in, by way of registering, returns to the screen that asked for it
   const server = await startServer();
   const { plots } = await server.make.development();
   const app = await launchApp(server, `/plots/${plots[0].id}`);
-  await act(async () => app.require("navigation/navigationRef").navigationRef.navigate("SignIn"));
+  await act(async () => app.require("services/navigationRef").navigationRef.navigate("SignIn"));
 
   await fillIn(SAM);
   await press("Sign in");

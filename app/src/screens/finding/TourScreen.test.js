@@ -16,7 +16,7 @@ const openTours = async (...media) => {
 };
 
 const coverScreen = (app) =>
-  act(() => app.require("navigation/navigationRef").navigationRef.navigate("Compare"));
+  act(() => app.require("services/navigationRef").navigationRef.navigate("Compare"));
 
 const player = () => screen.getByTestId("video", { includeHiddenElements: true }).props.player;
 

@@ -1,5 +1,5 @@
 import { secondsUntilResend } from "@new-homes/domain/viewings";
-import { navigationRef } from "../../navigation/navigationRef";
+import { navigationRef } from "../navigationRef";
 import { selectOutbox } from "../../redux/slices/outboxSlice";
 import {
   guardSet,

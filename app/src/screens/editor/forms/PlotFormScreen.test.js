@@ -85,7 +85,7 @@ test("offline, the form stays as typed, and the system's Back asks before droppi
   await screen.findByText(/We can’t reach the server/);
 
   // Android's Back button calls this.
-  await act(async () => app.require("navigation/navigationRef").navigationRef.goBack());
+  await act(async () => app.require("services/navigationRef").navigationRef.goBack());
   await press("Keep editing");
   expect(priceShown()).toBe("440000");
 
