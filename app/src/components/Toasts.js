@@ -6,12 +6,11 @@ import Icon from "./ui/Icon";
 import Text from "./ui/Text";
 import Touchable from "./ui/Touchable";
 
-const PillToast = ({ isVisible, hide, props: { title, message, icon, action, onPress } }) => {
-  const closeThen = (handler) => () => {
+const PillToast = ({ isVisible, hide, props: { title, message, icon, action } }) => {
+  const act = () => {
     hide();
-    handler();
+    action.onPress();
   };
-  const Body = onPress ? Touchable : View;
   return (
     // The region outlives each toast, because screen readers hear only changes to it.
     <View
@@ -22,10 +21,7 @@ const PillToast = ({ isVisible, hide, props: { title, message, icon, action, onP
     >
       {isVisible && (
         <View className="flex-row items-center rounded-sheet bg-ink pl-5 pr-2" style={softShadow}>
-          <Body
-            className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2.5 pr-3"
-            {...(onPress && { onPress: closeThen(onPress) })}
-          >
+          <View className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2.5 pr-3">
             {icon && <Icon name={icon} tone="paper" />}
             <View className="flex-1">
               {title && (
@@ -37,9 +33,9 @@ const PillToast = ({ isVisible, hide, props: { title, message, icon, action, onP
                 {message}
               </Text>
             </View>
-          </Body>
+          </View>
           {action && (
-            <Touchable className="min-h-11 justify-center px-3" onPress={closeThen(action.onPress)}>
+            <Touchable className="min-h-11 justify-center px-3" onPress={act}>
               <Text variant="strong" tone="available-wash">
                 {action.label}
               </Text>
