@@ -33,15 +33,22 @@ const standing = ({ priceGbp, status }) =>
 const describePlot = ({ place, then, now }) =>
   `${place}, plot ${then.plotNumber}: from ${standing(now)} back to ${standing(then)}`;
 
+const describePeople = ({ requests, accounts }) =>
+  `${countOf(requests, "viewing request")} and ${countOf(accounts, "account")}`;
+
+const describeReturned = (returned) =>
+  `Back, having gone with no record of a deletion: ${describePeople(returned)}. ` +
+  "Version 1.0 kept no such record, so repeat any deletion that it made after the backup.";
+
 /** The lines that tell an operator what a restore carried over, held and took back. */
-export function describeRestore({ hadData, carried, held, lost }) {
+export function describeRestore({ hadData, carried, held, lost, returned }) {
   const holds = section("These releases are held until an editor acts:", held.map(describeHeld));
   if (!hadData) return [NOTHING_TO_CARRY, ...holds];
   return [
     ...section("Carried over:", describeCarried(carried)),
     ...holds,
     ...section("These plots have gone back:", lost.plots.map(describePlot)),
-    `Lost, being newer than the backup: ${countOf(lost.requests, "viewing request")} and ` +
-      `${countOf(lost.accounts, "account")}.`,
+    `Lost, being newer than the backup: ${describePeople(lost)}.`,
+    ...(returned.accounts + returned.requests > 0 ? [describeReturned(returned)] : []),
   ];
 }

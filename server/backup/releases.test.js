@@ -18,6 +18,7 @@ import {
 } from "../test/installation.js";
 import { startServer } from "../test/server.js";
 import { VERSION } from "../version.js";
+import { describeRestore } from "./describeRestore.js";
 import { restore } from "./restore.js";
 
 const releases = readdirSync(RELEASE_FIXTURES);
@@ -86,18 +87,18 @@ for (const release of releases) {
     await assertAllStillWorks(server);
   });
 
-  test(`a backup of ${release} revives nothing that was deleted without a record`, async (t) => {
+  test(`a backup of ${release} brings back what was lost, and says so`, async (t) => {
     const env = { DATA_DIR: await copyOf(t, release), DATABASE_URL: "" };
     new Database(path.join(env.DATA_DIR, SQLITE_FILE))
       .exec(`delete from users where "authSubject" = '${BUYER}'; delete from "viewingRequests"`)
       .close();
     const server = await startServer(t, { env });
 
-    for (let times = 0; times < 2; times++) {
-      await restore(server, path.join(RELEASE_FIXTURES, release), { force: true });
-      const { users, viewingRequests } = await snapshot(server);
-      assert.deepEqual([users.length, viewingRequests], [1, []]);
-    }
+    const outcome = await restore(server, path.join(RELEASE_FIXTURES, release), { force: true });
+
+    assert.match(describeRestore(outcome).at(-1), /^Back, .*: 1 viewing request and 1 account\./);
+    const { users, viewingRequests, deletedAccounts } = await snapshot(server);
+    assert.deepEqual([users.length, viewingRequests.length, deletedAccounts], [2, 1, []]);
   });
 }
 

@@ -10,7 +10,7 @@ import { SQLITE_FILE } from "../db/sqlite.js";
 import { holdingMedia } from "../media/keeping/holds.js";
 import { OperatorError } from "../OperatorError.js";
 import { carryOver } from "./carryOver/index.js";
-import { findLosses } from "./carryOver/losses.js";
+import { findLosses, findReturns } from "./carryOver/losses.js";
 import { holdReleases } from "./carryOver/releases.js";
 import { takeStock } from "./carryOver/stock.js";
 import { copyToDisk, ifMissing } from "./files.js";
@@ -68,7 +68,13 @@ const replaceTables = async (to, { source, tables, backup, assertMayReplace }) =
   // Versions go back in time. The new epoch tells instances and phones to start afresh.
   await to.updateTable("catalogueState").set({ epoch: randomUUID() }).execute();
   await wakeOtherInstances(to);
-  return { hadData, carried, held, lost: findLosses(stocks) };
+  return {
+    hadData,
+    carried,
+    held,
+    lost: findLosses(stocks),
+    returned: findReturns(stocks, carried),
+  };
 };
 
 // Any other write may hold one table while it waits for another.
@@ -82,7 +88,7 @@ const outlastingDeadlocks = (db, work) =>
 
 /**
  * Puts the backup in `folder` in place of the present data: all of it, or none. Resolves to its
- * `manifest`, with what was `carried` over, `held` and `lost`.
+ * `manifest`, with what was `carried` over, `held`, `lost` and `returned`.
  */
 export const restore = async ({ db, settings }, folder, { force = false } = {}) => {
   const manifest = await checkBackup(folder);

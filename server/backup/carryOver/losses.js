@@ -1,12 +1,23 @@
 import { comparePlotNumbers } from "../../../domain/plots/plots.js";
 import { byKey } from "./stock.js";
 
+/** How many `accounts` and `requests` are in the first stock and not in the second. */
+const countOnlyIn = (stock, other) => {
+  const count = (table) => {
+    const known = byKey(other[table]);
+    return stock[table].filter(({ id }) => !known.has(id)).length;
+  };
+  return { accounts: count("users"), requests: count("viewingRequests") };
+};
+
+/** How many `accounts` and `requests` were missing with no record of a deletion, and come back. */
+export function findReturns({ present, backup }, deleted) {
+  const { accounts, requests } = countOnlyIn(backup, present);
+  return { accounts: accounts - deleted.accounts, requests: requests - deleted.requests };
+}
+
 /** What a restore takes back: the `plots` that differ, and how many `accounts` and `requests` go. */
 export function findLosses({ present, backup }) {
-  const countNewer = (table) => {
-    const known = byKey(backup[table]);
-    return present[table].filter(({ id }) => !known.has(id)).length;
-  };
   const [latest, developments] = [byKey(present.plots), byKey(backup.developments)];
   const plots = backup.plots
     .map((then) => ({
@@ -21,5 +32,5 @@ export function findLosses({ present, backup }) {
       (a, b) =>
         a.place.localeCompare(b.place) || comparePlotNumbers(a.then.plotNumber, b.then.plotNumber),
     );
-  return { plots, accounts: countNewer("users"), requests: countNewer("viewingRequests") };
+  return { plots, ...countOnlyIn(present, backup) };
 }

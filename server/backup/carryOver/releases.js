@@ -1,7 +1,11 @@
 import { isVisibleToBuyers } from "../../../domain/catalogue/developments.js";
 import { holdRelease } from "../../catalogue/write/developments.js";
 import { writeCatalogue } from "../../catalogue/write/transaction.js";
-import { byKey, followsOn } from "./stock.js";
+import { byKey } from "./stock.js";
+
+/** Whether the present data seems to have grown out of the backup's, with no restore between. */
+const followsOn = (present, backup) =>
+  present.epoch === backup.epoch && present.version >= backup.version;
 
 /**
  * Holds each timed release that has passed, or has been cancelled or moved since, so that a restore
