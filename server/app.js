@@ -7,7 +7,6 @@ import { registerTokens } from "./accounts/tokens.js";
 import alerts from "./alerts/index.js";
 import { attachCatalogue, buyerRoutes, editorRoutes } from "./catalogue/index.js";
 import { logSlowCommits } from "./db/slowCommits.js";
-import { keepSweeping } from "./db/sqlite/sweep.js";
 import favourites from "./favourites/index.js";
 import housekeeping from "./housekeeping/index.js";
 import { allowEmptyJsonBodies } from "./http/emptyBodies.js";
@@ -86,7 +85,6 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   for (const plugin of plugins) await app.register(plugin);
   await app.register(swagger, OPEN_API);
   logSlowCommits(db, app.log);
-  if (!settings.databaseUrl) keepSweeping(app);
   attachCatalogue(app);
   await registerTokens(app);
   cutOffSlowBodies(app);

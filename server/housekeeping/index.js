@@ -1,4 +1,6 @@
+import pLimit from "p-limit";
 import { TOKEN_LIFETIME_DAYS } from "../accounts/tokens.js";
+import { sweep } from "../db/sqlite/sweep.js";
 import { pruneUploads } from "../media/keeping/unusedUploads.js";
 
 const EVERY_MS = 60 * 60 * 1000;
@@ -25,17 +27,24 @@ export async function keepHouse(app) {
 
 /** Clears away what has expired, at the start and then hourly. Instances may do so together. */
 export default async function housekeeping(app) {
-  let timer, inHand;
-  const run = () =>
-    (inHand ??= keepHouse(app)
-      .catch(({ message }) => app.log.error({ reason: message }, "cannot clear expired data"))
-      .finally(() => (inHand = null)));
+  const inTurn = pLimit(1);
+  const attempt = (chore, failure) =>
+    inTurn(chore).catch(({ message }) => app.log.error({ reason: message }, failure));
+  const run = async () => {
+    const clearing = attempt(() => keepHouse(app), "cannot clear expired data");
+    // Not waited for: a large file takes a while, and buyers can read meanwhile.
+    if (!app.settings.databaseUrl) {
+      attempt(() => sweep(app.db), "cannot sweep deleted records out of the database file");
+    }
+    await clearing;
+  };
+  let timer;
   app.addHook("onReady", async () => {
     await run();
     timer = setInterval(run, EVERY_MS);
   });
   app.addHook("onClose", async () => {
     clearInterval(timer);
-    await inHand;
+    await inTurn(() => {});
   });
 }

@@ -3,9 +3,8 @@ import { Worker } from "node:worker_threads";
 import { Mutex, withTimeout } from "async-mutex";
 import { BUSY_TIMEOUT_MS } from "./connect.js";
 
-const STILL_BUSY = Object.assign(new Error("an earlier write has not finished"), {
-  code: "SQLITE_BUSY",
-});
+// Not SQLite's own code, which a session takes as a reason to try again.
+const STILL_BUSY = Object.assign(new Error("an earlier write has not finished"), { code: "HUNG" });
 
 /** The connection for writes. It has a thread of its own, since each commit waits for the disk. */
 export class Writer {

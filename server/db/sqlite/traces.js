@@ -19,10 +19,23 @@ const emptyLog = (database) => {
   }
 };
 
+const vacuum = (database) => {
+  try {
+    database.exec("vacuum");
+  } catch (error) {
+    // It is written to the log first, which would keep all the room that it had taken.
+    emptyLog(database);
+    throw error;
+  }
+  if (emptyLog(database)) database.pragma(`user_version = ${CLEAN}`);
+  return { rows: [] };
+};
+
 /** Wraps the writing connection's `run`, so that no route has to remember any of this. */
 export const erasingTraces = (database, run) => {
   let hasDeleted = false;
   return (query) => {
+    if (query.sql === "vacuum") return vacuum(database);
     const result = run(query);
     if (DELETES_A_PERSON.test(query.sql) && (result.numAffectedRows || result.rows.length)) {
       database.pragma("user_version = 0");
@@ -36,7 +49,6 @@ export const erasingTraces = (database, run) => {
         // The deletion is committed, and must not seem to have failed. The sweep retries and reports.
       }
     }
-    if (query.sql === "vacuum" && emptyLog(database)) database.pragma(`user_version = ${CLEAN}`);
     return result;
   };
 };

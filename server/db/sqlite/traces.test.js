@@ -1,15 +1,18 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { cp } from "node:fs/promises";
+import { cp, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
 import Database from "better-sqlite3";
+import { sql } from "kysely";
 import { viewingRequest } from "../../test/builders/viewings.js";
 import { temporaryFolder } from "../../test/folders.js";
 import { RELEASE_FIXTURES } from "../../test/installation.js";
+import { mountSmallDisk } from "../../test/mishaps/smallDisk.js";
 import { startServer } from "../../test/server.js";
 import { until } from "../../test/until.js";
+import { openDatabase } from "../index.js";
 import { SQLITE_FILE } from "../sqlite.js";
 import { sweep } from "./sweep.js";
 
@@ -69,4 +72,24 @@ test("what was deleted under 1.0.1 goes when the server starts", async (t) => {
 
   await startServer(t, { env: { ...ON_SQLITE, DATA_DIR: dataDir } });
   await until(async () => !(await isOnDisk({ dataDir }, "7700900123")));
+});
+
+test("a sweep that fills the disk gives the room back", async (t) => {
+  const disk = mountSmallDisk(12);
+  if (!disk && !process.env.CI) return t.skip("mounting a small disk needs root, on Linux");
+  t.after(disk.unmount);
+  const MB = 2 ** 20;
+  const db = await openDatabase({ dataDir: disk.folder });
+  try {
+    await sql`create table ballast as select zeroblob(${4 * MB})`.execute(db);
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    await writeFile(path.join(disk.folder, "other"), Buffer.alloc(5 * MB));
+
+    await assert.rejects(sweep(db), { code: "SQLITE_FULL" });
+
+    assert.equal((await stat(path.join(disk.folder, `${SQLITE_FILE}-wal`))).size, 0);
+    await db.deleteFrom("secrets").execute();
+  } finally {
+    await db.destroy();
+  }
 });
