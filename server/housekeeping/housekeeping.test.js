@@ -11,6 +11,7 @@ import { keepHouse } from "./index.js";
 
 async function setUp(t) {
   const server = await startServer(t);
+  await server.make.editor();
   t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
   const after = (days) => {
     t.mock.timers.tick(days * DAY_MS);
@@ -71,6 +72,34 @@ test("nothing is deleted during a backup, even by an editor", async (t) => {
   await takeBackup(t, server);
   await after(0);
   assert.deepEqual(await readdir(server.settings.mediaDir), []);
+});
+
+test("a file that a record names stays, at whatever moment a colleague discards it", async (t) => {
+  const { server, isServed } = await setUp(t);
+  const url = await makePicture(server);
+  await server.make.development({ heroMediaUrl: url });
+  const colleaguesFirstStep = server.db
+    .insertInto("unusedUploads")
+    .values({ id: url.split("/")[2], since: new Date(0).toISOString() })
+    .onConflict((conflict) => conflict.doNothing());
+  const db = server.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: ({ result }) => colleaguesFirstStep.execute().then(() => result),
+  });
+
+  await keepHouse({ db, settings: server.settings });
+
+  assert.equal(await isServed(url), true);
+});
+
+test("a server that is started on an empty database by mistake deletes no upload", async (t) => {
+  const { server, after, isServed } = await setUp(t);
+  const url = await makePicture(server);
+  await server.db.deleteFrom("users").execute();
+
+  for (const days of [0, 8]) await after(days);
+
+  assert.equal(await isServed(url), true);
 });
 
 test("a backup that was killed holds the media for a day", async (t) => {

@@ -37,18 +37,22 @@ async function noteUnused(db, mediaDir) {
 }
 
 async function deleteOverdue(db, mediaDir) {
-  await noteUploadsInUse(db);
   const cutOff = new Date(Date.now() - KEPT_UNUSED_MS).toISOString();
   for (const { id } of (await listUnused(db)).filter(({ since }) => since <= cutOff)) {
     if (await isMediaHeld(mediaDir)) return;
     // The row has gone if a save has named the upload meanwhile, or another instance has it in hand.
     const [{ numDeletedRows }] = await deleteById(db, "unusedUploads", id);
-    if (numDeletedRows > 0) await rm(join(mediaDir, id), { recursive: true, force: true });
+    // Looked at last, since a row can be added at any moment for an upload that is still in use.
+    if (numDeletedRows === 0n || (await idsInUse(db)).has(id)) continue;
+    await rm(join(mediaDir, id), { recursive: true, force: true });
   }
 }
 
 /** Deletes each upload that no record has named for seven days. */
 export async function pruneUploads({ db, settings }) {
+  // A forgotten DATABASE_URL opens an empty database, to which every upload would look unused.
+  if (!(await db.selectFrom("users").select("id").limit(1).executeTakeFirst())) return;
+  await noteUploadsInUse(db);
   await noteUnused(db, settings.mediaDir);
   await deleteOverdue(db, settings.mediaDir);
 }
