@@ -2,10 +2,13 @@ import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
 import { deserialize, serialize } from "node:v8";
 import pLimit from "p-limit";
+import { perform } from "./perform.js";
 
 const PROGRAM = fileURLToPath(new URL("./program.js", import.meta.url));
 const OPTIONS = { timeout: 120_000, killSignal: "SIGKILL", encoding: "buffer" };
 
+// A call from within a confined one stays in its process, so that one limit covers both.
+const isConfined = process.argv[1] === PROGRAM;
 const inTurn = pLimit(1);
 
 const isOverLimit = ({ signal, code }) =>
@@ -29,4 +32,4 @@ const run = (call, maxBuffer) =>
  * error's own fields and its message.
  */
 export const runConfined = ({ url, name, args, maxResultBytes = 2 ** 20 }) =>
-  inTurn(run, { url: url.href, name, args }, maxResultBytes);
+  inTurn(isConfined ? perform : run, { url: url.href, name, args }, maxResultBytes);

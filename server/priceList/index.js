@@ -6,7 +6,7 @@ import { conflict, invalid, tooLarge, unsupportedType } from "../http/errors.js"
 import { acceptUploads, overLimit, readUpload } from "../http/upload.js";
 import { UnreadableFileError } from "../spreadsheets/UnreadableFileError.js";
 import { applyPriceList, previewPriceList } from "./applyPriceList.js";
-import { readPriceList } from "./readPriceList.js";
+import { readWithoutStalling } from "./readWithoutStalling.js";
 
 const route = recordRoute("developments", {
   summary: "Preview or apply a CSV or XLSX price list, sent as the multipart field `file`",
@@ -23,7 +23,7 @@ const checkSize = (size) => {
 
 async function readUploadedList(request) {
   try {
-    return await readPriceList(await buffer(readUpload(request, checkSize)));
+    return await readWithoutStalling(await buffer(readUpload(request, checkSize)));
   } catch (error) {
     if (!(error instanceof UnreadableFileError)) throw error;
     if (error.isTooLarge) throw tooLarge(error.message);
