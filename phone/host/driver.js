@@ -97,14 +97,14 @@ export const createDriver = ({ fabric, meter, broken }) => {
    * Touches a `Pressable`: by its name, as a person who looks first, or at once given its box. The
    * site plan listens for gestures instead: see `tap`.
    */
-  const press = async (target) => {
+  const press = async (target, { holdMs = 20 } = {}) => {
     const { view, pageX, pageY } = target.view ? target : await aimAt(target);
     const touch = {
       ...{ identifier: 0, target: view.tag, timestamp: Date.now() },
       ...{ pageX: pageX + 2, pageY: pageY + 2, locationX: 2, locationY: 2 },
     };
     fabric.emit(view, "topTouchStart", { ...touch, touches: [touch], changedTouches: [touch] });
-    await sleep(20);
+    await sleep(holdMs);
     fabric.emit(view, "topTouchEnd", { ...touch, touches: [], changedTouches: [touch] });
     lastPress = { pageX, pageY, at: Date.now() };
   };

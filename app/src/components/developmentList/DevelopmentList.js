@@ -31,7 +31,7 @@ const NoRows = ({ isLoading, error, refresh, isRefreshing }) => {
 
 /**
  * Nearest first from `centre`, or newest first when there is none. `nearMe` says whether that is
- * where the buyer stands, and each search for them starts the list from its top.
+ * where the buyer stands, and each search for them starts the list from its top. `as` draws the rows.
  */
 const DevelopmentList = ({
   catalogue,
@@ -40,6 +40,7 @@ const DevelopmentList = ({
   unseen,
   onOpen,
   spaceBelow = 0,
+  as: Rows = List,
   ...listProps
 }) => {
   const { developments } = catalogue;
@@ -59,7 +60,7 @@ const DevelopmentList = ({
   const origin = centre === nearMe.position ? "you" : "the map’s centre";
 
   return (
-    <List
+    <Rows
       {...listProps}
       ref={list}
       testID="development-list"

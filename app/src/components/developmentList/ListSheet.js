@@ -4,11 +4,13 @@ import { createContext, memo, use, useCallback, useMemo, useRef, useState } from
 import { BackHandler, Platform, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import FirstRows from "../lists/FirstRows";
 import Grabber from "../sheets/Grabber";
+import QuickOpening from "../sheets/QuickOpening";
 import Sheet from "../sheets/Sheet";
 import SheetFrame from "../sheets/SheetFrame";
 import Touchable from "../ui/Touchable";
-import DevelopmentList from "../developmentList/DevelopmentList";
+import DevelopmentList from "./DevelopmentList";
 
 export const STOPS = { low: 0, half: 1, full: 2 };
 
@@ -108,9 +110,13 @@ const ListSheet = ({ heights: [low, half, full], stop, onStop, position, ...list
   // A wheel or a screen reader scrolls without raising the sheet, and must reach the end.
   const spaceBelow = stop === STOPS.full ? 0 : full - half;
   const rowsInView = listProps.numColumns * Math.ceil((half - HEADING_HEIGHT) / LEAST_ROW_HEIGHT);
+  const list = { ...listProps, spaceBelow, rowsInView };
+  const hasRows = listProps.catalogue.developments.length > 0;
   return (
-    <ListProps value={{ ...listProps, spaceBelow, rowsInView }}>
-      <SheetOfList {...{ low, half, full, stop, onStop, position }} />
+    <ListProps value={list}>
+      <QuickOpening height={half} first={hasRows && <DevelopmentList {...list} as={FirstRows} />}>
+        <SheetOfList {...{ low, half, full, stop, onStop, position }} />
+      </QuickOpening>
     </ListProps>
   );
 };

@@ -2,7 +2,7 @@ import BottomSheet from "@gorhom/bottom-sheet";
 import { colours, softShadow } from "../../constants/theme";
 import useScreenReader from "../../hooks/screenReader/useScreenReader";
 
-const SURFACE = {
+export const SHEET_SURFACE = {
   backgroundColor: colours.paper,
   borderTopLeftRadius: 30,
   borderTopRightRadius: 30,
@@ -16,7 +16,7 @@ const Sheet = ({ style, ...props }) => {
     <BottomSheet
       enableDynamicSizing={false}
       backgroundComponent={null}
-      style={[SURFACE, style]}
+      style={[SHEET_SURFACE, style]}
       // By default a screen reader meets the sheet as one slider, and none of what is in it.
       accessible={false}
       accessibilityRole={null}
