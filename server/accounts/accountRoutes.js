@@ -1,5 +1,4 @@
-import { z } from "zod";
-import { id } from "../../domain/schemas/text.js";
+import { idParams } from "../http/params.js";
 import { deleteAccount, wasDeleted } from "./deletion.js";
 import { inScope, requireUser } from "./guards.js";
 
@@ -53,13 +52,7 @@ export default async function accountRoutes(app) {
   // It takes no token, because a device whose session has expired has none to ask with.
   app.get(
     "/accounts/:id/deletion",
-    {
-      schema: {
-        summary: "Learn whether an account was deleted",
-        tags,
-        params: z.object({ id: id() }),
-      },
-    },
+    { schema: { summary: "Learn whether an account was deleted", tags, params: idParams } },
     async ({ params }) => ({ isDeleted: await wasDeleted(db, params.id) }),
   );
 }

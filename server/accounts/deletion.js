@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { deleteById } from "../db/queries.js";
+import { deleteById, insertMissing } from "../db/queries.js";
 
 /** Only someone who already holds the id can find its record. */
 export const userIdHashOf = (userId) => hash("sha256", userId, "base64url");
@@ -18,11 +18,8 @@ export const eraseAccount = async (trx, userId) => {
   // The foreign keys do the rest: favourites, alert preferences and devices go with the user,
   // and viewing requests lose their link.
   await deleteById(trx, "users", userId);
-  await trx
-    .insertInto("deletedAccounts")
-    .values({ userIdHash: userIdHashOf(userId), deletedAt: new Date().toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const record = { userIdHash: userIdHashOf(userId), deletedAt: new Date().toISOString() };
+  await insertMissing(trx, "deletedAccounts", [record]);
 };
 
 export const deleteAccount = (db, userId) =>

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { findById } from "../db/queries.js";
+import { findById, insertMissing } from "../db/queries.js";
 
 /** What a token shares with its renewals. One from 1.0.1 has no `sid`, so its own claims name it. */
 export const signInIdOf = ({ sid, sub, iat }) =>
@@ -9,8 +9,4 @@ export const hasEnded = async (db, signInId) =>
   Boolean(await findById(db, "endedSignIns", signInId));
 
 export const endSignIn = (db, signInId) =>
-  db
-    .insertInto("endedSignIns")
-    .values({ id: signInId, endedAt: new Date().toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  insertMissing(db, "endedSignIns", [{ id: signInId, endedAt: new Date().toISOString() }]);

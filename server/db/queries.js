@@ -12,6 +12,25 @@ export const insertAll = async (db, table, rows) => {
   for (const batch of inBatches(rows)) await db.insertInto(table).values(batch).execute();
 };
 
+/** As `insertAll`, but a row whose key is already there is left as it is. */
+export const insertMissing = async (db, table, rows) => {
+  for (const batch of inBatches(rows)) {
+    await db
+      .insertInto(table)
+      .values(batch)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+};
+
+/** Sets `fields` on the row with that `key`, such as `{id}`, which is added if need be. */
+export const upsert = (db, table, key, fields) =>
+  db
+    .insertInto(table)
+    .values({ ...key, ...fields })
+    .onConflict((conflict) => conflict.columns(Object.keys(key)).doUpdateSet(fields))
+    .execute();
+
 export const findById = (db, table, id) =>
   db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
 

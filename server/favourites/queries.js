@@ -1,5 +1,5 @@
 import { VISIBLE_STATUSES } from "../../domain/catalogue/developments.js";
-import { inBatches } from "../db/queries.js";
+import { inBatches, insertMissing } from "../db/queries.js";
 import { notFound } from "../http/errors.js";
 import { isStale } from "./staleValues.js";
 
@@ -53,11 +53,7 @@ export const saveFavourite = async (trx, userId, favourite) => {
     .where("developments.status", "in", VISIBLE_STATUSES)
     .executeTakeFirst();
   if (!plot) throw notFound("That plot");
-  await trx
-    .insertInto("favourites")
-    .values(toRow(userId, favourite))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertMissing(trx, "favourites", [toRow(userId, favourite)]);
   await markSeen(trx, userId, plotId, { savedPriceGbp, savedStatus });
 };
 
@@ -80,11 +76,7 @@ export const mergeFavourites = async (trx, userId, favourites) => {
       .union(trx.selectFrom("removedPlots").select("id").where("id", "in", plotIds))
       .orderBy("id")
       .execute();
-    if (known.length === 0) continue;
-    await trx
-      .insertInto("favourites")
-      .values(known.map(({ id }) => toRow(userId, byPlot.get(id))))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const rows = known.map(({ id }) => toRow(userId, byPlot.get(id)));
+    await insertMissing(trx, "favourites", rows);
   }
 };

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { NEARBY_CACHE_MS, PLACE_CATEGORIES } from "../../domain/nearby.js";
-import { insertAll, readTogether } from "../db/queries.js";
+import { insertAll, readTogether, upsert } from "../db/queries.js";
 import { outageOf } from "../outages.js";
 import { bundledStations } from "./bundledStations.js";
 import { mergePlaces } from "./mergePlaces.js";
@@ -31,11 +31,7 @@ const writeCache = (db, developmentId, basis, places) =>
   db.transaction().execute(async (trx) => {
     const fetchedAt = new Date().toISOString();
     // Written first, so that two instances filling one cache take turns.
-    await trx
-      .insertInto("amenityLookups")
-      .values({ developmentId, basis, fetchedAt })
-      .onConflict((conflict) => conflict.column("developmentId").doUpdateSet({ basis, fetchedAt }))
-      .execute();
+    await upsert(trx, "amenityLookups", { developmentId }, { basis, fetchedAt });
     await trx.deleteFrom("amenityCache").where("developmentId", "=", developmentId).execute();
     const rows = places.map((place, sortOrder) => ({
       ...place,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { NEARBY_RADIUS_M } from "../../domain/nearby.js";
-import { insertAll } from "../db/queries.js";
+import { insertAll, upsert } from "../db/queries.js";
 
 /** A little under the true figure, so that the box always holds the whole circle. */
 const METRES_PER_DEGREE = 111_000;
@@ -10,11 +10,7 @@ export const PLACE_FIELDS = ["category", "kind", "name", "lat", "lng"];
 async function emptyList(trx, { id, credit, categories }) {
   const fields = { credit, categories: [...categories].join(), revision: randomUUID() };
   // Written first, so that two imports of one list take turns.
-  await trx
-    .insertInto("placeLists")
-    .values({ id, ...fields })
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(fields))
-    .execute();
+  await upsert(trx, "placeLists", { id }, fields);
   await trx.deleteFrom("places").where("listId", "=", id).execute();
 }
 

@@ -1,13 +1,9 @@
-import { deleteById, findById } from "../db/queries.js";
+import { deleteById, findById, insertMissing } from "../db/queries.js";
 
 /** The id stays for good, since a phone that lost the reply may send the request again at any time. */
 export const eraseRequest = async (trx, id) => {
   await deleteById(trx, "viewingRequests", id);
-  await trx
-    .insertInto("deletedViewingRequests")
-    .values({ id })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertMissing(trx, "deletedViewingRequests", [{ id }]);
 };
 
 export const deleteRequest = (db, id) => db.transaction().execute((trx) => eraseRequest(trx, id));

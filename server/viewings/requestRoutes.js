@@ -3,7 +3,7 @@ import { isVisibleToBuyers } from "../../domain/catalogue/developments.js";
 import { viewingRequestSchema } from "../../domain/schemas/viewings.js";
 import { RESEND_GAP_MS } from "../../domain/viewings.js";
 import { optionalUser } from "../accounts/guards.js";
-import { findById, holdById } from "../db/queries.js";
+import { findById, holdById, insertMissing } from "../db/queries.js";
 import { conflict, invalid, notFound } from "../http/errors.js";
 import { wasDeleted } from "./deletions.js";
 import { limitFlooding } from "./flooding.js";
@@ -53,11 +53,7 @@ const storeRequest = async (trx, { id = randomUUID(), writtenAt, ...fields }, us
     createdAt: new Date().toISOString(),
   };
   // A resend can overtake a slow first attempt.
-  await trx
-    .insertInto("viewingRequests")
-    .values(row)
-    .onConflict((onConflict) => onConflict.column("id").doNothing())
-    .execute();
+  await insertMissing(trx, "viewingRequests", [row]);
   return row;
 };
 

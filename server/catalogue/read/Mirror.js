@@ -102,10 +102,6 @@ export class Mirror {
     return [...this.#entries.values()].filter((entry) => entry.version > version);
   }
 
-  #versionAt(cursor) {
-    return readCursor(cursor, this);
-  }
-
   get #headers() {
     return { "x-epoch": this.epoch };
   }
@@ -125,7 +121,7 @@ export class Mirror {
 
   /** `cursor` must be one that this mirror can honour. */
   changesSince(cursor) {
-    const version = this.#versionAt(cursor);
+    const version = readCursor(cursor, this);
     const entries = this.#entriesAfter(version);
     return {
       plots: entries.flatMap(({ plots }) =>
@@ -184,7 +180,7 @@ export class Mirror {
     if (!cursor) return (this.#wholeAnswers.first ??= this.#makeFirstAnswer());
     const held = this.#syncAnswers.get(cursor);
     if (held) return held;
-    const changes = this.#versionAt(cursor) === null ? null : this.changesSince(cursor);
+    const changes = readCursor(cursor, this) === null ? null : this.changesSince(cursor);
     if (!changes || changes.plots.length > MAX_PLOTS_TO_CATCH_UP) {
       return (this.#wholeAnswers.reset ??= this.#makeResetAnswer());
     }

@@ -1,7 +1,7 @@
 // An upload is a folder under the media folder, whose name is its id.
 import { readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { deleteById, inBatches } from "../../db/queries.js";
+import { deleteById, insertMissing, upsert } from "../../db/queries.js";
 import { addressesInUse } from "./addressesInUse.js";
 import { isMediaHeld } from "./holds.js";
 
@@ -27,13 +27,8 @@ export async function noteUploadsInUse(db) {
 async function noteUnused(db, mediaDir) {
   const [inUse, since] = [await idsInUse(db), new Date().toISOString()];
   const ids = (await readdir(mediaDir)).filter((name) => uploadIdOf(`/media/${name}/`));
-  for (const batch of inBatches(ids.filter((id) => !inUse.has(id)))) {
-    await db
-      .insertInto("unusedUploads")
-      .values(batch.map((id) => ({ id, since })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  const rows = ids.filter((id) => !inUse.has(id)).map((id) => ({ id, since }));
+  await insertMissing(db, "unusedUploads", rows);
 }
 
 async function deleteOverdue(db, mediaDir) {
@@ -61,10 +56,6 @@ export async function pruneUploads({ db, settings }) {
 export async function discardUpload({ db, settings }, url) {
   const id = uploadIdOf(url);
   if (!id) return;
-  await db
-    .insertInto("unusedUploads")
-    .values({ id, since: LONG_AGO })
-    .onConflict((conflict) => conflict.column("id").doUpdateSet({ since: LONG_AGO }))
-    .execute();
+  await upsert(db, "unusedUploads", { id }, { since: LONG_AGO });
   await deleteOverdue(db, settings.mediaDir);
 }
