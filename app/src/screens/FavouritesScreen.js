@@ -26,7 +26,7 @@ const Loading = () => (
 
 const SignInHint = ({ onPress }) => (
   <View className="items-center px-6 pb-6">
-    <Text variant="caption" tone="slate" className="text-center">
+    <Text variant="note" className="text-center">
       Sign in to have your favourites on every device.
     </Text>
     <Button label="Sign in" kind="plain" isSmall onPress={onPress} />
@@ -50,11 +50,7 @@ const FavouritesScreen = ({ navigation }) => {
   return (
     <Page>
       <PageTitle title="Favourites">
-        {hasAny && (
-          <Text variant="caption" tone="slate">
-            {countOf(savedPlots.length, "saved plot")}
-          </Text>
-        )}
+        {hasAny && <Text variant="note">{countOf(savedPlots.length, "saved plot")}</Text>}
       </PageTitle>
       {hasAny ? (
         <FavouritesList

@@ -13,7 +13,7 @@ const AccountFormPage = ({ title, intro, action, state, footer, onBack, children
     <FormScroll>
       <View role="form" className="w-full max-w-md gap-4 self-center">
         <View className="gap-2 pb-2 pt-2">
-          <Text variant="title" role="heading" aria-level={1}>
+          <Text variant="title" level={1}>
             {title}
           </Text>
           <Text tone="slate">{intro}</Text>

@@ -45,11 +45,7 @@ const BoxedInput = ({ label, error, hint, isFirst, isSecret, onBlur, ...inputPro
       {(error || hint) && (
         <View className="pb-1.5">
           <FieldError>{error}</FieldError>
-          {!error && (
-            <Text variant="caption" tone="slate">
-              {hint}
-            </Text>
-          )}
+          {!error && <Text variant="note">{hint}</Text>}
         </View>
       )}
     </View>

@@ -8,9 +8,7 @@ const InfoRow = ({ icon, label, detail }) => (
     <Icon name={icon} size={24} />
     <View className="flex-1">
       <Text variant="strong">{label}</Text>
-      <Text variant="caption" tone="slate">
-        {detail}
-      </Text>
+      <Text variant="note">{detail}</Text>
     </View>
   </View>
 );

@@ -38,12 +38,12 @@ const CompareTable = ({ columns, onRemove }) => {
         <FloorSwitch labels={floors.labels} index={floors.index} onChoose={floors.choose} />
       )}
       {columns.length > shownCount && (
-        <Text variant="caption" tone="slate" className="px-4 text-center">
+        <Text variant="note" className="px-4 text-center">
           Swipe across for the third plot
         </Text>
       )}
       {columns.length === 1 && (
-        <Text variant="caption" tone="slate" className="px-4 text-center">
+        <Text variant="note" className="px-4 text-center">
           Add another plot to see them side by side
         </Text>
       )}
@@ -69,7 +69,7 @@ const CompareTable = ({ columns, onRemove }) => {
         </View>
       </ScrollView>
       {floors.isScaled && (
-        <Text variant="caption" tone="slate" className="px-4 pt-4 text-center">
+        <Text variant="note" className="px-4 pt-4 text-center">
           Plans are sized by floor area, and are not exactly to scale.
         </Text>
       )}

@@ -13,9 +13,7 @@ const FactCell = ({ fact, column }) => {
       aria-label={`Plot ${column.plot.plotNumber}, ${fact.name}: ${said}`}
       className="border-t border-hairline py-2"
     >
-      <Text variant="caption" tone="slate">
-        {fact.name}
-      </Text>
+      <Text variant="note">{fact.name}</Text>
       <Text variant="strong" tone={tone}>
         {value}
       </Text>

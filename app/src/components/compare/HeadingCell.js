@@ -18,9 +18,7 @@ const Name = ({ plotNumber, houseTypeName, place }) => (
       {plotNumber ? `Plot ${plotNumber}` : "A plot"}
     </Text>
     <Text variant="label">{houseTypeName}</Text>
-    <Text variant="caption" tone="slate">
-      {place}
-    </Text>
+    <Text variant="note">{place}</Text>
   </>
 );
 

@@ -18,7 +18,7 @@ const PlanCell = ({ column, floorPlan, side, onLoad }) => {
   if (!floorPlan) {
     return (
       <View className="aspect-square items-center justify-center rounded-picture bg-mist p-3">
-        <Text variant="caption" tone="slate" className="text-center">
+        <Text variant="note" className="text-center">
           {absenceOf(column)}
         </Text>
       </View>
@@ -46,7 +46,7 @@ const PlanCell = ({ column, floorPlan, side, onLoad }) => {
           />
         )}
       </PlanButton>
-      <Text variant="caption" tone="slate" className="py-2 text-center">
+      <Text variant="note" className="py-2 text-center">
         {floorLabel}
       </Text>
     </>

@@ -26,7 +26,7 @@ const SalesSuite = ({ suite, developmentName }) => {
   const phone = formatUkPhone(suite.phone);
   return (
     <View className="gap-2.5 pt-2">
-      <Text variant="heading" role="heading" aria-level={2}>
+      <Text variant="heading" level={2}>
         {suite.name ?? `${developmentName} sales suite`}
       </Text>
       <Detail icon="location-outline">{suite.address}</Detail>

@@ -46,7 +46,7 @@ const SendButton = ({ isValid, isSubmitting, submit }) => {
     <View className="gap-2">
       <Button label="Send" disabled={disabled} isBusy={isSubmitting} onPress={submit} />
       {disabled && (
-        <Text variant="caption" tone="slate" className="text-center">
+        <Text variant="note" className="text-center">
           {whyNot}
         </Text>
       )}
@@ -63,7 +63,7 @@ const ViewingForm = ({ state }) => {
   return (
     <View role="form" className="gap-4 pt-2">
       <View className="gap-1.5">
-        <Text variant="heading" role="heading" aria-level={2}>
+        <Text variant="heading" level={2}>
           {title}
         </Text>
         <Text tone="slate">{intro}</Text>

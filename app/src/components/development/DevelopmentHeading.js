@@ -18,7 +18,7 @@ const DevelopmentHeading = ({ development }) => {
     <View className="gap-3 px-4 pb-2">
       <View>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="title" role="heading" aria-level={1} className="shrink">
+          <Text variant="title" level={1} className="shrink">
             {development.name}
           </Text>
           {isNewRelease(development, now) && <Pill label="New" />}
@@ -29,7 +29,7 @@ const DevelopmentHeading = ({ development }) => {
         <Text variant="price" className="shrink">
           {price}
         </Text>
-        <Text variant="caption" tone="slate" className="shrink">
+        <Text variant="note" className="shrink">
           {availability}
         </Text>
       </View>

@@ -12,7 +12,7 @@ const Subtitle = ({ text, isBesideAction }) => {
   const right = isBesideAction ? "pr-[88px]" : "pr-[66px]";
   return (
     <View className={`pb-2 pl-[66px] ${right} ${tuck}`} pointerEvents="none">
-      <Text variant="caption" tone="slate" numberOfLines={1} className="text-center">
+      <Text variant="note" numberOfLines={1} className="text-center">
         {text}
       </Text>
     </View>

@@ -11,9 +11,7 @@ const RecordRow = ({ title, detail, picture, pill, onPress, children }) => (
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow basis-32 gap-0.5">
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone="slate">
-            {detail}
-          </Text>
+          <Text variant="note">{detail}</Text>
         </View>
         {pill}
       </View>

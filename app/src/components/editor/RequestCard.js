@@ -25,10 +25,10 @@ const RequestCard = ({ request }) => {
     <View testID="request-card" className="mx-4 gap-2 border-b border-hairline py-3">
       <View className="flex-row items-start">
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" level={2}>
             {name}
           </Text>
-          <Text variant="caption" tone="slate">
+          <Text variant="note">
             {dotted(
               request.developmentName,
               plotNumber && `Plot ${plotNumber}${request.plotId ? "" : " (deleted)"}`,

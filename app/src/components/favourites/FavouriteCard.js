@@ -31,9 +31,7 @@ const FavouriteCard = ({ plot, place, change }) => {
             </Text>
             <StatusPill status={plot.status} />
           </View>
-          <Text variant="caption" tone="slate">
-            {dotted(place, bedroomsTag(plot.bedrooms))}
-          </Text>
+          <Text variant="note">{dotted(place, bedroomsTag(plot.bedrooms))}</Text>
           {plot.status !== "sold" && <Text variant="price">{plotPriceLabel(plot)}</Text>}
         </View>
       </Touchable>

@@ -15,11 +15,7 @@ const WithdrawnCard = ({ plotId }) => {
         <View className="shrink items-start gap-1">
           <Pill label="No longer listed" tone="sold" />
           <Text variant="strong">{title}</Text>
-          {place && (
-            <Text variant="caption" tone="slate">
-              {place}
-            </Text>
-          )}
+          {place && <Text variant="note">{place}</Text>}
         </View>
         <Button
           label="Remove"

@@ -22,11 +22,7 @@ const Field = ({ label, error, hint, className = "", children }) => (
     <Text variant="label">{label}</Text>
     {children}
     <FieldError>{error}</FieldError>
-    {hint && !error && (
-      <Text variant="caption" tone="slate">
-        {hint}
-      </Text>
-    )}
+    {hint && !error && <Text variant="note">{hint}</Text>}
   </View>
 );
 

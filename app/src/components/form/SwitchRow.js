@@ -6,11 +6,7 @@ const SwitchRow = ({ label, detail, ...switchProps }) => (
   <View className="min-h-14 flex-row items-center gap-4 py-2">
     <View className="flex-1">
       <Text variant="strong">{label}</Text>
-      {detail && (
-        <Text variant="caption" tone="slate">
-          {detail}
-        </Text>
-      )}
+      {detail && <Text variant="note">{detail}</Text>}
     </View>
     <Switch
       accessibilityLabel={label}

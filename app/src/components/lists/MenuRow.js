@@ -11,11 +11,7 @@ const MenuRow = ({ icon, label, detail, tone = "ink", children, ...props }) => (
       <Text variant="strong" tone={tone}>
         {label}
       </Text>
-      {detail && (
-        <Text variant="caption" tone="slate">
-          {detail}
-        </Text>
-      )}
+      {detail && <Text variant="note">{detail}</Text>}
     </View>
     {children}
     <Icon name="chevron-forward" size={18} tone="slate" />

@@ -12,7 +12,7 @@ const ValueRow = ({ label, value, detail, ...props }) => (
     <View className="shrink grow items-end">
       <Text className="text-right">{value}</Text>
       {detail && (
-        <Text variant="caption" tone="slate" className="text-right">
+        <Text variant="note" className="text-right">
           {detail}
         </Text>
       )}

@@ -61,7 +61,7 @@ const NearbyList = ({ nearby }) => {
         ))}
         <View className="mt-6 gap-1 border-t border-hairline pt-4">
           {["Distances are in a straight line, not by road.", ...nearby.credits].map((line) => (
-            <Text key={line} variant="caption" tone="slate">
+            <Text key={line} variant="note">
               {line}
             </Text>
           ))}

@@ -21,11 +21,7 @@ const PlaceRow = ({ place }) => {
       </View>
       <View className="flex-1">
         <Text className="font-medium">{place.name}</Text>
-        {kindLabel && (
-          <Text variant="caption" tone="slate">
-            {kindLabel}
-          </Text>
-        )}
+        {kindLabel && <Text variant="note">{kindLabel}</Text>}
       </View>
       <Text variant="label">{formatMetres(place.distanceM)}</Text>
     </View>

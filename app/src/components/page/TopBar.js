@@ -17,13 +17,7 @@ const TopBar = ({ title, onBack, children }) => {
       />
       <View className="flex-1" style={{ pointerEvents: "none" }}>
         {title && (
-          <Text
-            variant="strong"
-            role="heading"
-            aria-level={1}
-            numberOfLines={1}
-            className="text-center"
-          >
+          <Text variant="strong" level={1} numberOfLines={1} className="text-center">
             {title}
           </Text>
         )}

@@ -11,9 +11,7 @@ const Fact = ({ icon, value, label }) => (
     <Text variant="strong" className="mt-1">
       {value}
     </Text>
-    <Text variant="caption" tone="slate">
-      {label}
-    </Text>
+    <Text variant="note">{label}</Text>
   </View>
 );
 

@@ -21,7 +21,7 @@ const PlanButton = ({ plotId, floorPlan, label, className, children }) => {
     return (
       <View className={`items-center justify-center rounded-picture bg-mist p-2 ${className}`}>
         <Icon name="image-outline" size={32} tone="slate" />
-        <Text variant="caption" tone="slate" className="text-center">
+        <Text variant="note" className="text-center">
           We couldn’t load this plan
         </Text>
         <Button label="Retry" kind="plain" isSmall onPress={retry} />

@@ -29,7 +29,7 @@ const PlotHeading = ({ plot, development }) => {
   useAnnounceChange(speakPlotChange(plot));
   return (
     <View>
-      <Text variant="title" role="heading" aria-level={1}>
+      <Text variant="title" level={1}>
         {plotTitle(plot)}
       </Text>
       {development && <Text tone="slate">{`${development.name}, ${development.town}`}</Text>}
@@ -40,12 +40,12 @@ const PlotHeading = ({ plot, development }) => {
         {plot.status !== "sold" && <StatusPill status={plot.status} />}
       </View>
       {plot.wasPriceGbp > 0 && (
-        <Text variant="caption" tone="slate">
+        <Text variant="note">
           {`was ${formatPrice(plot.wasPriceGbp)} · reduced on ${formatDay(ukDay(plot.reducedAt), now)}`}
         </Text>
       )}
       <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="caption" tone="slate" className="shrink">
+        <Text variant="note" className="shrink">
           {plot.completionNote}
         </Text>
         <LiveMark />

@@ -6,7 +6,7 @@ const FilterSection = ({ title, icon, children }) => (
   <View role="group" aria-label={title} className="gap-2 px-4 pt-5">
     <View className="flex-row items-center gap-2">
       <Icon name={icon} size={20} />
-      <Text variant="strong" role="heading" aria-level={3}>
+      <Text variant="strong" level={3}>
         {title}
       </Text>
     </View>

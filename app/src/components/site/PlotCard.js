@@ -31,7 +31,7 @@ const PlotCard = ({ plot }) => {
         />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
-          <Text variant="caption" tone="slate">
+          <Text variant="note">
             {dotted(
               bedroomsTag(plot.bedrooms),
               `${plot.bathrooms} bath`,

@@ -27,9 +27,7 @@ const TourCard = ({ tour, development }) => {
         </View>
       </View>
       <Text variant="heading">{tour.title}</Text>
-      <Text variant="caption" tone="slate">
-        {dotted(label, tour.isCgi && "Computer-generated")}
-      </Text>
+      <Text variant="note">{dotted(label, tour.isCgi && "Computer-generated")}</Text>
     </Touchable>
   );
 };

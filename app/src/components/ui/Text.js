@@ -10,15 +10,20 @@ const VARIANTS = {
   body: "text-body",
   label: "text-label font-medium",
   caption: "text-caption",
+  note: "text-caption",
   tag: "text-tag font-semibold",
 };
 
-/** All text in the app. `variant` sets size and weight; `tone` is a colour token. */
-const Text = ({ variant = "body", tone = "ink", className = "", style, ...props }) => (
+/**
+ * All text in the app. `variant` sets size and weight, and `tone` is a colour token. A "note" is a
+ * grey caption, such as a row's second line. With a `level`, the text is a heading.
+ */
+const Text = ({ variant = "body", tone, level, className = "", style, ...props }) => (
   <NativeText
+    {...(level && { role: "heading", "aria-level": level })}
     {...props}
     className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
-    style={{ color: colours[tone], ...style }}
+    style={{ color: colours[tone ?? (variant === "note" ? "slate" : "ink")], ...style }}
   />
 );
 

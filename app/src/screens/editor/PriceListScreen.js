@@ -18,11 +18,11 @@ const verdictOn = ({ errors, changes }) => {
 
 const Summary = ({ list: { file, preview }, choose }) => (
   <View className="gap-1 px-4 pt-2">
-    <Text variant="heading" role="heading" aria-level={2}>
+    <Text variant="heading" level={2}>
       {file.name}
     </Text>
     <Text>{verdictOn(preview)}</Text>
-    <Text variant="caption" tone="slate">
+    <Text variant="note">
       {`Already up to date: ${countOf(preview.unchangedCount, "plot")}.`}
       {preview.ignoredColumns.length > 0 &&
         ` Columns not read: ${preview.ignoredColumns.join(", ")}.`}

@@ -38,7 +38,7 @@ const SearchScreen = () => {
       </PageTitle>
       <FilterBar filters={filters} onChange={removeFilter} />
       {matches.length > 0 && (
-        <Text variant="caption" tone="slate" aria-live="polite" className="px-4 py-1.5">
+        <Text variant="note" aria-live="polite" className="px-4 py-1.5">
           {countOf(matches.length, "plot")}
           {matches.length > 1 && " · available first, lowest price first"}
         </Text>

@@ -30,7 +30,7 @@ const PointPicker = ({ label, icon, title, hint, children }) => {
             <TopBar title={title} onBack={close} />
             {children}
             <BottomBar>
-              <Text variant="caption" tone="slate" className="text-center">
+              <Text variant="note" className="text-center">
                 {hint}
               </Text>
               <Button label="Done" onPress={close} />

@@ -19,7 +19,7 @@ const Progress = ({ label, share }) => {
       aria-valuenow={percent}
       className="flex-1 gap-1.5"
     >
-      <Text variant="caption" tone="slate">
+      <Text variant="note">
         {share < 1 ? `Uploading, ${percent}%` : "Preparing it for buyers…"}
       </Text>
       <View className="h-1.5 overflow-hidden rounded-full bg-hairline">

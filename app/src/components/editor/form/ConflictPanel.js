@@ -9,9 +9,7 @@ const Change = ({ url, text }) =>
 
 const Side = ({ name, changes }) => (
   <View accessible className="flex-1 gap-0.5 rounded-2xl bg-mist p-3">
-    <Text variant="caption" tone="slate">
-      {name}
-    </Text>
+    <Text variant="note">{name}</Text>
     {changes.map(({ url, text }, index) => (
       <Change key={index} url={url} text={text} />
     ))}
