@@ -27,31 +27,21 @@ const TabNavigator = () => {
   const editorId = useSelector(selectEditorId);
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false, isListed: true }}
+      screenOptions={({ route }) => ({ title: route.name, headerShown: false, isListed: true })}
       screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Map" component={MapScreen} options={{ title: "Map", icon: "map" }} />
-      <Tabs.Screen
-        name="Search"
-        component={SearchScreen}
-        options={{ title: "Search", icon: "search" }}
-      />
+      <Tabs.Screen name="Map" component={MapScreen} options={{ icon: "map" }} />
+      <Tabs.Screen name="Search" component={SearchScreen} options={{ icon: "search" }} />
       <Tabs.Screen
         name="Favourites"
         component={FavouritesScreen}
-        options={{
-          title: "Favourites",
-          icon: "heart",
-          tabBarBadge: changedCount,
-          badgeMeaning: "changed",
-        }}
+        options={{ icon: "heart", tabBarBadge: changedCount, badgeMeaning: "changed" }}
       />
       <Tabs.Screen
         name="Account"
         component={AccountScreen}
         options={{
-          title: "Account",
           icon: "person-circle",
           tabBarBadge: Number(isSilent),
           badgeMeaning: "notice about alerts",
@@ -62,7 +52,6 @@ const TabNavigator = () => {
         name="Editor"
         component={EditorTab}
         options={{
-          title: "Editor",
           icon: "create",
           isListed: editorId !== null,
           tabBarBadge: newRequestCount,

@@ -55,7 +55,7 @@ const FavouritesScreen = ({ navigation }) => {
       {hasAny ? (
         <FavouritesList
           savedPlots={savedPlots}
-          isRefreshing={isRefreshing}
+          refreshing={isRefreshing}
           onRefresh={refresh}
           ListFooterComponent={
             user ? null : <SignInHint onPress={() => navigation.navigate("SignIn")} />

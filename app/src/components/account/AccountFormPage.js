@@ -6,8 +6,8 @@ import TopBar from "../page/TopBar";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
 
-/** The page that signing in, registering and resetting share: fields in one box, then a button. */
-const AccountFormPage = ({ title, intro, action, state, footer, onBack, children }) => (
+/** The page that signing in, registering and resetting share: fields in one box, a button, links. */
+const AccountFormPage = ({ title, intro, action, state, links, onBack, children }) => (
   <Page hasBanner={false}>
     <TopBar onBack={onBack} />
     <FormScroll>
@@ -21,7 +21,11 @@ const AccountFormPage = ({ title, intro, action, state, footer, onBack, children
         <View className="overflow-hidden rounded-picture border border-slate/60">{children}</View>
         <FieldError>{state.failure}</FieldError>
         <Button kind="gradient" label={action} isBusy={state.isSubmitting} onPress={state.submit} />
-        <View>{footer}</View>
+        <View>
+          {links.map((link) => (
+            <Button key={link.label} kind="plain" {...link} />
+          ))}
+        </View>
       </View>
     </FormScroll>
   </Page>

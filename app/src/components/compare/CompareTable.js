@@ -13,6 +13,12 @@ const TABLET_WIDTH = 600;
 const GUTTER = 8;
 const WIDEST_COLUMN = 320;
 
+const Hint = ({ className = "", children }) => (
+  <Text variant="note" className={`px-4 text-center ${className}`}>
+    {children}
+  </Text>
+);
+
 /** Laid out row by row, so that the rows stay level however tall one plot's cell grows. */
 const CompareTable = ({ columns, onRemove }) => {
   const { left, right } = useSafeAreaInsets();
@@ -37,16 +43,8 @@ const CompareTable = ({ columns, onRemove }) => {
       {floors.labels.length > 1 && (
         <FloorSwitch labels={floors.labels} index={floors.index} onChoose={floors.choose} />
       )}
-      {columns.length > shownCount && (
-        <Text variant="note" className="px-4 text-center">
-          Swipe across for the third plot
-        </Text>
-      )}
-      {columns.length === 1 && (
-        <Text variant="note" className="px-4 text-center">
-          Add another plot to see them side by side
-        </Text>
-      )}
+      {columns.length > shownCount && <Hint>Swipe across for the third plot</Hint>}
+      {columns.length === 1 && <Hint>Add another plot to see them side by side</Hint>}
       <ScrollView
         horizontal
         snapToInterval={columnWidth}
@@ -69,9 +67,7 @@ const CompareTable = ({ columns, onRemove }) => {
         </View>
       </ScrollView>
       {floors.isScaled && (
-        <Text variant="note" className="px-4 pt-4 text-center">
-          Plans are sized by floor area, and are not exactly to scale.
-        </Text>
+        <Hint className="pt-4">Plans are sized by floor area, and are not exactly to scale.</Hint>
       )}
     </>
   );

@@ -39,11 +39,12 @@ const DevelopmentList = ({
   nearMe,
   unseen,
   onOpen,
+  hasPullToRefresh,
   spaceBelow = 0,
   as: Rows = List,
   ...listProps
 }) => {
-  const { developments } = catalogue;
+  const { developments, refresh, isRefreshing } = catalogue;
   const list = useRef(null);
   const now = useNow();
   const rows = useMemo(
@@ -62,6 +63,7 @@ const DevelopmentList = ({
   return (
     <Rows
       {...listProps}
+      {...(hasPullToRefresh && { onRefresh: refresh, refreshing: isRefreshing })}
       ref={list}
       testID="development-list"
       data={rows}

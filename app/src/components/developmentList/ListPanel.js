@@ -16,12 +16,7 @@ const ListPanel = ({ reach, ...list }) => {
   const place = { width: reach - MARGIN, left: left + MARGIN, top: top + MARGIN, bottom: MARGIN };
   return (
     <View className="absolute overflow-hidden rounded-sheet bg-paper" style={[softShadow, place]}>
-      <DevelopmentList
-        {...list}
-        contentContainerStyle={{ paddingTop: MARGIN }}
-        onRefresh={list.catalogue.refresh}
-        refreshing={list.catalogue.isRefreshing}
-      />
+      <DevelopmentList {...list} contentContainerStyle={{ paddingTop: MARGIN }} hasPullToRefresh />
     </View>
   );
 };

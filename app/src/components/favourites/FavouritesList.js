@@ -17,7 +17,7 @@ const renderCard = ({ item: { favourite, plot, place, change } }) =>
     <WithdrawnCard plotId={favourite.plotId} />
   );
 
-const FavouritesList = ({ savedPlots, isRefreshing, onRefresh, ...listProps }) => {
+const FavouritesList = ({ savedPlots, ...listProps }) => {
   const list = useRef(null);
   useScrollToTop(list);
   return (
@@ -30,8 +30,7 @@ const FavouritesList = ({ savedPlots, isRefreshing, onRefresh, ...listProps }) =
       getItemType={typeOf}
       numColumns={useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1}
       contentContainerStyle={{ paddingHorizontal: 8 }}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
+
       {...listProps}
     />
   );

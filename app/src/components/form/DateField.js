@@ -34,7 +34,7 @@ const MODES = {
 };
 
 /** A day as "2027-06-30" or, with `mode="time"`, a time as "09:00". No choice is "". */
-const DateField = ({ label, value, onChange, mode = "date", min, max, error, hint, className }) => {
+const DateField = ({ label, value, onChange, mode = "date", min, max, error, hint }) => {
   const [isOpen, setIsOpen] = useState(false);
   const { icon, prompt, iosDisplay, suggest, toDate, fromDate, describe } = MODES[mode];
   const shown = value ? describe(value) : prompt;
@@ -58,7 +58,7 @@ const DateField = ({ label, value, onChange, mode = "date", min, max, error, hin
   };
 
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field label={label} error={error} hint={hint}>
       <Touchable
         aria-label={`${label}, ${shown}`}
         className={`flex-row items-center justify-between gap-2 ${inputBox(error)}`}

@@ -21,7 +21,7 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
  * - `onPress({lat, lng})` for a tap on the map itself.
  * - `ref`: `moveTo({lat, lng, zoom?})`, `fit(positions)`, and `reset()` to return to `fitTo`.
  */
-const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, ...props }) => {
+const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, ...props }) => {
   // Null until the map can take commands.
   const [surface, setSurface] = useState(null);
   const isFollowing = useRef(true);
@@ -69,7 +69,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, style, .
   const context = useMemo(() => ({ camera, view, moveTo }), [camera, view, moveTo]);
 
   return (
-    <View style={[{ flex: 1, overflow: "hidden" }, style]} onLayout={onLayout}>
+    <View style={{ flex: 1, overflow: "hidden" }} onLayout={onLayout}>
       <MapContext value={context}>
         <OnceAppeared>
           <MapSurface

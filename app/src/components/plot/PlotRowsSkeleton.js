@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Skeleton, { Bone } from "../states/Skeleton";
 
-const PlotRowsSkeleton = ({ count = 4 }) => (
+const PlotRowsSkeleton = () => (
   <Skeleton className="px-4">
-    {Array.from({ length: count }, (_, row) => (
+    {[0, 1, 2, 3].map((row) => (
       <View key={row} className="flex-row items-center gap-3 py-3">
         <Bone className="h-[76px] w-[76px] rounded-[20px]" />
         <View className="flex-1 gap-2">

@@ -12,13 +12,7 @@ const ListWithoutMap = (list) => {
       <PageTitle title="New homes">
         <NearMeButton nearMe={nearMe} />
       </PageTitle>
-      <DevelopmentList
-        {...list}
-        centre={nearMe.position}
-        nearMe={nearMe}
-        onRefresh={list.catalogue.refresh}
-        refreshing={list.catalogue.isRefreshing}
-      />
+      <DevelopmentList {...list} centre={nearMe.position} nearMe={nearMe} hasPullToRefresh />
     </Page>
   );
 };

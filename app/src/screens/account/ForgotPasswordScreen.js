@@ -8,7 +8,6 @@ import {
 } from "../../components/account/CredentialFields";
 import Page from "../../components/page/Page";
 import TopBar from "../../components/page/TopBar";
-import Button from "../../components/ui/Button";
 import EmptyState from "../../components/states/EmptyState";
 import { useResetForm, useResetRequestForm } from "../../hooks/account/useAccountForms";
 import useAbout from "../../hooks/useAbout";
@@ -31,7 +30,7 @@ const AskForCode = ({ onSent, onSkip }) => {
       intro="We’ll e-mail you a code, so that you can choose a new one."
       action="Send me a code"
       state={state}
-      footer={<Button kind="plain" label="I already have a code" onPress={onSkip} />}
+      links={[{ label: "I already have a code", onPress: onSkip }]}
     >
       <EmailField state={state} />
     </AccountFormPage>
@@ -47,7 +46,7 @@ const EnterCode = ({ intro, onBack }) => {
       action="Change password"
       state={state}
       onBack={onBack}
-      footer={<Button kind="plain" label="Ask for another code" onPress={onBack} />}
+      links={[{ label: "Ask for another code", onPress: onBack }]}
     >
       <EmailField state={state} next="code" />
       <CredentialField

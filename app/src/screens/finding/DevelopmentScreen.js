@@ -6,14 +6,13 @@ import DevelopmentTabs, { knownTab } from "../../components/development/Developm
 import OverviewTab from "../../components/development/OverviewTab";
 import Pane from "../../components/development/Pane";
 import NearbyTab from "../../components/nearby/NearbyTab";
-import NoLongerListed from "../../components/page/NoLongerListed";
 import onDemand from "../../components/page/onDemand";
 import Page from "../../components/page/Page";
 import ShareButton from "../../components/page/ShareButton";
+import StandInPage from "../../components/page/StandInPage";
 import TopBar from "../../components/page/TopBar";
 import SiteViewTab from "../../components/site/SiteViewTab";
 import ToursTab from "../../components/tours/ToursTab";
-import LoadFailed from "../../components/states/LoadFailed";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import useScreenTitle from "../../hooks/useScreenTitle";
@@ -39,20 +38,9 @@ const DevelopmentScreen = ({ navigation, route }) => {
 
   if (!development || isWithdrawn) {
     return (
-      <Page>
-        <TopBar />
-        {isWithdrawn ? (
-          <NoLongerListed what="development" />
-        ) : error ? (
-          <LoadFailed
-            what="this development"
-            onRetry={live.refresh}
-            isRetrying={live.isRefreshing}
-          />
-        ) : (
-          <DevelopmentSkeleton />
-        )}
-      </Page>
+      <StandInPage what="development" isWithdrawn={isWithdrawn} error={error} {...live}>
+        <DevelopmentSkeleton />
+      </StandInPage>
     );
   }
 

@@ -4,14 +4,13 @@ import CompareBar from "../../components/compare/CompareBar";
 import CompareButton from "../../components/compare/CompareButton";
 import HeartButton from "../../components/favourites/HeartButton";
 import BottomBar from "../../components/page/BottomBar";
-import NoLongerListed from "../../components/page/NoLongerListed";
 import Page from "../../components/page/Page";
 import ShareButton from "../../components/page/ShareButton";
+import StandInPage from "../../components/page/StandInPage";
 import TopBar from "../../components/page/TopBar";
 import PlotDetails from "../../components/plot/PlotDetails";
 import PlotSkeleton from "../../components/plot/PlotSkeleton";
 import Button from "../../components/ui/Button";
-import LoadFailed from "../../components/states/LoadFailed";
 import useLiveRefresh from "../../hooks/catalogue/useLiveRefresh";
 import usePlotWithPlans from "../../hooks/plots/usePlotWithPlans";
 import useMarkPlotSeen from "../../hooks/favourites/useMarkPlotSeen";
@@ -27,16 +26,9 @@ const PlotScreen = ({ navigation, route }) => {
 
   if (!plot || isWithdrawn) {
     return (
-      <Page>
-        <TopBar />
-        {isWithdrawn ? (
-          <NoLongerListed what="plot" />
-        ) : error ? (
-          <LoadFailed what="this plot" onRetry={refresh} isRetrying={isRefreshing} />
-        ) : (
-          <PlotSkeleton />
-        )}
-      </Page>
+      <StandInPage what="plot" {...{ isWithdrawn, error, refresh, isRefreshing }}>
+        <PlotSkeleton />
+      </StandInPage>
     );
   }
 
