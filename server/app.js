@@ -53,6 +53,7 @@ const features = async (app) => {
   app.register(
     async (api) => {
       await api.register(compress, { globalDecompression: false });
+      // Names, phone numbers and drafts must not linger in a shared computer's cache.
       api.addHook("onRequest", async (_request, reply) => {
         reply.header("cache-control", "no-store");
       });

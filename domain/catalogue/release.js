@@ -1,4 +1,5 @@
 import { countOf } from "../formats/words.js";
+import { hasHotspot } from "../plots/hotspots.js";
 
 const counted = (items, noun, lack) =>
   items.length > 0 && `${countOf(items.length, noun)} with no ${lack}`;
@@ -12,7 +13,7 @@ export const gapsBeforeRelease = (development) => {
   const hasPicture = development.heroMediaUrl || media.some(({ kind }) => kind === "image");
   const unplanned = houseTypes.filter((type) => !type.floorPlans.some((floor) => floor.imageUrl));
   const unpriced = plots.filter((plot) => plot.status === "available" && plot.priceGbp == null);
-  const unplaced = plots.filter((plot) => plot.hotspotX == null || plot.hotspotY == null);
+  const unplaced = plots.filter((plot) => !hasHotspot(plot));
   return [
     ["details", !hasPicture && "No hero picture"],
     ["details", !sitePlanImageUrl && "No site plan"],

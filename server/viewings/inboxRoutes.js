@@ -29,10 +29,6 @@ const querystring = z.object({
 export default async function inboxRoutes(app) {
   const { db } = app;
   app.addHook("onRequest", requireEditor);
-  // Names and phone numbers must not linger in a shared computer's cache.
-  app.addHook("onSend", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
-  });
 
   const findInScope = async ({ params, user }) => {
     const row = await findInboxRow(db, params.id);

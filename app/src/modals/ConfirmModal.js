@@ -18,9 +18,7 @@ const ConfirmModal = ({
         className="w-full max-w-sm grow-0 rounded-sheet bg-paper"
         contentContainerClassName="gap-2 p-6"
       >
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
+        <Text level={2}>{title}</Text>
         {message && <Text tone="slate">{message}</Text>}
         <Button
           className="mt-4"

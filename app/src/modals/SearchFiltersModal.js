@@ -93,7 +93,7 @@ const SearchFiltersModal = ({ search, onDone }) => {
           onClose={onClose}
         >
           <View className="flex-row flex-wrap items-center justify-end gap-x-1 border-b border-hairline px-4 pb-3">
-            <Text variant="heading" level={2} className="grow">
+            <Text level={2} className="grow">
               Filters
             </Text>
             <Button label="Reset" kind="plain" isSmall onPress={reset} />

@@ -50,16 +50,14 @@ const RootNavigator = () => {
           options={NARROW_BACK_SWIPE}
         />
         <Stack.Screen name="Plot" component={PlotScreen} />
-        <Stack.Screen
-          name="FloorPlan"
-          component={FloorPlanScreen}
-          options={{ title: "Floor plan", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
-        />
-        <Stack.Screen
-          name="Tour"
-          component={TourScreen}
-          options={{ title: "Tour", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
-        />
+        <Stack.Group screenOptions={{ closesOnEscape: true, ...NARROW_BACK_SWIPE }}>
+          <Stack.Screen
+            name="FloorPlan"
+            component={FloorPlanScreen}
+            options={{ title: "Floor plan" }}
+          />
+          <Stack.Screen name="Tour" component={TourScreen} options={{ title: "Tour" }} />
+        </Stack.Group>
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
         <Stack.Screen name="Updates" component={UpdatesScreen} options={{ title: "Updates" }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />

@@ -1,13 +1,5 @@
+import { groupBy } from "../../../domain/groupBy.js";
 import { toMedia } from "../rows.js";
-
-const groupBy = (rows, column) => {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[column])) groups.set(row[column], []);
-    groups.get(row[column]).push(row);
-  }
-  return (key) => groups.get(key) ?? [];
-};
 
 /** The house types whose `column` is one of `ids`, each with its floor plans and their rooms. */
 export const loadHouseTypes = async (db, column, ids) => {

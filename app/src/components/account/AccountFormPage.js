@@ -13,9 +13,7 @@ const AccountFormPage = ({ title, intro, action, state, links, onBack, children 
     <FormScroll>
       <View role="form" className="w-full max-w-md gap-4 self-center">
         <View className="gap-2 pb-2 pt-2">
-          <Text variant="title" level={1}>
-            {title}
-          </Text>
+          <Text level={1}>{title}</Text>
           <Text tone="slate">{intro}</Text>
         </View>
         <View className="overflow-hidden rounded-picture border border-slate/60">{children}</View>

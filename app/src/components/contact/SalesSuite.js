@@ -26,9 +26,7 @@ const SalesSuite = ({ suite, developmentName }) => {
   const phone = formatUkPhone(suite.phone);
   return (
     <View className="gap-2.5 pt-2">
-      <Text variant="heading" level={2}>
-        {suite.name ?? `${developmentName} sales suite`}
-      </Text>
+      <Text level={2}>{suite.name ?? `${developmentName} sales suite`}</Text>
       <Detail icon="location-outline">{suite.address}</Detail>
       <Detail icon="time-outline">{suite.openingHours}</Detail>
       <Detail icon="call-outline">{phone}</Detail>

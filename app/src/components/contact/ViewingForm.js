@@ -63,9 +63,7 @@ const ViewingForm = ({ state }) => {
   return (
     <View role="form" className="gap-4 pt-2">
       <View className="gap-1.5">
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
+        <Text level={2}>{title}</Text>
         <Text tone="slate">{intro}</Text>
         <AboutPlot {...state.about} />
       </View>

@@ -18,7 +18,7 @@ const DevelopmentHeading = ({ development }) => {
     <View className="gap-3 px-4 pb-2">
       <View>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="title" level={1} className="shrink">
+          <Text level={1} className="shrink">
             {development.name}
           </Text>
           {isNewRelease(development, now) && <Pill label="New" />}

@@ -3,6 +3,7 @@ import useSession from "../../hooks/account/useSession";
 import useScreenTitle from "../../hooks/useScreenTitle";
 import Page from "../page/Page";
 import TopBar from "../page/TopBar";
+import Notice from "../states/Notice";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
 
@@ -20,13 +21,18 @@ const Subtitle = ({ text, isBesideAction }) => {
 };
 
 /** Any screen above the Editor's first. Its `action`, a Button's props, stays clear of the keyboard. */
-const EditorPage = ({ title, subtitle, action, children }) => {
+const EditorPage = ({ title, subtitle, action, problem, children }) => {
   // The browser shows this even while the page is hidden, and it may name a draft.
   useScreenTitle(useSession().isEditor ? title : "Editor");
   return (
     <Page>
       <TopBar title={title}>{action && <Button isSmall {...action} />}</TopBar>
       {subtitle && <Subtitle text={subtitle} isBesideAction={Boolean(action)} />}
+      {problem && (
+        <View className="px-4 pb-2">
+          <Notice icon="alert-circle-outline" message={problem} />
+        </View>
+      )}
       {children}
     </Page>
   );

@@ -25,9 +25,7 @@ const RequestCard = ({ request }) => {
     <View testID="request-card" className="mx-4 gap-2 border-b border-hairline py-3">
       <View className="flex-row items-start">
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" level={2}>
-            {name}
-          </Text>
+          <Text level={2}>{name}</Text>
           <Text variant="note">
             {dotted(
               request.developmentName,

@@ -30,7 +30,6 @@ const FavouritesList = ({ savedPlots, ...listProps }) => {
       getItemType={typeOf}
       numColumns={useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1}
       contentContainerStyle={{ paddingHorizontal: 8 }}
-
       {...listProps}
     />
   );

@@ -29,9 +29,7 @@ const PlotHeading = ({ plot, development }) => {
   useAnnounceChange(speakPlotChange(plot));
   return (
     <View>
-      <Text variant="title" level={1}>
-        {plotTitle(plot)}
-      </Text>
+      <Text level={1}>{plotTitle(plot)}</Text>
       {development && <Text tone="slate">{`${development.name}, ${development.town}`}</Text>}
       <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="title" className="shrink" style={{ fontWeight: 600 }}>

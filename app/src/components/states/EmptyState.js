@@ -7,7 +7,7 @@ import Text from "../ui/Text";
 const EmptyState = ({ icon, title, message, action }) => (
   <View className="grow items-center justify-center gap-2 px-8 py-10">
     <Icon name={icon} size={60} tone="slate" />
-    <Text variant="heading" level={2} className="mt-2 text-center">
+    <Text level={2} className="mt-2 text-center">
       {title}
     </Text>
     {message && (

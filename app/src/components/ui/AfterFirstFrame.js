@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-/** For what a screen need not wait for as it opens, such as anything below the fold. */
+/** Leaves its children out of the first render only. `OnceAppeared` waits for the screen to show. */
 const AfterFirstFrame = ({ children }) => useDeferredValue(true, false) && children;
 
 export default AfterFirstFrame;

@@ -14,17 +14,23 @@ const VARIANTS = {
   tag: "text-tag font-semibold",
 };
 
+const HEADING_VARIANTS = { 1: "title", 2: "heading" };
+
 /**
  * All text in the app. `variant` sets size and weight, and `tone` is a colour token. A "note" is a
- * grey caption, such as a row's second line. With a `level`, the text is a heading.
+ * grey caption, such as a row's second line. With a `level`, it is a heading, by default of that size.
  */
-const Text = ({ variant = "body", tone, level, className = "", style, ...props }) => (
-  <NativeText
-    {...(level && { role: "heading", "aria-level": level })}
-    {...props}
-    className={`font-inter min-w-0 ${VARIANTS[variant]} ${className}`}
-    style={{ color: colours[tone ?? (variant === "note" ? "slate" : "ink")], ...style }}
-  />
-);
+const Text = ({ variant, tone, level, className = "", style, ...props }) => {
+  const look = VARIANTS[variant ?? HEADING_VARIANTS[level] ?? "body"];
+  const usualTone = variant === "note" ? "slate" : "ink";
+  return (
+    <NativeText
+      {...(level && { role: "heading", "aria-level": level })}
+      {...props}
+      className={`font-inter min-w-0 ${look} ${className}`}
+      style={{ color: colours[tone ?? usualTone], ...style }}
+    />
+  );
+};
 
 export default memo(Text);

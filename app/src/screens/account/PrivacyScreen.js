@@ -16,9 +16,7 @@ const PrivacyScreen = () => {
       <ScrollView tabIndex={0} contentContainerStyle={{ paddingBottom: bottom + 24 }}>
         {privacyNotice(supportContact).map(({ heading, paragraphs }) => (
           <View key={heading} className="gap-2 px-4 pb-2 pt-4">
-            <Text variant="heading" level={2}>
-              {heading}
-            </Text>
+            <Text level={2}>{heading}</Text>
             {paragraphs.map((paragraph) => (
               <Text key={paragraph} selectable>
                 {paragraph}

@@ -5,7 +5,6 @@ import PriceListPreview from "../../components/editor/PriceListPreview";
 import withDevelopment from "../../components/editor/withDevelopment";
 import Button from "../../components/ui/Button";
 import EmptyState from "../../components/states/EmptyState";
-import Notice from "../../components/states/Notice";
 import Text from "../../components/ui/Text";
 import usePriceList from "../../hooks/editor/usePriceList";
 
@@ -18,9 +17,7 @@ const verdictOn = ({ errors, changes }) => {
 
 const Summary = ({ list: { file, preview }, choose }) => (
   <View className="gap-1 px-4 pt-2">
-    <Text variant="heading" level={2}>
-      {file.name}
-    </Text>
+    <Text level={2}>{file.name}</Text>
     <Text>{verdictOn(preview)}</Text>
     <Text variant="note">
       {`Already up to date: ${countOf(preview.unchangedCount, "plot")}.`}
@@ -48,12 +45,8 @@ const PriceListScreen = ({ development }) => {
       title="Price list"
       subtitle={development.name}
       action={canApply && { label: "Apply", isBusy: step === "applying", onPress: apply }}
+      problem={failure}
     >
-      {failure && (
-        <View className="px-4 pb-2">
-          <Notice icon="alert-circle-outline" message={failure} />
-        </View>
-      )}
       <PriceListPreview preview={list?.preview} header={header} />
     </EditorPage>
   );

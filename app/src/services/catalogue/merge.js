@@ -1,3 +1,4 @@
+import { groupBy } from "@new-homes/domain/groupBy";
 import { plotNumberSortKey } from "@new-homes/domain/plots/plots";
 
 // How the server's answers become the device's one copy of the catalogue. Answers can arrive in
@@ -58,12 +59,6 @@ const withChangedPlots = (entry, summary, changed, removedIds) => {
     : { ...withSummary(entry, summary), plots: null, plotsVersion: -1 };
 };
 
-const groupByDevelopment = (plots) => {
-  const groups = {};
-  for (const plot of plots) (groups[plot.developmentId] ??= []).push(plot);
-  return groups;
-};
-
 /** Adds a `/plots` answer. `isWhole` says that it was asked for without a cursor. */
 export const mergeSync = (catalogue, answer, { isWhole = false } = {}) => {
   // A reset may only mean that we are far behind, and then the details that we hold are still good.
@@ -73,11 +68,11 @@ export const mergeSync = (catalogue, answer, { isWhole = false } = {}) => {
   if (base.cursor !== null && answer.version <= base.version) return catalogue;
 
   const entries = { ...base.entries };
-  const plotsOf = groupByDevelopment(answer.plots);
+  const plotsOf = groupBy(answer.plots, "developmentId");
   const removedIds = new Set(answer.removedIds);
   const isEverything = isWhole || answer.reset || startsAfresh;
   for (const summary of answer.developments) {
-    const [entry, plots] = [entries[summary.id] ?? EMPTY_ENTRY, plotsOf[summary.id] ?? []];
+    const [entry, plots] = [entries[summary.id] ?? EMPTY_ENTRY, plotsOf(summary.id)];
     entries[summary.id] = isEverything
       ? withPlots(entry, summary, plots)
       : withChangedPlots(entry, summary, plots, removedIds);
