@@ -73,3 +73,9 @@ test("an editor with no developments has an empty inbox", async (t) => {
   assert.deepEqual((await editor.get("/editor/viewing-requests")).body, []);
   assert.deepEqual((await editor.get("/editor/viewing-requests/count")).body, { newCount: 0 });
 });
+
+test("no cache may keep buyers' names and phone numbers", async (t) => {
+  const { editor, receive } = await setUp(t);
+  await receive();
+  assert.equal((await editor.get(INBOX)).headers.get("cache-control"), "no-store");
+});
