@@ -1,8 +1,7 @@
-import { Image } from "expo-image";
 import { useMemo, useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { colours } from "../../constants/theme";
-import { mediaUrl } from "../../services/pictures/mediaUrl";
+import PictureLayer from "./PictureLayer";
 import { frameOf } from "./zoomGeometry";
 import Retryable from "../states/Retryable";
 import ZoomStage from "./ZoomStage";
@@ -11,13 +10,11 @@ import ZoomStage from "./ZoomStage";
 const Loader = ({ url, onLoad, onError }) => (
   <View className="flex-1 items-center justify-center">
     <ActivityIndicator accessibilityLabel="Loading" color={colours.pine} />
-    <Image
+    <PictureLayer
       testID="picture-loader"
-      source={{ uri: mediaUrl(url) }}
-      accessibilityLabel=""
-      cachePolicy="memory-disk"
+      url={url}
       allowDownscaling={false}
-      style={[StyleSheet.absoluteFill, { opacity: 0 }]}
+      style={{ opacity: 0 }}
       onLoad={({ source }) => onLoad(source)}
       onError={onError}
     />
