@@ -2,6 +2,7 @@ import { heroSlides } from "@new-homes/domain/pictures";
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
+import useHasAppeared from "../../hooks/useHasAppeared";
 import VideoPlayer from "../tours/VideoPlayer";
 import Frosted from "../ui/Frosted";
 import Picture from "../ui/Picture";
@@ -32,11 +33,14 @@ const Dots = ({ count, index, onPress }) => (
   </Touchable>
 );
 
+const SEE_THROUGH = { ...FILL, backgroundColor: "transparent" };
+
 /** The development's pictures and hero video. The page's sheet covers the lowest 30 points. */
 const HeroCarousel = ({ development, width, height, isActive }) => {
   const slides = useMemo(() => heroSlides(development), [development]);
   const [snappedTo, setSnappedTo] = useState(0);
   const carousel = useRef(null);
+  const hasAppeared = useHasAppeared();
   const index = Math.min(snappedTo, slides.length - 1);
   if (slides.length === 0) return <Picture style={{ width, height }} />;
 
@@ -51,24 +55,35 @@ const HeroCarousel = ({ development, width, height, isActive }) => {
           style={FILL}
         />
       ) : (
-        <Picture url={item.url} size="screen" label={item.title} style={FILL} />
+        <Picture
+          url={item.url}
+          size="screen"
+          label={item.title}
+          style={slideIndex === 0 ? SEE_THROUGH : FILL}
+        />
       )}
     </View>
   );
 
   return (
-    <View className="bg-mist">
-      <Carousel
-        ref={carousel}
-        data={slides}
-        keyExtractor={(slide) => slide.url}
-        renderItem={renderSlide}
-        renderWindowSize={3}
-        loop={false}
-        style={{ width, height }}
-        onConfigurePanGesture={swipeSideways}
-        onSnapToItem={setSnappedTo}
-      />
+    <View className="bg-mist" style={{ width, height }}>
+      {/* The carousel is slow to load, so it comes later, over a still of its first picture. */}
+      {!slides[0].isVideo && (
+        <Picture url={slides[0].url} size="screen" className="absolute inset-0" />
+      )}
+      {hasAppeared && (
+        <Carousel
+          ref={carousel}
+          data={slides}
+          keyExtractor={(slide) => slide.url}
+          renderItem={renderSlide}
+          renderWindowSize={3}
+          loop={false}
+          style={{ width, height }}
+          onConfigurePanGesture={swipeSideways}
+          onSnapToItem={setSnappedTo}
+        />
+      )}
       <View
         className="absolute inset-x-4 bottom-[32px] flex-row items-center justify-between"
         pointerEvents="box-none"
@@ -83,7 +98,7 @@ const HeroCarousel = ({ development, width, height, isActive }) => {
             </>
           )}
         </View>
-        {slides.length > 1 && (
+        {hasAppeared && slides.length > 1 && (
           <Dots
             count={slides.length}
             index={index}
