@@ -46,6 +46,9 @@ test("markup, quotes and emoji stay text on every screen", async (t) => {
   const guest = await openApp(server, `/plots/${development.plots[0].id}`);
   await press(guest, /^Save plot/);
   await press(guest, "Add to compare");
+  // These are below the fold, so they come a moment after the rest of a screen.
+  await see(guest, /^Garage/);
+  await look(guest, "the listing facts");
   const pages = { guest, editor: await openEditor(server) };
   for (const { person, path, shows } of everyScreen(records)) {
     await visit(pages[person], path);
