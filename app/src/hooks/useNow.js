@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from "react";
-import { subscribeToClock } from "../services/clock";
+import useClock from "./useClock";
 
 const MINUTE_MS = 60_000;
 
-const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+const startOfMinute = (now) => Math.floor(now / MINUTE_MS) * MINUTE_MS;
 
 /** The start of the present minute, in milliseconds. */
-const useNow = () => useSyncExternalStore(subscribeToClock, thisMinute);
+const useNow = () => useClock(startOfMinute);
 
 export default useNow;

@@ -4,11 +4,7 @@ import AlertListener from "../components/alerts/AlertListener";
 import { colours } from "../constants/theme";
 import useSession from "../hooks/account/useSession";
 import CompareScreen from "../screens/plots/CompareScreen";
-import DevelopmentScreen from "../screens/finding/DevelopmentScreen";
-import FloorPlanScreen from "../screens/plots/FloorPlanScreen";
 import NotFoundScreen from "../screens/NotFoundScreen";
-import PlotScreen from "../screens/plots/PlotScreen";
-import TourScreen from "../screens/finding/TourScreen";
 import {
   ForgotPasswordScreen,
   PrivacyScreen,
@@ -17,9 +13,10 @@ import {
   UpdatesScreen,
 } from "./lazyScreens";
 import { linking } from "./linking";
+import listingScreens from "./listingScreens";
 import { navigationRef } from "../services/navigationRef";
 import TabNavigator from "./TabNavigator";
-import useStackProps, { NARROW_BACK_SWIPE } from "./useStackProps";
+import useStackProps from "./useStackProps";
 
 const Stack = createStackNavigator();
 
@@ -44,22 +41,7 @@ const RootNavigator = () => {
     >
       <Stack.Navigator {...stackProps}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="Development"
-          component={DevelopmentScreen}
-          options={NARROW_BACK_SWIPE}
-        />
-        <Stack.Screen name="Plot" component={PlotScreen} />
-        <Stack.Screen
-          name="FloorPlan"
-          component={FloorPlanScreen}
-          options={{ title: "Floor plan", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
-        />
-        <Stack.Screen
-          name="Tour"
-          component={TourScreen}
-          options={{ title: "Tour", closesOnEscape: true, ...NARROW_BACK_SWIPE }}
-        />
+        {listingScreens(Stack)}
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
         <Stack.Screen name="Updates" component={UpdatesScreen} options={{ title: "Updates" }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />

@@ -8,6 +8,7 @@ import Button from "../ui/Button";
 import Text from "../ui/Text";
 import AlertIcon from "./AlertIcon";
 import PermissionNotice from "./PermissionNotice";
+import outsidePreview from "../page/outsidePreview";
 
 const UNDO_HINT = "Switch off any time in Account.";
 
@@ -85,4 +86,4 @@ const AlertPrompt = ({ development, plot }) => {
   return development ? <DevelopmentPrompt development={development} /> : <ReleasePrompt />;
 };
 
-export default AlertPrompt;
+export default outsidePreview(AlertPrompt);

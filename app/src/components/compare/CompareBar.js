@@ -5,6 +5,7 @@ import useCompare from "../../hooks/useCompare";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
+import outsidePreview from "../page/outsidePreview";
 
 /** The way to Compare, shown at the foot of a screen whenever it holds a plot. */
 const CompareBar = ({ bottomInset = 0 }) => {
@@ -28,4 +29,4 @@ const CompareBar = ({ bottomInset = 0 }) => {
   );
 };
 
-export default CompareBar;
+export default outsidePreview(CompareBar);

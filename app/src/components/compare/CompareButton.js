@@ -3,6 +3,7 @@ import useCompare from "../../hooks/useCompare";
 import { MOST_COMPARED } from "../../redux/slices/compareSlice";
 import { showToast } from "../../services/toast";
 import RoundButton from "../ui/RoundButton";
+import outsidePreview from "../page/outsidePreview";
 
 /** `isInList` names the plot too, to tell one row's button from the next. */
 const CompareButton = ({ plot, isInList }) => {
@@ -33,4 +34,4 @@ const CompareButton = ({ plot, isInList }) => {
   );
 };
 
-export default CompareButton;
+export default outsidePreview(CompareButton);

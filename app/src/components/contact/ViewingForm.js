@@ -12,6 +12,7 @@ import PhoneField from "../form/PhoneField";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
 import AboutPlot from "./AboutPlot";
+import outsidePreview from "../page/outsidePreview";
 
 const VIEWING = {
   title: "Arrange a viewing",
@@ -103,4 +104,4 @@ const ViewingForm = ({ state }) => {
   );
 };
 
-export default ViewingForm;
+export default outsidePreview(ViewingForm, "Buyers ask for a viewing here.");

@@ -6,6 +6,7 @@ import {
 import { View } from "react-native";
 import useAnnounceChange from "../../hooks/screenReader/useAnnounceChange";
 import useNow from "../../hooks/useNow";
+import ReleaseBanner from "../releases/ReleaseBanner";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
 import OfferBanner from "./OfferBanner";
@@ -33,6 +34,7 @@ const DevelopmentHeading = ({ development }) => {
           {availability}
         </Text>
       </View>
+      {development.nextReleaseAt && <ReleaseBanner at={development.nextReleaseAt} />}
       {development.offers.map((offer) => (
         <OfferBanner key={offer.id} offer={offer} />
       ))}

@@ -1,6 +1,7 @@
 import { availabilityLabel, fromPriceLabel } from "@new-homes/domain/catalogue/developments";
 import { memo } from "react";
 import { View } from "react-native";
+import ReleaseLine from "../releases/ReleaseLine";
 import Icon from "../ui/Icon";
 import Picture from "../ui/Picture";
 import Pill from "../ui/Pill";
@@ -8,7 +9,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 const DevelopmentRow = ({ development, distance, isNew, isUnseen, onOpen }) => {
-  const { id, name, town, county, imageUrl, offers } = development;
+  const { id, name, town, county, imageUrl, offers, nextReleaseAt } = development;
   return (
     <Touchable
       testID="development-row"
@@ -38,6 +39,7 @@ const DevelopmentRow = ({ development, distance, isNew, isUnseen, onOpen }) => {
         <Text variant="caption" tone="slate">
           {availabilityLabel(development)}
         </Text>
+        {nextReleaseAt && <ReleaseLine at={nextReleaseAt} hasCountdown />}
         {offers.length > 0 && (
           <View className="mt-0.5 flex-row items-center gap-1">
             <Icon name="pricetag-outline" size={13} tone="pine" />

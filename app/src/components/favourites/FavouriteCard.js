@@ -6,6 +6,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import CompareButton from "../compare/CompareButton";
 import StatusPill from "../plot/StatusPill";
+import ReleaseLine from "../releases/ReleaseLine";
 import Picture from "../ui/Picture";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
@@ -35,6 +36,7 @@ const FavouriteCard = ({ plot, place, change }) => {
             {dotted(place, bedroomsTag(plot.bedrooms))}
           </Text>
           {plot.status !== "sold" && <Text variant="price">{plotPriceLabel(plot)}</Text>}
+          {plot.releaseAt && <ReleaseLine at={plot.releaseAt} hasCountdown />}
         </View>
       </Touchable>
       <View className="absolute right-4 top-2 flex-row gap-1">

@@ -1,5 +1,6 @@
 import useHeart from "../../hooks/favourites/useHeart";
 import RoundButton from "../ui/RoundButton";
+import outsidePreview from "../page/outsidePreview";
 
 /** Saves a plot or removes it. Other props are RoundButton's. */
 const HeartButton = ({ plot, ...props }) => {
@@ -19,4 +20,4 @@ const HeartButton = ({ plot, ...props }) => {
   );
 };
 
-export default HeartButton;
+export default outsidePreview(HeartButton);

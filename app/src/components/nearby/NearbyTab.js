@@ -9,6 +9,7 @@ import Skeleton, { Bone } from "../states/Skeleton";
 import Text from "../ui/Text";
 import NearbyList from "./NearbyList";
 import NearbyMap from "./NearbyMap";
+import outsidePreview from "../page/outsidePreview";
 
 const VIEWS = ["List", "Map"];
 
@@ -73,4 +74,4 @@ const NearbyTab = ({ developmentId, isActive }) => {
   );
 };
 
-export default NearbyTab;
+export default outsidePreview(NearbyTab, "Buyers see nearby schools, transport and shops here.");

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import useAnnounceChange from "../../hooks/screenReader/useAnnounceChange";
 import useConnection from "../../hooks/useConnection";
 import useNow from "../../hooks/useNow";
+import ReleaseBanner from "../releases/ReleaseBanner";
 import Text from "../ui/Text";
 import StatusPill from "./StatusPill";
 
@@ -50,6 +51,7 @@ const PlotHeading = ({ plot, development }) => {
         </Text>
         <LiveMark />
       </View>
+      {plot.releaseAt && <ReleaseBanner at={plot.releaseAt} className="mt-3" />}
     </View>
   );
 };

@@ -1,5 +1,6 @@
 import { plotPriceLabel } from "@new-homes/domain/plots/plots";
 import { View } from "react-native";
+import ReleaseLine from "../releases/ReleaseLine";
 import Text from "../ui/Text";
 import StatusPill from "./StatusPill";
 
@@ -12,6 +13,7 @@ const PriceAndStatus = ({ plot, variant = "strong", className = "" }) => (
       </Text>
     )}
     <StatusPill status={plot.status} />
+    {plot.releaseAt && <ReleaseLine at={plot.releaseAt} />}
   </View>
 );
 

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { use, useEffect } from "react";
+import PreviewContext from "../../contexts/PreviewContext";
 import { noteDevelopmentUsed } from "../../services/catalogue/keepCatalogueStored";
 import { detailQuery } from "../../services/catalogue/queries";
 import useCatalogue from "./useCatalogue";
@@ -13,9 +14,10 @@ const useEntry = (id, isLacking) => {
     enabled: Boolean(id) && !isGone && isLacking(entry),
   });
 
+  const isPreview = use(PreviewContext) !== null;
   useEffect(() => {
-    if (id) noteDevelopmentUsed(id);
-  }, [id]);
+    if (id && !isPreview) noteDevelopmentUsed(id);
+  }, [id, isPreview]);
 
   return { entry, isWithdrawn: isGone || (!entry && data?.isFound === false) };
 };

@@ -1,10 +1,10 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 import { lastOfferEnd, withoutEndedOffers } from "../../services/catalogue/endedOffers";
-import { subscribeToClock } from "../../services/clock";
+import useClock from "../useClock";
 
 /** The summaries without their ended offers. Renders again only when one ends. */
 const useRunningOffers = (summaries) => {
-  const cutOff = useSyncExternalStore(subscribeToClock, () => lastOfferEnd(summaries, Date.now()));
+  const cutOff = useClock((now) => lastOfferEnd(summaries, now));
   return useMemo(
     () => summaries.map((summary) => withoutEndedOffers(summary, cutOff)),
     [summaries, cutOff],

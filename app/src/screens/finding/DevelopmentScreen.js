@@ -11,6 +11,7 @@ import onDemand from "../../components/page/onDemand";
 import Page from "../../components/page/Page";
 import ShareButton from "../../components/page/ShareButton";
 import TopBar from "../../components/page/TopBar";
+import ReleasedPlots from "../../components/releases/ReleasedPlots";
 import SiteViewTab from "../../components/site/SiteViewTab";
 import ToursTab from "../../components/tours/ToursTab";
 import LoadFailed from "../../components/states/LoadFailed";
@@ -30,8 +31,10 @@ const FULL_HEIGHT_TABS = {
 };
 
 const DevelopmentScreen = ({ navigation, route }) => {
-  const { developmentId, plotId } = route.params;
+  const { developmentId, plotId, plots } = route.params;
   const tab = knownTab(route.params.tab);
+  // An alert's link names its plots, which then take the overview's place.
+  const pane = tab === "overview" && plots ? "released" : tab;
   const { development, error, isWithdrawn } = useDevelopment(developmentId);
   const live = useLiveRefresh();
   const [hasChosenTab, setHasChosenTab] = useState(false);
@@ -63,6 +66,7 @@ const DevelopmentScreen = ({ navigation, route }) => {
     // The plot belongs to the tab that was opened for it.
     navigation.setParams({
       tab: name === "overview" ? undefined : name,
+      plots: undefined,
       ...(name !== tab && { plotId: undefined }),
     });
   };
@@ -76,23 +80,31 @@ const DevelopmentScreen = ({ navigation, route }) => {
 
   return (
     <View className="flex-1">
-      <Pane isShown={tab === "overview"}>
+      <Pane isShown={pane === "overview"}>
         <OverviewTab
           development={development}
-          isActive={tab === "overview"}
+          isActive={pane === "overview"}
           tabs={tabs}
           share={share}
           onChooseTab={chooseTab}
           {...live}
         />
       </Pane>
-      <Pane isShown={tab !== "overview"}>
+      <Pane isShown={pane !== "overview"}>
         <Page isWide>
           <View className="w-full max-w-page self-center">
             <TopBar title={development.name}>{share}</TopBar>
           </View>
           {tabs}
           <AboveCompareBar>
+            {pane === "released" && (
+              <ReleasedPlots
+                development={development}
+                plotIds={String(plots).split(",")}
+                onSeeAll={() => chooseTab("overview")}
+                {...live}
+              />
+            )}
             {Object.entries(FULL_HEIGHT_TABS).map(([name, Tab]) => (
               <Pane key={name} isShown={tab === name}>
                 <Tab developmentId={developmentId} plotId={plotId} isActive={tab === name} />

@@ -7,6 +7,7 @@ import { confirmPrices, getCatalogue, subscribeToCatalogue, updateCatalogue } fr
 import keepPlansCurrent from "./keepPlansCurrent";
 import { mergeSync } from "./merge";
 import { syncCatalogue, syncCatalogueUnless } from "./queries";
+import syncAtReleases from "./syncAtReleases";
 
 /** Failures further apart than this are separate outages, each retried promptly. */
 const OUTAGE_GAP_MS = 60_000;
@@ -72,6 +73,7 @@ const keepCatalogueLive = () => {
   let stopStream = followStream();
   const stopRetrying = retryAfterFailures();
   const stopPlans = keepPlansCurrent();
+  const stopReleases = syncAtReleases();
   syncCatalogue();
 
   const stopWatching = watchNetwork((hasNetwork) => {
@@ -84,7 +86,8 @@ const keepCatalogueLive = () => {
     else noteFailure(new ApiError());
   });
 
-  return () => [stopWatching, stopRetrying, stopPlans, stopStream].forEach((stop) => stop());
+  return () =>
+    [stopWatching, stopRetrying, stopPlans, stopReleases, stopStream].forEach((stop) => stop());
 };
 
 export default keepCatalogueLive;
