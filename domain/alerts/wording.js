@@ -1,8 +1,9 @@
+import { summarisePlots } from "../catalogue/developments.js";
 import { formatPrice } from "../formats/money.js";
 import { bedroomsInFull, bedroomsRange } from "../homes/bedrooms.js";
 import { plotPriceLabel } from "../plots/plots.js";
-import { formatDay, ukDay } from "../formats/ukTime.js";
-import { dotted } from "../formats/words.js";
+import { formatDay, toUkClock, ukDay } from "../formats/ukTime.js";
+import { countOf, dotted } from "../formats/words.js";
 
 const MOST_NAMED = 3;
 
@@ -30,6 +31,38 @@ const priceHint = ({ fromPriceGbp, availableCount }) => {
 export const releaseText = (development) => ({
   title: `New development: ${development.name}`,
   body: dotted(development.town, bedroomHint(development), priceHint(development)),
+});
+
+export const plotsReleasedText = (development, plots) => {
+  const { fromPriceGbp } = summarisePlots(plots);
+  const homes = `${countOf(plots.length, "new home")} at ${development.name}`;
+  const bedrooms = plots.map((plot) => plot.bedrooms);
+  const from = plots.length > 1 ? "from " : "";
+  return {
+    title: fromPriceGbp === null ? homes : `${homes}, ${from}${formatPrice(fromPriceGbp)}`,
+    body: dotted(
+      development.town,
+      bedroomsRange(Math.min(...bedrooms), Math.max(...bedrooms)),
+      fromPriceGbp === null && "prices to be confirmed",
+    ),
+  };
+};
+
+/** For a reminder that is tapped after every home of its release has gone. */
+export const takenText = (development) => ({
+  title: `New homes were released at ${development.name}`,
+  body: "They have all been reserved since.",
+});
+
+// A reminder rings without asking the server, so it says only what was due and what is public.
+export const dueDevelopmentText = (at) => ({
+  title: "A new development is due",
+  body: `Its homes were due for release at ${toUkClock(at).time}. Tap to see the latest.`,
+});
+
+export const duePhaseText = (development, at) => ({
+  title: `New homes due at ${development.name}`,
+  body: `They were due for release at ${toUkClock(at).time}. Tap to see the latest.`,
 });
 
 export const offerText = (development, offer, now) => {

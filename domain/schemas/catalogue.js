@@ -143,6 +143,18 @@ export const plotSchema = z.object({
 
 export const plotChangesSchema = changesTo(plotSchema);
 
+export const releaseSchema = z.object({
+  releaseAt: instant("The release time").nullish(),
+  plots: list(z.object({ plotId: id(), priceGbp: plotSchema.shape.priceGbp }), "plots", 5000)
+    .min(1, "Choose at least one plot.")
+    .refine(
+      (plots) => new Set(plots.map(({ plotId }) => plotId)).size === plots.length,
+      "Name each plot once.",
+    ),
+});
+
+export const releaseChangesSchema = changesTo(releaseSchema);
+
 export const findOfferProblem = ({ startsAt, endsAt }) =>
   endsAt <= startsAt ? { endsAt: "The end must be after the start." } : null;
 

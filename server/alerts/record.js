@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
 import { isPostgres } from "../db/postgres.js";
-import { inBatches } from "../db/queries.js";
+import { inBatches, updateById } from "../db/queries.js";
 
 const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...alert }) => {
   await trx
@@ -11,6 +11,25 @@ const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...aler
     // An offer that a wrong clock started early is announced again at its true start.
     .onConflict((conflict) => conflict.column("id").doUpdateSet({ epoch, version, createdAt: now }))
     .execute();
+};
+
+/** Adds an alert's plots to the latest of its kind, if that is recent. Says whether it was. */
+const joinRecent = async ({ trx, now, epoch, version }, alert, withinMs) => {
+  const { kind, developmentId, plotIds } = alert;
+  const recent = await trx
+    .selectFrom("alerts")
+    .selectAll()
+    .where((eb) => eb.and({ kind, developmentId, epoch }))
+    .where("createdAt", ">", new Date(Date.parse(now) - withinMs).toISOString())
+    .orderBy("version", "desc")
+    .executeTakeFirst();
+  if (!recent) return false;
+  await updateById(trx, "alerts", recent.id, {
+    plotIds: JSON.stringify([...JSON.parse(recent.plotIds), ...plotIds]),
+    firstVersion: recent.firstVersion ?? recent.version,
+    version,
+  });
+  return true;
 };
 
 const findWatchers = async (trx, plotIds) => {
@@ -74,8 +93,11 @@ const recordSavedPlots = async (change, developmentId) => {
  */
 export const recordAlerts = async (change) => {
   for (const kind of SHARED_KINDS) {
-    for (const alert of ALERT_KINDS[kind].causes(change))
-      await insertAlert(change, { ...alert, kind });
+    for (const { joinsWithinMs, ...cause } of ALERT_KINDS[kind].causes(change)) {
+      const alert = { ...cause, kind };
+      const hasJoined = joinsWithinMs && (await joinRecent(change, alert, joinsWithinMs));
+      if (!hasJoined) await insertAlert(change, alert);
+    }
   }
   for (const id of new Set(change.plotChanges.map(({ after }) => after.developmentId))) {
     await recordSavedPlots(change, id);

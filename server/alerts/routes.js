@@ -6,11 +6,14 @@ import {
 } from "../../domain/schemas/alerts.js";
 import { requireUser, underSamePassword } from "../accounts/guards.js";
 import { readCursor } from "../catalogue/cursor.js";
+import { recordRoute } from "../catalogue/editor/checks.js";
 import { ApiError } from "../http/errors.js";
 import { findDevices, moveCursors, registerDevice, removeDevice } from "./devices.js";
 import { gather } from "./gather.js";
 import { createInbox } from "./inbox.js";
+import { readOutcome } from "./outcome.js";
 import { readAlertPreferences, saveAlertPreferences } from "./preferences.js";
+import { readReach } from "./reach.js";
 
 // Node accepts one connection in each turn of its loop, so gathering takes longer than a turn.
 const LOOK_UP_WAIT_MS = 10;
@@ -46,6 +49,26 @@ export default async function alertRoutes(app) {
   app.get("/alerts", {
     schema: { summary: "List what the device in X-Push-Token has not acknowledged", tags },
     handler: async (request) => readInbox(await deviceOf(request)),
+  });
+
+  app.get("/alerts/:id/outcome", {
+    schema: {
+      summary: "Say what became of a timed release, for the device in X-Push-Token",
+      tags,
+      params: z.object({ id: z.string().regex(/^[\w-]+$/, "Send the id of a reminder.") }),
+    },
+    handler: async (request) => {
+      await deviceOf(request);
+      return readOutcome(app, request.params.id);
+    },
+  });
+
+  app.get("/editor/developments/:id/reach", {
+    ...recordRoute("developments", {
+      summary: "How many people its release, or a release of its plots, would alert",
+      response: { 200: z.object({ newDevelopment: z.int(), plotsReleased: z.int() }) },
+    }),
+    handler: ({ params }) => readReach(db, params.id),
   });
 
   app.post("/alerts/ack", {

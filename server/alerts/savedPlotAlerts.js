@@ -31,6 +31,7 @@ const selectNews = (db, devices) =>
 const toAlerts = (news, device) => {
   const waiting = news
     .filter(({ version }) => version > device.cursor && version <= device.version)
+    .filter(({ news, id }) => news !== "released" || !device.toldPlotIds?.has(id))
     .sort((a, b) => comparePlotNumbers(a.plotNumber, b.plotNumber))
     .map((row) => ({ ...row, plot: row }));
   const held = newsThatHolds(waiting);
@@ -48,7 +49,10 @@ const toAlerts = (news, device) => {
   });
 };
 
-/** For each device, its unacknowledged news of saved plots, where that news still holds. */
+/**
+ * For each device, its unacknowledged news of saved plots, where that news still holds. The release
+ * of a plot in its `toldPlotIds` is left to the alert that already tells of it.
+ */
 export const readSavedPlotAlerts = async (db, devices) => {
   const alerts = [];
   for (const batch of inBatches(devices)) {

@@ -50,6 +50,7 @@ export const plotShape = partOfDevelopment({
   priceGbp: maybeNumber,
   wasPriceGbp: maybeNumber,
   reducedAt: maybeTime,
+  releaseAt: maybeTime,
   hotspotX: maybeNumber,
   hotspotY: maybeNumber,
   ...mapValues(PLOT_ONLY_FACTS, factShape),
@@ -94,6 +95,7 @@ const developmentShape = z.object({
   minBedrooms: maybeNumber,
   maxBedrooms: maybeNumber,
   releasedAt: maybeTime,
+  nextReleaseAt: maybeTime,
   updatedAt: time,
   version: number,
   detailVersion: number,
@@ -128,7 +130,24 @@ export const editorSummaryShape = developmentShape.extend({
   publishAt: maybeTime,
   heldPublishAt: maybeTime,
 });
-export const editorDetailShape = editorSummaryShape.extend(parts);
+
+export const editorPlotShape = plotShape.extend({
+  releaseId: id.nullable(),
+  releasePriceGbp: maybeNumber,
+});
+
+export const releaseShape = partOfDevelopment({
+  releaseAt: time,
+  state: z.enum(["waiting", "held", "done"]),
+  plots: z.array(z.object({ plotId: id, priceGbp: maybeNumber })),
+  leftOutPlotNumbers: z.array(string),
+});
+
+export const editorDetailShape = editorSummaryShape.extend({
+  ...parts,
+  plots: z.array(editorPlotShape),
+  releases: z.array(releaseShape),
+});
 
 export const historyShape = z.object({
   priceGbp: maybeNumber,

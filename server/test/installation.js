@@ -68,6 +68,12 @@ export const fillEveryTable = async (server) => {
   await change.deletePlot(deleted.id);
   const offer = await make.offer(development, { endsAt: "2999-01-01T00:00:00.000Z" });
   const media = await make.media(development, { url });
+  const phase = await make.development({
+    name: "Withy Meadows",
+    status: "draft",
+    plots: [{ status: "coming_soon" }],
+  });
+  await make.release(phase, { releaseAt: "2999-01-01T00:00:00.000Z" });
   await loadPlaces(server);
   await succeed(server.guest.get(`/developments/${development.id}/nearby`));
   return { development, buyer, phone, viewing, offer, media };

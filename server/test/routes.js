@@ -25,6 +25,11 @@ export const prepareRecords = async (server) => {
     const development = existing ?? (await make.development());
     const editor = await make.editor();
     const plot = await make.plot(development, { plotNumber: newPlotNumber() });
+    const comingSoon = () =>
+      make.plot(development, { plotNumber: newPlotNumber(), status: "coming_soon" });
+    const release = await make.release(development, {
+      plots: [{ plotId: (await comingSoon()).id }],
+    });
     const pushToken = randomUUID();
     await editor.put("/alerts/device", { pushToken });
     await editor.put(`/favourites/${plot.id}`, { savedStatus: "available" });
@@ -37,6 +42,9 @@ export const prepareRecords = async (server) => {
       draft: (await make.development({ status: "draft" })).id,
       "house-types": (await make.houseType(development)).id,
       plots: plot.id,
+      comingSoon: (await comingSoon()).id,
+      releases: release.id,
+      alerts: `release-${development.id}`,
       favourites: plot.id,
       accounts: editor.id,
       offers: (await make.offer(development)).id,
@@ -61,6 +69,8 @@ const knownValues = ({ ids, pushToken, cursor }) => ({
   houseTypeId: ids["house-types"],
   plotId: ids.plots,
   plotIds: [ids.plots],
+  plots: [{ plotId: ids.comingSoon, priceGbp: 410_000 }],
+  releaseAt: fromNow(1e9),
   plotNumber: newPlotNumber(),
   name: `Name ${randomUUID()}`,
   lat: DEVELOPMENT.lat,

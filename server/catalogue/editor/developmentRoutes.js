@@ -7,7 +7,7 @@ import {
 } from "../../../domain/schemas/catalogue.js";
 import { assertInScope } from "../../accounts/guards.js";
 import { insertAll, readTogether } from "../../db/queries.js";
-import { editorDetailShape, editorSummaryShape, salesSuiteShape } from "../shapes.js";
+import { detailShape, editorDetailShape, editorSummaryShape, salesSuiteShape } from "../shapes.js";
 import { findSalesSuite } from "../write/developments.js";
 import {
   createDevelopment,
@@ -17,7 +17,7 @@ import {
 } from "../write/index.js";
 import { mustFind } from "../write/records.js";
 import { assertNotSavedSince, editorRoute, recordRoute } from "./checks.js";
-import { listDevelopments, readDevelopment } from "./queries.js";
+import { listDevelopments, readDevelopment, readPreview } from "./queries.js";
 import { readRepeat, repeatableHeaders } from "./repeats.js";
 
 const draftDeletionSchema = deletionSchema.extend({
@@ -74,6 +74,15 @@ export default async function developmentRoutes(app) {
       response: { 200: editorDetailShape },
     }),
     ({ params }) => read(params.id),
+  );
+
+  app.get(
+    "/developments/:id/preview",
+    recordRoute("developments", {
+      summary: "A development as buyers would get it, even while it is a draft",
+      response: { 200: detailShape },
+    }),
+    ({ params }) => readTogether(db, (trx) => readPreview(trx, params.id)),
   );
 
   app.patch(

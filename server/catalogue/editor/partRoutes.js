@@ -2,15 +2,29 @@ import { z } from "zod";
 import * as inputs from "../../../domain/schemas/catalogue.js";
 import { conflict } from "../../http/errors.js";
 import { discardUpload } from "../../media/keeping/unusedUploads.js";
-import { historyShape, houseTypeShape, mediaShape, offerShape, plotShape } from "../shapes.js";
+import {
+  editorPlotShape,
+  historyShape,
+  houseTypeShape,
+  mediaShape,
+  offerShape,
+  releaseShape,
+} from "../shapes.js";
 import * as writes from "../write/index.js";
 import { mustFind } from "../write/records.js";
 import { loadParts } from "../read/parts.js";
 import { assertNotSavedSince, recordRoute } from "./checks.js";
-import { readHouseType, readMedia, readOffer, readPlot, readPlotHistory } from "./queries.js";
+import {
+  readHouseType,
+  readMedia,
+  readOffer,
+  readPlot,
+  readPlotHistory,
+  readRelease,
+} from "./queries.js";
 import { findRivalMove, readRepeat, repeatableHeaders, saveKeyOf } from "./repeats.js";
 
-// The four things that a development has many of are added, changed and deleted in the same way.
+// The things that a development has many of are added, changed and deleted in the same way.
 const PARTS = [
   {
     name: "a house type",
@@ -28,7 +42,7 @@ const PARTS = [
     path: "plots",
     table: "plots",
     schemas: { create: inputs.plotSchema, update: inputs.plotChangesSchema },
-    shape: plotShape,
+    shape: editorPlotShape,
     // Its number already rules out a second copy, and a deleted plot's id must never return.
     isRepeatable: false,
     read: readPlot,
@@ -36,6 +50,18 @@ const PARTS = [
     update: writes.updatePlot,
     remove: writes.deletePlot,
     findClashes: findRivalMove,
+  },
+  {
+    name: "a release of coming-soon plots",
+    path: "releases",
+    table: "releases",
+    schemas: { create: inputs.releaseSchema, update: inputs.releaseChangesSchema },
+    shape: releaseShape,
+    read: readRelease,
+    create: writes.createRelease,
+    repeat: writes.repeatRelease,
+    update: writes.updateRelease,
+    remove: writes.cancelRelease,
   },
   {
     name: "an offer",
@@ -64,6 +90,7 @@ const PARTS = [
 
 const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true, ...actions }) => {
   const { read, create, update, remove, findClashes, afterRemoval } = actions;
+  const { repeat = (change, earlier, body) => update(change, earlier.id, body) } = actions;
   const { catalogue } = app;
 
   const assertUnchanged = async (change, request, expected) => {
@@ -90,7 +117,7 @@ const addRoutes = (app, { name, path, table, schemas, shape, isRepeatable = true
           : {};
         if (earlier && earlier.developmentId !== params.id) throw conflict("That key is in use.");
         const { id } = await (earlier
-          ? update(change, earlier.id, body)
+          ? repeat(change, earlier, body)
           : create(change, params.id, fields));
         reply.code(201);
         return read(change.trx, id);

@@ -21,8 +21,12 @@ const OPEN_TO_EVERY_EDITOR = [
 
 test("every editor route refuses guests, buyers and other developments' editors", async (t) => {
   const { make, guest } = await startServer(t);
-  const [theirs, mine] = [await make.development(), await make.development()];
+  const [theirs, mine] = [
+    await make.development({ plots: [{ status: "coming_soon" }] }),
+    await make.development(),
+  ];
   const ids = {
+    releases: (await make.release(theirs)).id,
     developments: theirs.id,
     plots: theirs.plots[0].id,
     "house-types": theirs.houseTypes[0].id,

@@ -4,7 +4,7 @@ import { inBatches } from "../../db/queries.js";
 import { ReadyAnswer } from "../../http/ReadyAnswer.js";
 import { readCursor, toCursor } from "../cursor.js";
 import { coalesce } from "../live/coalesce.js";
-import { inPlotOrder, toBuyerPlot, toSummary } from "./buyerRecords.js";
+import { toBuyerPlot, toDetail, toSummary } from "./buyerRecords.js";
 
 const SYNC_ANSWER_BYTES = 32 * 1024 * 1024;
 // Phones further behind share one answer, instead of each costing a huge one of its own.
@@ -173,11 +173,9 @@ export class Mirror {
   detailAnswer(id) {
     const entry = this.#entries.get(id);
     if (!entry?.summary) return null;
-    return (entry.answer ??= this.#ready({
-      ...entry.parts,
-      ...entry.summary,
-      plots: inPlotOrder(entry.plots.values()),
-    }));
+    return (entry.answer ??= this.#ready(
+      toDetail(entry.summary, entry.parts, entry.plots.values()),
+    ));
   }
 
   async syncAnswer(cursor) {

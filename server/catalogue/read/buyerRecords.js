@@ -21,6 +21,7 @@ export const toBuyerPlot = (row, houseType) => {
     priceGbp: visiblePrice(row),
     wasPriceGbp,
     reducedAt,
+    releaseAt: shared(row.releaseAt),
     hotspotX: row.hotspotX,
     hotspotY: row.hotspotY,
     houseTypeName: houseType.name,
@@ -55,3 +56,9 @@ export const inPlotOrder = (plots) =>
     .map((plot) => [plotNumberSortKey(plot.plotNumber) + " " + plot.id, plot])
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, plot]) => plot);
+
+export const toDetail = (summary, parts, plots) => ({
+  ...parts,
+  ...summary,
+  plots: inPlotOrder(plots),
+});

@@ -4,6 +4,7 @@ import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/plots/plotSta
 import { rememberPrice } from "../../../domain/plots/reductions.js";
 import { deleteById, inBatches, insertAll, isUniqueViolation } from "../../db/queries.js";
 import { fieldConflict, invalid, notFound } from "../../http/errors.js";
+import { holdPrices } from "./heldPrices.js";
 import { removePlotFromOffers } from "./offers.js";
 import { mustFind, toColumns, touch, updateRecord } from "./records.js";
 
@@ -89,7 +90,7 @@ export const updatePlots = async (change, developmentId, plots, { skipForward, s
   await checkHouseTypes(change, developmentId, plots);
   const stored = await findPlots(change, developmentId, plots);
   const saves = [];
-  for (const { id, ...fields } of plots) {
+  for (const { id, ...fields } of await holdPrices(change, developmentId, plots)) {
     const before = stored.get(id);
     if (!before) throw notFound("That plot");
     checkMove(before, fields, { skipForward });
@@ -97,6 +98,7 @@ export const updatePlots = async (change, developmentId, plots, { skipForward, s
     const after = await updateRecord(change, "plots", before, {
       ...fields,
       ...(isRepriced && rememberPrice(before, visibleSince, change.now)),
+      ...(fields.status && fields.status !== "coming_soon" && { releaseAt: null }),
       plotNumberKey: fields.plotNumber && plotNumberKey(fields.plotNumber),
       version: change.version,
     }).catch(explainDuplicate);

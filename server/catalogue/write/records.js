@@ -7,6 +7,7 @@ const NAMES = {
   houseTypes: "That house type",
   plots: "That plot",
   offers: "That offer",
+  releases: "That release",
   media: "That media item",
 };
 

@@ -14,16 +14,18 @@ const settleDevelopment = async (change, before) => {
   const plots = await trx
     .selectFrom("plots")
     .innerJoin("houseTypes", "houseTypes.id", "plots.houseTypeId")
-    .select(["status", "priceGbp", "bedrooms"])
+    .select(["status", "priceGbp", "bedrooms", "releaseAt"])
     .where("plots.developmentId", "=", row.id)
     .execute();
   const figures = figuresOf(plots);
+  const [nextReleaseAt = null] = plots.flatMap((plot) => plot.releaseAt ?? []).sort();
   if (isVisibleToBuyers(row) !== isVisibleToBuyers(before)) {
     await resendPlots(change, "developmentId", row.id);
   }
   return updateById(trx, "developments", row.id, {
     status: settleStatus(row.status, figures),
     figures: JSON.stringify(figures),
+    nextReleaseAt,
     version,
     detailVersion: change.touchedDetails.has(row.id) ? version : row.detailVersion,
   });
@@ -73,6 +75,8 @@ export const writeCatalogue = (db, work, { userId = null, listeners = [], now } 
       now: now ?? new Date().toISOString(),
       touched: new Map(),
       touchedDetails: new Set(),
+      isRetimed: false,
+      timedAlertIds: new Map(),
       released: [],
       plotChanges: [],
       startedOffers: [],
@@ -80,7 +84,7 @@ export const writeCatalogue = (db, work, { userId = null, listeners = [], now } 
     const result = await work(change);
     await settle(change);
     for (const listener of listeners) await listener(change);
-    if (change.touchedDetails.size > 0) {
+    if (change.isRetimed || change.touchedDetails.size > 0) {
       await trx
         .updateTable("catalogueState")
         .set(await findDueTimes(trx))

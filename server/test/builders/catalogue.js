@@ -6,6 +6,7 @@ import {
   readMedia,
   readOffer,
   readPlot,
+  readRelease,
 } from "../../catalogue/editor/queries.js";
 import * as writes from "../../catalogue/write/index.js";
 
@@ -113,6 +114,15 @@ export const catalogueBuilders = (server) => {
         startsAt: fromNow(-DAY_MS),
         endsAt: fromNow(30 * DAY_MS),
       })),
+      /** Of every coming-soon plot of `development`, tomorrow, unless told otherwise. */
+      release: (development, fields) =>
+        save(writes.createRelease, readRelease)(development.id, {
+          releaseAt: fromNow(DAY_MS),
+          plots: development.plots
+            .filter(({ status }) => status === "coming_soon")
+            .map(({ id }) => ({ plotId: id, priceGbp: 410_000 })),
+          ...fields,
+        }),
       media: add(writes.createMedia, readMedia, () => ({
         kind: "image",
         url: "/media/missing/screen.webp",
@@ -127,6 +137,7 @@ export const catalogueBuilders = (server) => {
       houseType: save(writes.updateHouseType, readHouseType),
       plot: save(writes.updatePlot, readPlot),
       offer: save(writes.updateOffer, readOffer),
+      release: save(writes.updateRelease, readRelease),
       deletePlot: (id) => write((change) => writes.deletePlot(change, id)),
     },
   };
