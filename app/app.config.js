@@ -53,6 +53,8 @@ module.exports = () => {
       },
       // A backup would carry the queue's names and phone numbers to another phone, to be sent again.
       allowBackup: false,
+      // For reminders. From Android 14 the buyer must allow it too, which Account offers.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
       blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
       intentFilters: host && [
         {

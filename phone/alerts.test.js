@@ -2,14 +2,11 @@ import assert from "node:assert/strict";
 import { until } from "../server/test/until.js";
 import { BLOCKED } from "./host/native/notifications.js";
 import { ALERTS_SWITCH, optIn, signIn } from "./support/buyer.js";
-import { leave, phoneTest } from "./support/phone.js";
+import { leave, phoneTest, titlesIn, wake } from "./support/phone.js";
 
 const RELEASE = "New development: Larkfield Rise";
 const SUMMARY = "Family homes on the edge of the water meadows.";
 const SUCCESS = 1;
-
-const titlesIn = ({ tray }) => [...tray.values()].map(({ request }) => request.content.title);
-const wake = (app) => app.runTask(...app.device.tasks.keys());
 
 phoneTest(
   "a release reaches a closed app, and a tap starts it there",

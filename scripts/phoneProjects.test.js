@@ -115,6 +115,7 @@ test("without settings, the projects", async (t) => {
     assert.deepEqual(matches(manifest, /permission\.(\w+)"\/>/g), [
       "ACCESS_COARSE_LOCATION",
       "INTERNET",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
     ]);
     assert.match(plist, /It never leaves this device/);

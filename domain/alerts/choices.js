@@ -12,10 +12,10 @@ export const withOnlyDevelopment = (preferences, id) => ({
   developmentIds: [id],
 });
 
-/** Widens the scope to cover a development. With alerts off, it becomes the only one. */
+/** Widens the scope to cover a development. From off it covers all, as that includes new ones. */
 export const withDevelopment = (preferences, id) => {
   const { enabled, developmentIds } = preferences;
-  if (!enabled) return withOnlyDevelopment(preferences, id);
+  if (!enabled) return withAllDevelopments(preferences);
   if (developmentIds.length === 0 || developmentIds.includes(id)) return preferences;
   return { ...preferences, developmentIds: [...developmentIds, id] };
 };

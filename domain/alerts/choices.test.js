@@ -7,7 +7,7 @@ const on = (...developmentIds) => ({ enabled: true, developmentIds, savedPlots: 
 test("adding a development never narrows a scope, nor revives an old one", () => {
   assert.deepEqual(withDevelopment(on(), "a"), on());
   assert.deepEqual(withDevelopment(on("b"), "a"), on("b", "a"));
-  assert.deepEqual(withDevelopment({ ...on("b"), enabled: false }, "a"), on("a"));
+  assert.deepEqual(withDevelopment({ ...on("b"), enabled: false }, "a"), on());
 });
 
 test("removing the last development never means all", () => {

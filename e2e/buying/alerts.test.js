@@ -132,6 +132,32 @@ test("a coming-soon plot's prompt leads to an alert when it is released", async 
   await see(page, "Plot 1 at Larkfield Rise has been released");
 });
 
+test("a bell turns on all developments through sign-in, and warns before narrowing to one", async (t) => {
+  const server = await startServer(t);
+  const { id } = await server.make.development({ plots: [{ status: "coming_soon" }] });
+  const withy = await server.make.development({ name: "Withy Meadows" });
+  const page = await optIn(server, `/developments/${id}`, (guest) =>
+    press(guest, "Get alerts about plot 1"),
+  );
+  await see(page, "Alerts are on for all developments");
+  await press(page, "Only this one");
+  await see(page, /^This ends new-development alerts/);
+  await press(page.getByRole("dialog"), "Only this one");
+  await see(page, "Alerts are on for Larkfield Rise only");
+
+  await page.goto(`/developments/${withy.id}`);
+  await press(page, "Get alerts about this development");
+  await see(page, "Alerts are on for Withy Meadows");
+  await assertAccessible(page);
+
+  await press(page, "Alerts about this development are on. Change them");
+  for (const name of ["Larkfield Rise", "Withy Meadows"]) {
+    await page.getByRole("checkbox", { name, checked: true }).waitFor();
+  }
+  await press(page, "Back");
+  await page.waitForURL(`**/developments/${withy.id}`);
+});
+
 test("the banner leaves Back, the heart and the price free, and deleting the account leaves nothing", async (t) => {
   const server = await startServer(t);
   const { plots } = await server.make.development({ plots: [{}, {}] });

@@ -65,6 +65,7 @@ export const everyScreen = ({ development, offer, tour }) => {
       [`/plots/${plot}/floor-plan`, /^Ground floor/, "this floor plan"],
       ["/compare", /^Largest room$/, /^Not available offline$/],
       ["/updates", /^No updates to catch up on$/],
+      ["/alert-settings", /^Saved plots$/],
       ["/sign-in", /^Welcome back$/],
       ["/register", /^Create account$/],
       ["/forgot-password", /^(Send me a code|We’ll reset it for you)$/],

@@ -15,6 +15,10 @@ export const createDevice = ({ storage = new Map(), keychain = new Map() } = {})
   /** The notifications on show by their ids, and Android's channels by theirs. */
   tray: new Map(),
   channels: new Map(),
+  /** The notifications that are set for later, by their ids. `passTime` brings them due. */
+  scheduled: new Map(),
+  /** The title of each notification that has disturbed the buyer. */
+  rung: [],
   /** The options of each background task that the app has registered, by name. */
   tasks: new Map(),
   /** What the share sheet was given, and the addresses that were handed to other apps. */

@@ -52,3 +52,9 @@ export const leave = async (app) => {
   app.setAppState("background");
   await app.settle();
 };
+
+/** Runs the app's background task, as the system does now and then. */
+export const wake = (app) => app.runTask(...app.device.tasks.keys());
+
+export const titlesIn = ({ tray }) =>
+  [...tray.values()].map(({ request }) => request.content.title);

@@ -6,6 +6,7 @@ import useSession from "../hooks/account/useSession";
 import CompareScreen from "../screens/plots/CompareScreen";
 import NotFoundScreen from "../screens/NotFoundScreen";
 import {
+  AlertSettingsScreen,
   ForgotPasswordScreen,
   PrivacyScreen,
   RegisterScreen,
@@ -44,6 +45,11 @@ const RootNavigator = () => {
         {listingScreens(Stack)}
         <Stack.Screen name="Compare" component={CompareScreen} options={{ title: "Compare" }} />
         <Stack.Screen name="Updates" component={UpdatesScreen} options={{ title: "Updates" }} />
+        <Stack.Screen
+          name="AlertSettings"
+          component={AlertSettingsScreen}
+          options={{ title: "Alert settings" }}
+        />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: "Privacy" }} />
         <Stack.Screen
           name="NotFound"

@@ -3,6 +3,7 @@ import onDemand from "../components/page/onDemand";
 // The browser downloads these after the first price is on screen. Forms bring zod with them.
 
 export const AccountScreen = onDemand(() => import("../screens/account/AccountScreen"));
+export const AlertSettingsScreen = onDemand(() => import("../screens/account/AlertSettingsScreen"));
 export const ForgotPasswordScreen = onDemand(
   () => import("../screens/account/ForgotPasswordScreen"),
 );

@@ -58,6 +58,7 @@ export const linking = {
       ...stack,
       // Nobody shares these, so a phone does not hand them to the app.
       Updates: "updates",
+      AlertSettings: "alert-settings",
       SignIn: "sign-in",
       Register: "register",
       ForgotPassword: "forgot-password",

@@ -18,6 +18,8 @@ const createCentre = () => {
     /** What is in the list now, and the content of everything that was ever put there. */
     tray: new Map(),
     delivered: [],
+    /** What is set for later, by id. Nothing here rings: phone/ passes the time. */
+    scheduled: new Map(),
     /** Runs just after a notification appears, which is when a test may kill the app. */
     afterShowing: () => {},
     listeners: new Set(),
@@ -75,6 +77,10 @@ export const scheduleNotificationAsync = async ({ identifier, content, trigger }
   if (!IS_ANDROID && holdsNull(content.data)) throw new Error("A property list cannot hold null.");
   const centre = notificationCentre();
   const notification = { request: { identifier, content: JSON.parse(JSON.stringify(content)) } };
+  if (trigger?.type === "date") {
+    centre.scheduled.set(identifier, notification.request);
+    return identifier;
+  }
   const isAllowed =
     centre.permission === "granted" &&
     (!IS_ANDROID || centre.channels.get(trigger?.channelId)?.importance > AndroidImportance.NONE) &&
@@ -87,6 +93,14 @@ export const scheduleNotificationAsync = async ({ identifier, content, trigger }
   }
   return identifier;
 };
+
+export const getAllScheduledNotificationsAsync = async () => [
+  ...notificationCentre().scheduled.values(),
+];
+export const cancelScheduledNotificationAsync = async (id) =>
+  void notificationCentre().scheduled.delete(id);
+export const cancelAllScheduledNotificationsAsync = async () =>
+  notificationCentre().scheduled.clear();
 
 export const getPresentedNotificationsAsync = async () => [...notificationCentre().tray.values()];
 export const dismissNotificationAsync = async (id) => void notificationCentre().tray.delete(id);

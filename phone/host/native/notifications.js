@@ -4,6 +4,7 @@ import { permissionOf } from "./permissions.js";
 
 // Android's IMPORTANCE_NONE, as Expo numbers it: the buyer has switched the channel off.
 export const BLOCKED = 2;
+const MOST_PENDING_ON_IOS = 64;
 export const TASK_EVENT = "TaskManager.executeTask";
 
 // A notification's data is a property list on iOS, which has no null.
@@ -18,25 +19,48 @@ export const takeTapped = ({ tray }, title) => {
   return { notification, actionIdentifier: "expo.modules.notifications.actions.DEFAULT" };
 };
 
+/** Android rings for any notification with a sound. Without one, iOS still lights the screen. */
+const disturbs = (os, { sound, interruptionLevel }) =>
+  sound !== false || (os === "ios" && interruptionLevel !== "passive");
+
+const present = (os, device, notification, isHushed = false) => {
+  const { identifier, trigger, content } = notification.request;
+  const isBlocked = device.channels.get(trigger?.channelId)?.importance === BLOCKED;
+  if (device.permissions.notifications.status !== "granted" || isBlocked) return;
+  device.tray.set(identifier, notification);
+  if (!isHushed && disturbs(os, content)) device.rung.push(content.title);
+};
+
+/** Shows what was set for `time` or before, as the system does while the app is not in front. */
+export const passTime = (os, device, time) => {
+  for (const [id, request] of device.scheduled) {
+    const date = request.trigger.timestamp;
+    if (date > Date.parse(time)) continue;
+    device.scheduled.delete(id);
+    present(os, device, { request, date });
+  }
+};
+
 export const notificationModules = (phone) => {
   const { js, os, device, notifications } = phone;
-  const { tray, channels } = device;
+  const { tray, channels, scheduled } = device;
   const isAndroid = os === "android";
   // Android holds the question back until there is a channel, and says "denied" before it has asked.
   const permission = permissionOf(phone, "notifications", () => !isAndroid || channels.size > 0);
   const asReported = (answer) =>
     isAndroid && !answer.granted ? { ...answer, status: "denied" } : answer;
 
-  const present = (notification) => {
-    const { identifier, trigger } = notification.request;
-    const isBlocked = channels.get(trigger?.channelId)?.importance === BLOCKED;
-    if (permission.read().granted && !isBlocked) tray.set(identifier, notification);
+  const setForLater = (request) => {
+    const hasPassed = request.trigger.timestamp <= Date.now();
+    if (hasPassed && !isAndroid) throw new Error("time interval must be greater than 0");
+    if (!hasPassed) scheduled.set(request.identifier, request);
+    if (!isAndroid && scheduled.size > MOST_PENDING_ON_IOS) throw new Error("iOS would drop one.");
   };
 
   // In front, a notification shows only if the app's handler says so.
   const awaitingHandler = new Map();
   const deliver = (notification) => {
-    if (phone.appState !== "active") return present(notification);
+    if (phone.appState !== "active") return present(os, device, notification);
     const id = notification.request.identifier;
     awaitingHandler.set(id, notification);
     const event = { id, notification };
@@ -66,15 +90,19 @@ export const notificationModules = (phone) => {
       scheduleNotificationAsync: (id, content, trigger) => {
         notifications.push({ id, content, trigger });
         const request = { identifier: id, content: withoutNulls(content), trigger };
-        deliver({ request, date: Date.now() });
+        if (trigger?.type === "date") setForLater(request);
+        else deliver({ request, date: Date.now() });
         return id;
       },
+      getAllScheduledNotificationsAsync: () => [...scheduled.values()],
+      cancelScheduledNotificationAsync: (id) => void scheduled.delete(id),
+      cancelAllScheduledNotificationsAsync: () => scheduled.clear(),
     },
     ExpoNotificationsHandlerModule: {
-      handleNotificationAsync: (id, { shouldShowList, shouldShowBanner }) => {
+      handleNotificationAsync: (id, { shouldShowList, shouldShowBanner, shouldPlaySound }) => {
         const notification = awaitingHandler.get(id);
         if (!awaitingHandler.delete(id)) throw new Error(`${id} has already been handled`);
-        if (shouldShowList || shouldShowBanner) present(notification);
+        if (shouldShowList || shouldShowBanner) present(os, device, notification, !shouldPlaySound);
       },
     },
     ExpoNotificationPresenter: {

@@ -38,6 +38,7 @@ export const installTurboModules = (phone) => {
   const linking = {
     getInitialURL: () => url,
     openURL: (address) => void device.opened.push(address),
+    sendIntent: (action) => void device.opened.push(action),
     openSettings: () => void device.opened.push("app-settings:"),
   };
   const finishAtOnce = {

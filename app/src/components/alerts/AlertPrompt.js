@@ -1,5 +1,5 @@
 import { wantsAlert } from "@new-homes/domain/alerts/audience";
-import { withAllDevelopments, withDevelopment } from "@new-homes/domain/alerts/choices";
+import { withAllDevelopments } from "@new-homes/domain/alerts/choices";
 import { promised } from "@new-homes/domain/alerts/kinds";
 import { View } from "react-native";
 import useAlertPreferences from "../../hooks/alerts/useAlertPreferences";
@@ -52,19 +52,6 @@ const ReleasePrompt = () => (
   />
 );
 
-const DevelopmentPrompt = ({ development: { id, name } }) => (
-  <PromptCard
-    title={`Keep up with ${name}`}
-    message={`Get a notification of ${promised("here")} here, and when a plot that you save becomes available.`}
-    label="Turn on alerts"
-    whenOn={`You will hear of ${promised("here")} here. Save a plot to hear when it becomes available.`}
-    isOn={(preferences) =>
-      preferences.savedPlots && wantsAlert(preferences, { kind: "offer", developmentId: id })
-    }
-    edit={(preferences) => withSavedPlots(withDevelopment(preferences, id))}
-  />
-);
-
 const PlotPrompt = ({ plot }) => {
   const { isSaved, toggle } = useHeart(plot);
   return (
@@ -80,10 +67,7 @@ const PlotPrompt = ({ plot }) => {
   );
 };
 
-/** Offers the alerts that suit its place: a plot, a development, or with neither, the map. */
-const AlertPrompt = ({ development, plot }) => {
-  if (plot) return <PlotPrompt plot={plot} />;
-  return development ? <DevelopmentPrompt development={development} /> : <ReleasePrompt />;
-};
+/** Offers the alerts that suit its place: a plot, or without one, the map. */
+const AlertPrompt = ({ plot }) => (plot ? <PlotPrompt plot={plot} /> : <ReleasePrompt />);
 
 export default outsidePreview(AlertPrompt);

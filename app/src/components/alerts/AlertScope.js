@@ -14,8 +14,8 @@ import UnlistedNotice from "./UnlistedNotice";
 
 const HINTS = {
   all: "Includes every new development, as it is released.",
-  none: "Tick at least one. Until you do, you hear about all of them.",
-  some: "Offers at these only. New-development alerts need “All developments”.",
+  none: "Ticking one ends new-development alerts. Until you do, you hear about all of them.",
+  some: "Releases and offers at these only. New-development alerts need “All developments”.",
 };
 
 /** All developments, or a choice of them. */

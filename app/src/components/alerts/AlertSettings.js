@@ -1,21 +1,15 @@
 import { wantsAnyAlerts } from "@new-homes/domain/alerts/audience";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import useAlertPermission from "../../hooks/alerts/useAlertPermission";
 import useAlertPreferences from "../../hooks/alerts/useAlertPreferences";
 import useSession from "../../hooks/account/useSession";
 import SwitchRow from "../form/SwitchRow";
 import Button from "../ui/Button";
 import Notice from "../states/Notice";
-import SectionHeading from "../lists/SectionHeading";
 import Text from "../ui/Text";
 import AlertScope from "./AlertScope";
+import AlertTiming from "./AlertTiming";
 import PermissionNotice from "./PermissionNotice";
-
-const TIMING = Platform.select({
-  web: "Alerts arrive while this page is open in a tab. Any others wait for your next visit.",
-  default:
-    "Alerts arrive at once while the app is open. Otherwise your phone decides when to check, which can take hours, and it may not check until you open the app.",
-});
 
 const AlertSettings = () => {
   const { user } = useSession();
@@ -31,7 +25,6 @@ const AlertSettings = () => {
 
   return (
     <View>
-      <SectionHeading>Alerts</SectionHeading>
       {error && (
         <Notice
           icon="cloud-offline-outline"
@@ -49,7 +42,7 @@ const AlertSettings = () => {
       )}
       <SwitchRow
         label="Offers and new developments"
-        detail="Send me notifications of special offers and new developments. I can switch this off at any time."
+        detail="Send me notifications of new developments, newly released homes and special offers. I can switch this off at any time."
         {...switchFor("enabled")}
       />
       {preferences.enabled && (
@@ -62,9 +55,13 @@ const AlertSettings = () => {
       />
       <View className="gap-3 pt-1">
         {user && (isListening || permission === "denied") && <PermissionNotice />}
-        <Text variant="caption" tone="slate">
-          {user ? TIMING : "Alerts need an account. Switch one on to sign in or create one."}
-        </Text>
+        {user ? (
+          <AlertTiming hearsOfReleases={preferences.enabled} />
+        ) : (
+          <Text variant="caption" tone="slate">
+            Alerts need an account. Switch one on to sign in or create one.
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -116,14 +116,13 @@ test("a guest who turns back at sign-in is not opted in by signing in later", as
   await untilSaved(buyer, { enabled: false, savedPlots: true });
 });
 
-test("a development with nothing available offers its own alerts", async () => {
+test("a development with nothing available has a bell beside Register interest", async () => {
   const server = await startServer();
   const { id } = await server.make.development({ plots: [{ status: "coming_soon" }] });
   const { buyer } = await openAs(server, `/developments/${id}`);
-  await screen.findByText("Keep up with Larkfield Rise");
-  await press("Turn on alerts");
-  await screen.findByText("Alerts are on");
-  await untilSaved(buyer, { enabled: true, developmentIds: [id], savedPlots: true });
+  await press("Get alerts about new homes here");
+  await screen.findByText("Alerts are on for all developments");
+  await untilSaved(buyer, { enabled: true, developmentIds: [], savedPlots: false });
 });
 
 test("a coming-soon plot leads a guest through sign-in and back, saved and with its alert on", async () => {

@@ -22,7 +22,7 @@ const FadingTopBar = ({ title, scrollY, solidAt, children }) => {
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, fade]}>
         <Frosted />
-        <View className="absolute inset-x-16 bottom-0 h-[60px] justify-center">
+        <View className="absolute inset-x-28 bottom-0 h-[60px] justify-center">
           <Text variant="strong" numberOfLines={1} className="text-center">
             {title}
           </Text>

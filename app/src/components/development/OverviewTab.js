@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { PAGE_WIDTH } from "../../constants/theme";
 import useDevelopmentPlots from "../../hooks/plots/useDevelopmentPlots";
-import AlertPrompt from "../alerts/AlertPrompt";
+import BellButton from "../alerts/BellButton";
 import CompareBar from "../compare/CompareBar";
 import BottomBar from "../page/BottomBar";
 import PlotRow from "../plot/PlotRow";
@@ -43,7 +43,7 @@ const OverviewTab = ({
   development,
   isActive,
   tabs,
-  share,
+  actions,
   refresh,
   isRefreshing,
   onChooseTab,
@@ -71,7 +71,6 @@ const OverviewTab = ({
         {tabs}
         <View className="gap-3 px-4 pt-4">
           <Text>{development.summary}</Text>
-          {!hasAvailable && <AlertPrompt development={development} />}
         </View>
         {ordered.length > 0 && <SectionHeading>{countOf(ordered.length, "plot")}</SectionHeading>}
       </View>
@@ -81,7 +80,7 @@ const OverviewTab = ({
   return (
     <View className="flex-1 bg-paper">
       <FadingTopBar title={development.name} scrollY={scrollY} solidAt={heroHeight - 90}>
-        {share}
+        {actions}
       </FadingTopBar>
       <View className="w-full max-w-page flex-1 self-center">
         <List
@@ -105,10 +104,14 @@ const OverviewTab = ({
       </View>
       <CompareBar />
       <BottomBar>
-        <Button
-          label={hasAvailable ? "Choose a plot" : "Register interest"}
-          onPress={() => onChooseTab(hasAvailable ? "site" : "contact")}
-        />
+        <View className="flex-row items-center gap-3">
+          <Button
+            className="flex-1"
+            label={hasAvailable ? "Choose a plot" : "Register interest"}
+            onPress={() => onChooseTab(hasAvailable ? "site" : "contact")}
+          />
+          {!hasAvailable && <BellButton developmentId={development.id} about="new homes here" />}
+        </View>
       </BottomBar>
     </View>
   );

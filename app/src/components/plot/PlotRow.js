@@ -5,6 +5,7 @@ import { dotted } from "@new-homes/domain/formats/words";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
+import BellButton from "../alerts/BellButton";
 import HeartButton from "../favourites/HeartButton";
 import Picture from "../ui/Picture";
 import Text from "../ui/Text";
@@ -38,6 +39,9 @@ const PlotRow = ({ plot, place }) => {
           <PriceAndStatus plot={plot} />
         </View>
       </Touchable>
+      {plot.status === "coming_soon" && (
+        <BellButton isFlat developmentId={plot.developmentId} about={`plot ${plot.plotNumber}`} />
+      )}
       <HeartButton plot={plot} isFlat />
     </View>
   );

@@ -1,22 +1,23 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { reportError } from "../../utils/crashes/crashReports";
-import pushService from "../../services/alerts/pushService";
-import { openSettings, readPermission } from "../../services/alerts/tray";
-
-// A query, so that it is read again on each return to the app, such as from Settings.
-const permissionQuery = { queryKey: ["alertPermission"], queryFn: readPermission };
+import { useQuery } from "@tanstack/react-query";
+import {
+  askToNotify,
+  permissionQuery,
+  reportPermissionError,
+} from "../../services/alerts/permission";
+import {
+  HAS_EXACT_ALARM_SETTING,
+  openExactAlarmSetting,
+  openSettings,
+} from "../../services/alerts/tray";
 
 /** Whether this device may show notifications. Only `ask` puts the question. */
-const useAlertPermission = () => {
-  const queryClient = useQueryClient();
-  const { data: permission } = useQuery(permissionQuery);
-  const report = (error) => reportError(error, "notification permission");
-  const remember = (answer) => queryClient.setQueryData(permissionQuery.queryKey, answer);
-  return {
-    permission,
-    ask: () => pushService.requestPermission().then(remember, report),
-    openSettings: () => openSettings().catch(report),
-  };
-};
+const useAlertPermission = () => ({
+  permission: useQuery(permissionQuery).data,
+  ask: askToNotify,
+  openSettings: () => openSettings().catch(reportPermissionError),
+  allowExactAlarms: HAS_EXACT_ALARM_SETTING
+    ? () => openExactAlarmSetting().catch(reportPermissionError)
+    : null,
+});
 
 export default useAlertPermission;

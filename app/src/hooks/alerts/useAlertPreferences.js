@@ -1,13 +1,9 @@
-import { ALERTS_OFF } from "@new-homes/domain/alerts/audience";
-import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
-import { preferencesQuery, savePreferences } from "../../services/alerts/preferences";
-import pushService from "../../services/alerts/pushService";
-import { showToast } from "../../services/toast";
+import { useMutationState, useQuery } from "@tanstack/react-query";
+import { changePreferences, UNSAVED, withEdits } from "../../services/alerts/editPreferences";
+import { askToNotify } from "../../services/alerts/permission";
+import { preferencesQuery } from "../../services/alerts/preferences";
 import useSession from "../account/useSession";
 import useAfterSignIn from "./useAfterSignIn";
-import useAlertPermission from "./useAlertPermission";
-
-const SAVE_KEY = ["saveAlertPreferences"];
 
 /**
  * The buyer's alert choices, with unsaved edits already showing. `change(edit)` saves
@@ -15,34 +11,23 @@ const SAVE_KEY = ["saveAlertPreferences"];
  */
 const useAlertPreferences = () => {
   const { user } = useSession();
-  const { ask } = useAlertPermission();
   const { data, error, refetch } = useQuery({
     ...preferencesQuery(user?.id ?? null),
     enabled: Boolean(user),
   });
-  const { mutate: change } = useMutation({
-    mutationKey: SAVE_KEY,
-    // Quick taps are saved one after another, in their order.
-    scope: { id: "alertPreferences" },
-    mutationFn: async (edit) => savePreferences(user.id, edit, await pushService.getToken()),
-    onError: ({ message }) => showToast(message, { title: "Your alerts were not changed" }),
-  });
-  const unsaved = useMutationState({
-    filters: { mutationKey: SAVE_KEY, status: "pending" },
-    select: ({ state }) => state.variables,
-  });
+  const unsaved = useMutationState({ filters: UNSAVED, select: ({ state }) => state.variables });
   const optIn = useAfterSignIn((edit) => {
-    change(edit);
-    ask();
+    changePreferences(edit);
+    askToNotify();
   });
 
   return {
-    preferences: unsaved.reduce((preferences, edit) => edit(preferences), data ?? ALERTS_OFF),
+    preferences: withEdits(data, unsaved),
     isKnown: !user || data !== undefined,
     isSaving: unsaved.length > 0,
     error: data ? null : error,
     retry: () => refetch(),
-    change,
+    change: changePreferences,
     optIn,
   };
 };

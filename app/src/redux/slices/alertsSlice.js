@@ -3,7 +3,7 @@ import { ownerLeft } from "../owned";
 
 // Enough to recognise whatever a server restored from backup would send again.
 const MOST_REMEMBERED = 500;
-const MOST_EARLIER_SUMMARISED = 50;
+const MOST_EARLIER_ALERTS = 50;
 
 const UNREGISTERED = { isRegistered: false, isListening: false };
 
@@ -17,8 +17,10 @@ const alertsSlice = createSlice({
     isLeaving: false,
     cursor: null,
     shownIds: [],
-    /** The alerts that summaries stood for, newest first, each with its `collectedAt`. */
-    summarised: [],
+    /** The latest alerts, newest first, each with its `collectedAt`. */
+    recent: [],
+    /** The reminders that were set and never called off, so each has rung or is going to. */
+    remindedIds: [],
     hasAskedPermission: false,
   },
   reducers: {
@@ -32,10 +34,15 @@ const alertsSlice = createSlice({
       const kept = state.shownIds.filter((id) => !ids.includes(id)).slice(-MOST_REMEMBERED);
       state.shownIds = [...kept, ...ids];
     },
-    alertsSummarised: (state, { payload: { alerts, collectedAt } }) => {
+    alertsCollected: (state, { payload: { alerts, collectedAt } }) => {
       const latest = alerts.map((alert) => ({ ...alert, collectedAt })).reverse();
-      const earlier = state.summarised.filter(({ id }) => !alerts.some((alert) => alert.id === id));
-      state.summarised = [...latest, ...earlier.slice(0, MOST_EARLIER_SUMMARISED)];
+      const earlier = state.recent.filter(({ id }) => !alerts.some((alert) => alert.id === id));
+      state.recent = [...latest, ...earlier.slice(0, MOST_EARLIER_ALERTS)];
+    },
+    remindersChanged: (state, { payload: { setIds, cancelledIds } }) => {
+      const changed = [...setIds, ...cancelledIds];
+      const kept = state.remindedIds.filter((id) => !changed.includes(id));
+      state.remindedIds = [...kept, ...setIds].slice(-MOST_REMEMBERED);
     },
     permissionAsked: (state) => {
       state.hasAskedPermission = true;
@@ -53,9 +60,10 @@ export const {
   deviceUnregistered,
   inboxRead,
   alertsShown,
-  alertsSummarised,
+  alertsCollected,
+  remindersChanged,
   permissionAsked,
 } = alertsSlice.actions;
 export const selectAlertDevice = (state) => state.alerts;
-export const selectSummarised = (state) => state.alerts.summarised;
+export const selectRecentAlerts = (state) => state.alerts.recent;
 export default alertsSlice.reducer;

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import AccountHeader from "../../components/account/AccountHeader";
 import InfoRow from "../../components/account/InfoRow";
 import AlertSettings from "../../components/alerts/AlertSettings";
+import RecentAlerts from "../../components/alerts/RecentAlerts";
 import UnsentRequests from "../../components/contact/UnsentRequests";
 import Page from "../../components/page/Page";
 import PageTitle from "../../components/page/PageTitle";
@@ -55,7 +56,9 @@ const AccountScreen = ({ navigation }) => {
         <View className="px-4 pb-6">
           <AccountHeader />
           <UnsentRequests className="pt-6" onEdit={openForm} />
+          <SectionHeading>Alerts</SectionHeading>
           <AlertSettings />
+          <RecentAlerts />
           <SectionHeading>This app</SectionHeading>
           <LastSynced />
           {isSample && (

@@ -1,5 +1,6 @@
 import { memo, useState } from "react";
 import { Keyboard, View } from "react-native";
+import BellButton from "../../components/alerts/BellButton";
 import AboveCompareBar from "../../components/compare/AboveCompareBar";
 import DevelopmentSkeleton from "../../components/development/DevelopmentSkeleton";
 import DevelopmentTabs, { knownTab } from "../../components/development/DevelopmentTabs";
@@ -71,11 +72,14 @@ const DevelopmentScreen = ({ navigation, route }) => {
     });
   };
   const tabs = <DevelopmentTabs tab={tab} takesFocus={hasChosenTab} onChoose={chooseTab} />;
-  const share = (
-    <ShareButton
-      title={`${development.name}, ${development.town}`}
-      path={`/developments/${developmentId}`}
-    />
+  const actions = (
+    <>
+      <BellButton developmentId={developmentId} />
+      <ShareButton
+        title={`${development.name}, ${development.town}`}
+        path={`/developments/${developmentId}`}
+      />
+    </>
   );
 
   return (
@@ -85,7 +89,7 @@ const DevelopmentScreen = ({ navigation, route }) => {
           development={development}
           isActive={pane === "overview"}
           tabs={tabs}
-          share={share}
+          actions={actions}
           onChooseTab={chooseTab}
           {...live}
         />
@@ -93,7 +97,7 @@ const DevelopmentScreen = ({ navigation, route }) => {
       <Pane isShown={pane !== "overview"}>
         <Page isWide>
           <View className="w-full max-w-page self-center">
-            <TopBar title={development.name}>{share}</TopBar>
+            <TopBar title={development.name}>{actions}</TopBar>
           </View>
           {tabs}
           <AboveCompareBar>

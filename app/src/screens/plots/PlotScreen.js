@@ -1,5 +1,6 @@
 import { plotTitle } from "@new-homes/domain/plots/plots";
 import { RefreshControl, ScrollView, View } from "react-native";
+import BellButton from "../../components/alerts/BellButton";
 import CompareBar from "../../components/compare/CompareBar";
 import CompareButton from "../../components/compare/CompareButton";
 import HeartButton from "../../components/favourites/HeartButton";
@@ -53,6 +54,9 @@ const PlotScreen = ({ navigation, route }) => {
             title={[plotTitle(plot), development?.name].filter(Boolean).join(", ")}
             path={`/plots/${plotId}`}
           />
+          {plot.status === "coming_soon" && (
+            <BellButton developmentId={developmentId} about={`plot ${plot.plotNumber}`} />
+          )}
           <CompareButton plot={plot} />
           <HeartButton plot={plot} />
         </TopBar>

@@ -1,6 +1,7 @@
 import { wantsAlert } from "@new-homes/domain/alerts/audience";
 import { selectOwnerId, selectUserId } from "../../redux/slices/sessionSlice";
 import { watchStore } from "../../redux/store";
+import createSignal from "../../utils/createSignal";
 import { getConnection } from "../api/connection";
 import createRetry from "../api/createRetry";
 import { onStreamEvent } from "../api/eventStream";
@@ -11,6 +12,11 @@ import { signedInId } from "../session/session";
 import collectAlerts from "./collectAlerts";
 import { onPreferencesChanged } from "./preferences";
 import { thisDevice } from "./registration";
+
+const requests = createSignal();
+
+/** Has an open app collect now. */
+export const collectAgain = requests.emit;
 
 const concernsThisDevice = (alert, preferences) => {
   if (!thisDevice().isRegistered) return false;
@@ -28,6 +34,21 @@ const onPolledChange = (listener) => {
     const hasMoved = getCatalogue().cursor !== cursor;
     ({ cursor } = getCatalogue());
     if (hasMoved && !getConnection().isStreamCurrent) listener();
+  });
+};
+
+const releaseTimes = () =>
+  Object.values(getCatalogue().entries)
+    .flatMap(({ summary }) => summary.nextReleaseAt ?? [])
+    .join();
+
+/** Setting, moving or cancelling a release makes no alert, but it does change the reminders. */
+const onRetiming = (listener) => {
+  let times = releaseTimes();
+  return subscribeToCatalogue(() => {
+    const before = times;
+    times = releaseTimes();
+    if (times !== before && thisDevice().isListening) listener();
   });
 };
 
@@ -53,7 +74,9 @@ const keepCollecting = () => {
     onStreamEvent("hello", collect),
     onStreamEvent("alerts", (alert) => concernsThisDevice(alert, preferences) && collect()),
     onPolledChange(collect),
+    onRetiming(collect),
     onPreferencesChanged(collect),
+    requests.subscribe(collect),
     watchStore(selectUserId, collect),
     watchStore(selectOwnerId, collect),
     retry.stop,

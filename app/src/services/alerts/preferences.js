@@ -5,6 +5,7 @@ import createSignal from "../../utils/createSignal";
 import client from "../api/client";
 import queryClient from "../api/queryClient";
 import { signedInId } from "../session/session";
+import setReminders from "./reminders/setReminders";
 
 export const PREFERENCES_KEY = "alertPreferences";
 const PATH = "/alert-preferences";
@@ -45,5 +46,7 @@ export const savePreferences = async (userId, edit, pushToken) => {
   if (signedInId() !== userId) return;
   queryClient.setQueryData(queryKey, data);
   if (isWanted) store.dispatch(deviceRegistered());
+  // At once, as the signal may not last for the collection that follows.
+  if (!enabled) await setReminders([]);
   changes.emit();
 };

@@ -1,9 +1,9 @@
 import { alertsShown } from "../../redux/slices/alertsSlice";
 import store from "../../redux/store";
 import { whileInFront } from "../api/foreground";
-import { showInApp } from "./collectAlerts";
 import keepCollecting from "./keepCollecting";
 import { getPushToken } from "./pushToken";
+import { showInApp } from "./showAlerts";
 import { askPermission, onTap } from "./tray";
 
 /**

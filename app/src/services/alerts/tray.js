@@ -54,20 +54,44 @@ export const openSettings = async () => Linking.openSettings();
 const withoutNulls = (data) =>
   JSON.parse(JSON.stringify(data, (_key, value) => value ?? undefined));
 
-/** Showing the same notice again replaces it. */
-export const show = async (notice) => {
+// The library silences Android's channel for a notification with no sound. iOS also needs to be
+// told not to light the screen.
+const SILENT = { sound: false, interruptionLevel: "passive" };
+
+const request = async (notice, { isSilent, when }) => {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: notice.id,
     content: {
       title: notice.title,
       body: notice.body,
-      sound: true,
+      ...(isSilent ? SILENT : { sound: true }),
       data: withoutNulls({ notice }),
     },
-    trigger: { channelId: CHANNEL },
+    trigger: { channelId: CHANNEL, ...when },
   });
 };
+
+/** It replaces whatever is on show under the notice's id. */
+export const show = (notice, { isSilent = false } = {}) => request(notice, { isSilent });
+
+/** iOS keeps 64 requests, and an alert needs room for its own. */
+export const MOST_SCHEDULED = 60;
+
+/** The system shows it at `at`, without the app. It replaces one that is waiting under that id. */
+export const schedule = (notice, at) =>
+  request(notice, { when: { type: "date", date: Date.parse(at) } });
+
+export const listScheduledIds = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+
+export const unschedule = (id) => Notifications.cancelScheduledNotificationAsync(id);
+
+/** From Android 14 exact alarms start off. The library cannot say whether they have been allowed. */
+export const HAS_EXACT_ALARM_SETTING = IS_ANDROID && Platform.Version >= 34;
+
+export const openExactAlarmSetting = async () =>
+  Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
 
 const noticeOf = (notification) => notification.request.content.data?.notice;
 
@@ -76,19 +100,24 @@ export const listShowing = async () =>
 
 export const dismiss = (notice) => Notifications.dismissNotificationAsync(notice.id);
 
-export const dismissAll = () => Notifications.dismissAllNotificationsAsync();
+/** Removes what is waiting as well as what is on show. */
+export const dismissAll = async () => {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+};
 
 /** Calls `handler(notice)` once for each tap, including the one that launched the app. */
 export const onTap = (handler) => {
-  let lastId;
+  let lastTap;
   const take = (response) => {
     const notice = response && noticeOf(response.notification);
     if (!notice) return;
     // Left there, the tap would be found again by the next listener.
     Notifications.clearLastNotificationResponse();
-    // A launching tap can arrive both ways.
-    if (notice.id !== lastId) handler(notice);
-    lastId = notice.id;
+    // A launching tap can arrive both ways. An alert has its reminder's id, but its own date.
+    const tap = `${notice.id} ${response.notification.date}`;
+    if (tap !== lastTap) handler(notice);
+    lastTap = tap;
   };
   const subscription = Notifications.addNotificationResponseReceivedListener(take);
   take(Notifications.getLastNotificationResponse());

@@ -21,17 +21,24 @@ export const openSettings = async () =>
   showToast("Press the icon beside this site’s address, then allow notifications.");
 
 /** The tag makes the same notice from another tab replace this one. */
-export const show = async (notice) => {
+export const show = async (notice, { isSilent = false } = {}) => {
   const { id: tag, title, body } = notice;
-  const notification = new Notification(title, { body, tag, silent: !document.hidden });
+  const notification = new Notification(title, { body, tag, silent: isSilent || !document.hidden });
   showing.set(tag, { notice, notification });
-  notification.addEventListener("close", () => showing.delete(tag));
+  notification.addEventListener("close", () => {
+    if (showing.get(tag)?.notification === notification) showing.delete(tag);
+  });
   notification.addEventListener("click", () => {
     window.focus();
     notification.close();
     taps.emit(notice);
   });
 };
+
+// A page cannot set a notification for later.
+export const MOST_SCHEDULED = 0;
+export const HAS_EXACT_ALARM_SETTING = false;
+export const listScheduledIds = async () => [];
 
 export const listShowing = async () => [...showing.values()].map(({ notice }) => notice);
 
