@@ -17,6 +17,13 @@ export const privacyNotice = (supportContact) => [
     ],
   },
   {
+    heading: "Alerts",
+    paragraphs: [
+      "No other company carries our notifications: your device collects them from our server. It keeps your recent alerts, and a phone sets its own reminder of each timed release.",
+      "A timed release rings at its time, if your phone has collected since the time was set. Anything else arrives at once in an open app, or by e-mail if you have that on, and late in a closed app.",
+    ],
+  },
+  {
     heading: "Viewing requests",
     paragraphs: [
       "The sales team for that development sees your name, phone number, preferred date, message and the plot you asked about. If you are signed in, the request is linked to your account. Until it has been sent, it waits on this device.",
