@@ -127,6 +127,15 @@ phoneTest("a tap says when there is no signal or no release yet, and waits", asy
   await app.see("released-plots");
 });
 
+phoneTest("a reminder rings in an open app that has no signal", async (phone) => {
+  const { app, at } = await awaitPhase(phone);
+  app.goOffline();
+
+  app.passTime(at);
+
+  await until(() => phone.device.rung.includes(REMINDER));
+});
+
 phoneTest("reminders follow a move, and go with the switch and with sign-out", async (phone) => {
   const { os, server, device } = phone;
   const { app, release } = await awaitPhase(phone);

@@ -35,6 +35,7 @@ export const createSystem = (phone) => {
 
   return {
     ...{ setAppState, runTask, tapNotification },
+    passTime: (time) => phone.passTime(time),
     openLink: (path) => emitDeviceEvent(js, "url", { url: `newhomes://${path}` }),
     goOffline: () => network.setOnline(false),
     goOnline: () => network.setOnline(true),

@@ -31,15 +31,17 @@ const present = (os, device, notification, isHushed = false) => {
   if (!isHushed && disturbs(os, content)) device.rung.push(content.title);
 };
 
-/** Shows what was set for `time` or before, as the system does while the app is not in front. */
-export const passTime = (os, device, time) => {
-  for (const [id, request] of device.scheduled) {
-    const date = request.trigger.timestamp;
-    if (date > Date.parse(time)) continue;
-    device.scheduled.delete(id);
-    present(os, device, { request, date });
-  }
+const takeDue = ({ scheduled }, time) => {
+  const due = [...scheduled.values()].filter(
+    ({ trigger }) => trigger.timestamp <= Date.parse(time),
+  );
+  for (const { identifier } of due) scheduled.delete(identifier);
+  return due.map((request) => ({ request, date: request.trigger.timestamp }));
 };
+
+/** Shows what was set for `time` or before, with the app stopped. A running app has its own. */
+export const passTime = (os, device, time) =>
+  takeDue(device, time).forEach((notification) => present(os, device, notification));
 
 export const notificationModules = (phone) => {
   const { js, os, device, notifications } = phone;
@@ -72,6 +74,8 @@ export const notificationModules = (phone) => {
       event,
     );
   };
+
+  phone.passTime = (time) => takeDue(device, time).forEach(deliver);
 
   return {
     ExpoNotificationPermissionsModule: {

@@ -1,15 +1,13 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { reportError } from "../../utils/crashes/crashReports";
 import pushService from "../../services/alerts/pushService";
+import { setFollowedId } from "../../services/alerts/showAlerts";
 import * as tray from "../../services/alerts/tray";
 import { onCleanUp } from "../../services/session/cleanUp";
 import useOpenNotice from "./useOpenNotice";
 import useTappedReminder from "./useTappedReminder";
 
 const SHOWN_FOR_MS = 10_000;
-
-const dismiss = (notice) =>
-  tray.dismiss(notice).catch((error) => reportError(error, "dismissing a notification"));
 
 const withNotice = (queue, notice) =>
   notice.isRewording
@@ -20,8 +18,6 @@ const withNotice = (queue, notice) =>
 const useNotices = () => {
   const [queue, setQueue] = useState([]);
   const [reminder, setReminder] = useState(null);
-  /** A tapped reminder opens its homes by itself, so its alert needs no banner. */
-  const followedId = useRef(null);
   const [notice] = queue;
   const openNotice = useOpenNotice();
 
@@ -30,7 +26,7 @@ const useNotices = () => {
   const openReleased = useCallback(
     (alert) => {
       // A release that came late has an id of its own.
-      followedId.current = alert.id;
+      setFollowedId(alert.id);
       setReminder(null);
       close(alert);
       openNotice(alert);
@@ -43,14 +39,11 @@ const useNotices = () => {
     const stops = [
       pushService.onOpen((opened) => {
         close(opened);
-        followedId.current = opened.isReminder ? opened.id : null;
+        setFollowedId(opened.isReminder ? opened.id : null);
         setReminder(opened.isReminder ? opened : null);
         if (!opened.isReminder) openNotice(opened);
       }),
-      pushService.onReceive((received) => {
-        if (received.id === followedId.current) dismiss(received);
-        else setQueue((all) => withNotice(all, received));
-      }),
+      pushService.onReceive((received) => setQueue((all) => withNotice(all, received))),
       onCleanUp(() => {
         setQueue([]);
         setReminder(null);
@@ -67,7 +60,7 @@ const useNotices = () => {
   }, [reminder, notice, close]);
 
   const stopFollowing = () => {
-    followedId.current = null;
+    setFollowedId(null);
     setReminder(null);
   };
   if (outcome) return { notice: outcome, open: stopFollowing, close: stopFollowing };
@@ -75,7 +68,7 @@ const useNotices = () => {
   const open = () => {
     close(notice);
     openNotice(notice);
-    dismiss(notice);
+    tray.dismiss(notice).catch((error) => reportError(error, "dismissing a notification"));
   };
   return { notice, open, close: () => close(notice) };
 };

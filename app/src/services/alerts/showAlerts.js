@@ -8,6 +8,7 @@ import * as tray from "./tray";
 
 const received = createSignal();
 let viewers = 0;
+let followedId = null;
 
 /** While `handler` is subscribed, it counts as a way of showing notices to the buyer. */
 export const showInApp = (handler) => {
@@ -18,6 +19,13 @@ export const showInApp = (handler) => {
     unsubscribe();
   };
 };
+
+/** A tapped reminder opens its homes by itself, so an open app need not show the alert with that id. */
+export const setFollowedId = (id) => {
+  followedId = id;
+};
+
+const isFollowed = ({ id }) => viewers > 0 && id === followedId;
 
 const putInTray = async (notice, options) => {
   if ((await tray.readPermission()) !== "granted") return false;
@@ -61,7 +69,7 @@ export const showOnce = async (alerts) => {
     ...unseen.filter(({ id }) => reminded.has(id)).flatMap((alert) => toNotices([alert])),
     ...toNotices(unseen.filter(({ id }) => !reminded.has(id))),
   ];
-  for (const notice of notices) {
+  for (const notice of notices.filter((each) => !isFollowed(each))) {
     const isInTray = await putInTray(notice, { isSilent: reminded.has(notice.id) });
     if (thisDevice().isLeaving || (!isInTray && viewers === 0)) return false;
     store.dispatch(alertsShown(notice.alertIds));

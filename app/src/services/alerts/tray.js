@@ -8,15 +8,20 @@ import { withPermissionDialog } from "../permissionDialog";
 const CHANNEL = "alerts";
 const IS_ANDROID = Platform.OS === "android";
 
+const noticeOf = (notification) => notification.request.content.data?.notice;
+
 // Without a handler, a notification is dropped while the app is in front. There the app's own
-// banner catches the eye, so this one goes quietly into the list.
+// banner catches the eye, so an alert goes quietly into the list. A reminder has no such banner.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowList: true,
-    shouldShowBanner: false,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  handleNotification: async (notification) => {
+    const isReminder = Boolean(noticeOf(notification)?.isReminder);
+    return {
+      shouldShowList: true,
+      shouldShowBanner: isReminder,
+      shouldPlaySound: isReminder,
+      shouldSetBadge: false,
+    };
+  },
 });
 
 const openChannel = async () =>
@@ -92,8 +97,6 @@ export const HAS_EXACT_ALARM_SETTING = IS_ANDROID && Platform.Version >= 34;
 
 export const openExactAlarmSetting = async () =>
   Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
-
-const noticeOf = (notification) => notification.request.content.data?.notice;
 
 export const listShowing = async () =>
   (await Notifications.getPresentedNotificationsAsync()).map(noticeOf).filter(Boolean);
