@@ -48,6 +48,7 @@ export const ALERT_KINDS = {
       return { ...plotsReleasedText(development, plots), plotIds: plots.map(({ id }) => id) };
     },
     icon: "key",
+    promise: { each: "release of homes", here: "new homes" },
     link: ({ developmentId, plotIds = [] }) => {
       const fits = plotIds.length > 0 && plotIds.length <= MOST_PLOTS_IN_LINK;
       return `/developments/${developmentId}${fits ? `?plots=${plotIds.join(",")}` : ""}`;
