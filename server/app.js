@@ -16,7 +16,7 @@ import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { closeConnectionsOnShutdown } from "./http/connections/shutdown.js";
 import { cutOffSlowBodies, SILENCE_LIMIT_MS } from "./http/connections/slowClients.js";
 import { readCertificate } from "./http/connections/tls.js";
-import { createMailer } from "./mail/index.js";
+import { attachMail } from "./mail/index.js";
 import media from "./media/index.js";
 import nearby from "./nearby/index.js";
 import priceList from "./priceList/index.js";
@@ -77,7 +77,6 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   });
   app.decorate("db", db);
   app.decorate("settings", settings);
-  app.decorate("mailer", createMailer(settings));
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(errorHandler);
@@ -86,6 +85,7 @@ export const buildApp = async ({ db, settings, plugins = [] }) => {
   await app.register(swagger, OPEN_API);
   logSlowCommits(db, app.log);
   attachCatalogue(app);
+  attachMail(app);
   await registerTokens(app);
   cutOffSlowBodies(app);
   closeConnectionsOnShutdown(app);

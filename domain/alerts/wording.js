@@ -28,9 +28,12 @@ const priceHint = ({ fromPriceGbp, availableCount }) => {
   return availableCount > 0 ? "prices to be confirmed" : "register your interest";
 };
 
+export const developmentLine = (development) =>
+  dotted(development.town, bedroomHint(development), priceHint(development));
+
 export const releaseText = (development) => ({
   title: `New development: ${development.name}`,
-  body: dotted(development.town, bedroomHint(development), priceHint(development)),
+  body: developmentLine(development),
 });
 
 export const plotsReleasedText = (development, plots) => {

@@ -22,7 +22,7 @@ export const newPassword = typedPassword.min(
 );
 
 /** A code is accepted in either case, and with the spaces or hyphen that came with it. */
-const resetCode = z
+export const mailedCode = z
   .string("Enter the code from the e-mail.")
   .max(40, "That code is too long.")
   .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
@@ -37,4 +37,4 @@ export const registerSchema = z.object({ email: emailAddress, password: newPassw
 
 export const resetRequestSchema = z.object({ email: emailAddress });
 
-export const resetSchema = registerSchema.extend({ code: resetCode });
+export const resetSchema = registerSchema.extend({ code: mailedCode });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { mailedCode } from "./accounts.js";
 
 const MOST_DEVELOPMENTS = 1000;
 
@@ -17,5 +18,8 @@ export const alertPreferencesSchema = z.object({
     .max(MOST_DEVELOPMENTS, "That is too many. Choose all developments instead.")
     .transform((ids) => [...new Set(ids)]),
   savedPlots: z.boolean().optional(),
+  byEmail: z.boolean().optional(),
   pushToken: pushTokenSchema.nullish(),
 });
+
+export const confirmEmailSchema = z.object({ code: mailedCode });

@@ -30,12 +30,14 @@ export default async function aboutRoutes(app) {
     route("What the app should say about this server", {
       isSample: z.boolean(),
       canResetByEmail: z.boolean(),
+      canAlertByEmail: z.boolean(),
       printsMail: z.boolean(),
       supportContact: z.string().nullable(),
     }),
     async () => ({
       isSample,
       canResetByEmail: Boolean(app.mailer),
+      canAlertByEmail: Boolean(app.outbox),
       printsMail: Boolean(app.mailer?.isPrinting),
       supportContact,
     }),

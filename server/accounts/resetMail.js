@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES } from "./resetCodes.js";
+import { CODE_LIFETIME_MINUTES } from "./codes.js";
 
 export const resetMail = (code) => ({
   subject: "Your New Homes password reset code",

@@ -3,8 +3,10 @@ import { resetRequestSchema, resetSchema } from "../../domain/schemas/accounts.j
 import { ApiError, conflict, invalid } from "../http/errors.js";
 import { networkOf } from "../http/network.js";
 import { clearThrottle, countAttempt, refundAttempt, throttle } from "../http/throttle.js";
+import { safeToLog } from "../mail/smtp.js";
+import { CODE_LIFETIME_MINUTES } from "./codes.js";
 import { limitGuesses } from "./guessing.js";
-import { CODE_LIFETIME_MINUTES, issueResetCode, redeemResetCode } from "./resetCodes.js";
+import { issueResetCode, redeemResetCode } from "./resetCodes.js";
 import { resetMail } from "./resetMail.js";
 import { signToken } from "./tokens.js";
 import { findUserByEmail } from "./users.js";
@@ -37,9 +39,8 @@ export default async function resetRoutes(app) {
   const deliveries = new Set();
   app.addHook("onClose", async () => Promise.all(deliveries));
 
-  // Not the message: a mail server's reply quotes the address.
-  const logFailure = ({ code, command, responseCode }) =>
-    app.log.error({ code, command, responseCode }, "a reset code could not be sent");
+  const logFailure = (failure) =>
+    app.log.error(safeToLog(failure), "a reset code could not be sent");
 
   // For every address, with an account or without, so that neither answer shows who has one.
   const assertMailCanGo = () =>

@@ -50,9 +50,9 @@ export const registerDevice = async (db, userId, token, lastCursor) => {
 export const removeDevice = (db, token) =>
   db.deleteFrom("alertDevices").where("tokenHash", "=", hashOf(token)).execute();
 
-const selectDevices = (db, hashes) =>
-  db
-    .selectFrom("alertDevices as device")
+/** Adds what an inbox needs to a query of a "device" that has a `userId` and a `cursor`. */
+export const withChoices = (devices) =>
+  devices
     .leftJoin("alertPreferences as preferences", "preferences.userId", "device.userId")
     .selectAll("device")
     // No join: PostgreSQL takes this one row for hundreds, and compiles the query at great cost.
@@ -66,7 +66,10 @@ const selectDevices = (db, hashes) =>
         .select(({ fn }) => fn.max("savedPlotNews.version").as("latest"))
         .whereRef("savedPlotNews.userId", "=", "device.userId")
         .as("latestSavedPlotNews"),
-    )
+    );
+
+const selectDevices = (db, hashes) =>
+  withChoices(db.selectFrom("alertDevices as device"))
     .where("device.tokenHash", "in", hashes)
     .execute();
 

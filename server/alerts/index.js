@@ -1,4 +1,5 @@
 import { announceOnStream } from "./announce.js";
+import alertsByEmail from "./email/index.js";
 import { recordAlerts } from "./record.js";
 import routes from "./routes.js";
 
@@ -6,4 +7,5 @@ export default async function alerts(app) {
   app.catalogue.onWrite(recordAlerts);
   app.catalogue.onAdvance(await announceOnStream(app));
   app.register(routes);
+  app.register(alertsByEmail);
 }

@@ -1,6 +1,7 @@
 import { nextListeningSince } from "../../domain/alerts/audience.js";
 import { invalid } from "../http/errors.js";
 import { registerDevice } from "./devices.js";
+import { readEmailChoice, saveEmailChoice } from "./email/subscriptions.js";
 import { readPosition } from "./position.js";
 
 export const NEVER_SET = {
@@ -25,7 +26,10 @@ const findRow = async (db, userId) =>
     .where("userId", "=", userId)
     .executeTakeFirst()) ?? NEVER_SET;
 
-export const readAlertPreferences = async (db, userId) => toPreferences(await findRow(db, userId));
+export const readAlertPreferences = async (db, userId) => ({
+  ...toPreferences(await findRow(db, userId)),
+  ...(await readEmailChoice(db, userId)),
+});
 
 /** One that has since been withdrawn may stay in a scope. A draft counts as unknown. */
 const assertReleased = async (db, developmentIds) => {
@@ -42,7 +46,7 @@ const assertReleased = async (db, developmentIds) => {
 };
 
 /** With `savedPlots` left out, that switch stays as it is, except that "off" means both. */
-export const saveAlertPreferences = async (trx, userId, { pushToken, ...choices }) => {
+export const saveAlertPreferences = async (trx, userId, { pushToken, byEmail, ...choices }) => {
   const { enabled, developmentIds } = choices;
   await assertReleased(trx, developmentIds);
   const before = await findRow(trx, userId);
@@ -63,5 +67,5 @@ export const saveAlertPreferences = async (trx, userId, { pushToken, ...choices 
     .onConflict((conflict) => conflict.column("userId").doUpdateSet(row))
     .execute();
   if (pushToken) await registerDevice(trx, userId, pushToken);
-  return toPreferences(row);
+  return { ...toPreferences(row), ...(await saveEmailChoice(trx, userId, byEmail)) };
 };

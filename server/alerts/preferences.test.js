@@ -13,6 +13,8 @@ test("alerts are off until turned on, and the time of consent is kept", async (t
     savedPlots: false,
     consentedAt: null,
     savedPlotsConsentedAt: null,
+    byEmail: false,
+    isEmailConfirmed: false,
   };
   assert.deepEqual((await buyer.get("/alert-preferences")).body, off);
 

@@ -9,6 +9,7 @@ import { readCursor } from "../catalogue/cursor.js";
 import { recordRoute } from "../catalogue/editor/checks.js";
 import { ApiError } from "../http/errors.js";
 import { findDevices, moveCursors, registerDevice, removeDevice } from "./devices.js";
+import { allowCode, readEmailChoice } from "./email/subscriptions.js";
 import { gather } from "./gather.js";
 import { createInbox } from "./inbox.js";
 import { readOutcome } from "./outcome.js";
@@ -42,8 +43,11 @@ export default async function alertRoutes(app) {
   app.put("/alert-preferences", {
     onRequest: requireUser,
     schema: { summary: "Save them, and add a device", tags, body: alertPreferencesSchema },
-    handler: ({ user, body }) =>
-      underSamePassword(db, user, (trx) => saveAlertPreferences(trx, user.id, body)),
+    handler: async ({ user, body }) => {
+      const before = body.byEmail && (await readEmailChoice(db, user.id));
+      if (before && !before.byEmail && !before.isEmailConfirmed) await allowCode(app, user);
+      return underSamePassword(db, user, (trx) => saveAlertPreferences(trx, user.id, body));
+    },
   });
 
   app.get("/alerts", {

@@ -16,9 +16,9 @@ import { restore } from "./restore.js";
 const ENGINES = { SQLite: { env: { DATABASE_URL: "" } } };
 if (process.env.TEST_DATABASE_URL) ENGINES.PostgreSQL = {};
 
-/** All but the epoch and the note of unused uploads, which a restore must change. */
+/** All but the epoch, the note of unused uploads and the mail's cursor, which a restore must change. */
 const everything = async (server) => {
-  const { unusedUploads, ...tables } = await snapshot(server);
+  const { unusedUploads, mailCursor, ...tables } = await snapshot(server);
   const state = server.db.selectFrom("catalogueState").select(["version", "nextDueAt"]);
   return { ...tables, catalogueState: await state.execute() };
 };

@@ -14,6 +14,7 @@ const CARRIED = {
   signIns: ["ended sign-in"],
   editors: ["removed or narrowed editor"],
   consents: ["withdrawal of consent to alerts", "withdrawals of consent to alerts"],
+  unsubscribes: ["unsubscription from e-mail", "unsubscriptions from e-mail"],
 };
 
 const section = (heading, lines) =>

@@ -7,6 +7,7 @@ import { openDatabase } from "../db/index.js";
 import { isPostgres } from "../db/postgres.js";
 import { readTogether } from "../db/queries.js";
 import { SQLITE_FILE } from "../db/sqlite.js";
+import { abandonMail } from "../mail/queue.js";
 import { holdingMedia } from "../media/keeping/holds.js";
 import { OperatorError } from "../OperatorError.js";
 import { carryOver } from "./carryOver/index.js";
@@ -63,6 +64,7 @@ const replaceTables = async (to, { source, tables, backup, assertMayReplace }) =
   const held = await holdReleases(source, stocks);
   await readTogether(source, (from) => copyTables(tables, { from, to }));
   const carried = await carryOver(to, stocks);
+  await abandonMail(to);
   // Files that only the replaced data named have their whole seven days ahead of them.
   await to.deleteFrom("unusedUploads").execute();
   // Versions go back in time. The new epoch tells instances and phones to start afresh.

@@ -4,7 +4,7 @@ import { insertAll } from "../db/queries.js";
 
 const ROWS_AT_A_TIME = 500;
 // An installation has rows in these before anyone has put anything in it.
-const HOUSEKEEPING = ["catalogueState", "secrets", "throttles", "unusedUploads"];
+const HOUSEKEEPING = ["catalogueState", "mailCursor", "secrets", "throttles", "unusedUploads"];
 
 /** The tables of a SQLite database, each after those that it refers to. */
 export const listTables = async (sqlite) => {

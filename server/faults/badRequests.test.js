@@ -21,7 +21,7 @@ const SEED = Number(process.env.BAD_REQUESTS_SEED ?? 2027);
 const AT_ONCE = 8;
 const FILE_ROUTES = ["/{path}", "/media/{path}", "/tours/{path}", "/tours/panorama.html", "/"];
 // These need a known password or a mail server, so their examples are refused too.
-const NEVER_ACCEPTED = /^\/api\/auth\/(session|reset)/;
+const NEVER_ACCEPTED = /^\/api\/(auth\/(session|reset)|alert-preferences\/)/;
 
 const asUpload = (content) => ({
   type: "multipart/form-data; boundary=x",

@@ -120,10 +120,11 @@ test("a server clears what has expired, and nothing that a phone may ask for or 
   await fillEveryTable(server);
   await after(0);
   const before = await snapshot(server);
-  for (const table of ["resetCodes", "throttles"]) assert.notDeepEqual(before[table], []);
+  for (const table of ["resetCodes", "mailCodes", "mailQueue", "throttles"])
+    assert.notDeepEqual(before[table], []);
 
   await after(30);
-  const cleared = { resetCodes: [], throttles: [] };
+  const cleared = { resetCodes: [], mailCodes: [], mailQueue: [], throttles: [] };
   assert.deepEqual(await snapshot(server), { ...before, ...cleared });
 
   await server.stop();

@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { TOKEN_LIFETIME_DAYS } from "../accounts/tokens.js";
 import { sweep } from "../db/sqlite/sweep.js";
+import { MAIL_KEPT_MS } from "../mail/queue.js";
 import { pruneUploads } from "../media/keeping/unusedUploads.js";
 
 const EVERY_MS = 60 * 60 * 1000;
@@ -12,6 +13,8 @@ const DAY_MS = 24 * EVERY_MS;
  */
 const EXPIRING = [
   ["resetCodes", "expiresAt", 0],
+  ["mailCodes", "expiresAt", 0],
+  ["mailQueue", "createdAt", MAIL_KEPT_MS],
   ["throttles", "resetAt", 0],
   // By then its last token has expired.
   ["endedSignIns", "endedAt", (TOKEN_LIFETIME_DAYS + 1) * DAY_MS],

@@ -2,8 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { issueCode } from "../accounts/codes.js";
 import { issueResetCode } from "../accounts/resetCodes.js";
 import { saveAccount } from "../accounts/users.js";
+import { saveEmailChoice } from "../alerts/email/subscriptions.js";
 import { backUp } from "../backup/backUp.js";
 import { deleteRequest } from "../viewings/deletions.js";
 import { optIn } from "./builders/alerts.js";
@@ -52,6 +54,10 @@ export const fillEveryTable = async (server) => {
     role: "buyer",
   });
   await issueResetCode(db, buyerId);
+  // As if its code had been mailed.
+  await saveEmailChoice(db, buyerId, true);
+  await issueCode(db, "mailCodes", buyerId);
+  await db.updateTable("mailQueue").set({ dueAt: null }).execute();
 
   await succeed((await make.buyer()).delete("/account"));
   await succeed((await signIn(server, BUYER)).delete("/auth/session"));

@@ -85,6 +85,7 @@ const knownValues = ({ ids, pushToken, cursor }) => ({
   writtenAt: fromNow(0),
   createdAt: fromNow(0),
   publishAt: null,
+  byEmail: false,
   expectedUpdatedAt: undefined,
   pushToken,
   cursor,

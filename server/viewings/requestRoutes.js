@@ -7,6 +7,7 @@ import { findById, holdById } from "../db/queries.js";
 import { conflict, invalid, notFound } from "../http/errors.js";
 import { wasDeleted } from "./deletions.js";
 import { limitFlooding } from "./flooding.js";
+import { queueSuiteMail, suiteLetters } from "./suiteMail.js";
 
 /** Answers carry only what the sender gave, never what editors have done since. */
 const receipt = ({ userId, plotNumber, ...row }) => ({ ...row, state: "new" });
@@ -62,6 +63,8 @@ const storeRequest = async (trx, { id = randomUUID(), writtenAt, ...fields }, us
 };
 
 export default async function requestRoutes(app) {
+  app.outbox?.compose("viewing", (ids) => suiteLetters(app, ids));
+
   app.post(
     "/viewing-requests",
     {
@@ -73,7 +76,11 @@ export default async function requestRoutes(app) {
       const earlier = await findEarlierCopy(app.db, body);
       if (earlier) return receipt(earlier);
       await limitFlooding(request);
-      const row = await app.db.transaction().execute((trx) => storeRequest(trx, body, user));
+      const row = await app.db.transaction().execute(async (trx) => {
+        const stored = await storeRequest(trx, body, user);
+        if (app.outbox) await queueSuiteMail(trx, stored.id);
+        return stored;
+      });
       return reply.code(201).send(receipt(row));
     },
   );

@@ -1,7 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import client from "../services/api/client";
 
-const UNKNOWN = { isSample: false, canResetByEmail: null, printsMail: false, supportContact: null };
+const UNKNOWN = {
+  isSample: false,
+  canResetByEmail: null,
+  canAlertByEmail: false,
+  printsMail: false,
+  supportContact: null,
+};
 
 const aboutQuery = {
   queryKey: ["about"],

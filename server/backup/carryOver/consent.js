@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { switchOff } from "../../alerts/email/subscriptions.js";
 import { saveAlertPreferences, toPreferences } from "../../alerts/preferences.js";
 import { inBatches } from "../../db/queries.js";
 import { byKey } from "./stock.js";
@@ -38,6 +39,16 @@ export async function carryConsent(trx, { present, backup }) {
     count += 1;
   }
   return count;
+}
+
+/** Someone who has unsubscribed gets no more e-mail. */
+export async function carryUnsubscribes(trx, { present, backup }) {
+  const latest = byKey(present.mailSubscriptions, "userId");
+  const withdrawn = backup.mailSubscriptions.filter(
+    ({ userId, consentedAt }) => consentedAt && latest.get(userId)?.consentedAt === null,
+  );
+  for (const { userId } of withdrawn) await switchOff(trx, userId);
+  return withdrawn.length;
 }
 
 /** A device that has signed out, or passed to another account, gets no more of the first one's alerts. */

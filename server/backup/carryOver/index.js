@@ -1,5 +1,5 @@
 import { carryPasswords, carryRoles } from "./accounts.js";
-import { carryConsent, carryDevices } from "./consent.js";
+import { carryConsent, carryDevices, carryUnsubscribes } from "./consent.js";
 import { carryDeletions } from "./deletions.js";
 
 /**
@@ -12,6 +12,7 @@ export async function carryOver(trx, stocks) {
     passwords: await carryPasswords(trx, stocks),
     editors: await carryRoles(trx, stocks),
     consents: await carryConsent(trx, stocks),
+    unsubscribes: await carryUnsubscribes(trx, stocks),
     ...(await carryDeletions(trx, stocks)),
   };
 }

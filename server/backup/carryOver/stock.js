@@ -5,6 +5,7 @@ const COLUMNS = {
   users: ["id", "passwordHash", "tokenVersion", "role", "hasAllDevelopments"],
   editorScopes: ["userId", "developmentId"],
   alertPreferences: ["userId", "developmentIds", "consentedAt", "savedPlotsConsentedAt"],
+  mailSubscriptions: ["userId", "consentedAt"],
   alertDevices: ["tokenHash", "userId"],
   viewingRequests: ["id"],
   developments: ["id", "name", "status", "publishAt", "releasedAt"],

@@ -31,20 +31,33 @@ export const preferencesQuery = (userId) => ({
 /** A failure leaves the held choices on show. */
 export const refreshPreferences = (userId) => queryClient.prefetchQuery(preferencesQuery(userId));
 
+/** Shows what the server has saved, unless that buyer has left. Resolves to whether it did. */
+const holdSaved = async (userId, preferences) => {
+  const { queryKey } = preferencesQuery(userId);
+  await queryClient.cancelQueries({ queryKey });
+  if (signedInId() !== userId) return false;
+  queryClient.setQueryData(queryKey, preferences);
+  return true;
+};
+
+export const confirmEmail = async (userId, code) => {
+  const { data } = await client.post(`${PATH}/confirm`, { code }, { signedInAs: userId });
+  await holdSaved(userId, data);
+};
+
+export const askForEmailCode = (userId) => client.post(`${PATH}/code`, {}, { signedInAs: userId });
+
 /**
  * Saves `edit(preferences)`. The edit is made to the server's copy, so that a stale one here
  * cannot switch back on what was switched off elsewhere.
  */
 export const savePreferences = async (userId, edit, pushToken) => {
-  const { enabled, developmentIds, savedPlots } = edit(await fetchPreferences(userId));
+  const { enabled, developmentIds, savedPlots, byEmail } = edit(await fetchPreferences(userId));
   const choices = { enabled, developmentIds, savedPlots };
   const isWanted = wantsAnyAlerts(choices);
-  const body = { ...choices, pushToken: isWanted ? pushToken : null };
+  const body = { ...choices, byEmail, pushToken: isWanted ? pushToken : null };
   const { data } = await client.put(PATH, body, { signedInAs: userId });
-  const { queryKey } = preferencesQuery(userId);
-  await queryClient.cancelQueries({ queryKey });
-  if (signedInId() !== userId) return;
-  queryClient.setQueryData(queryKey, data);
+  if (!(await holdSaved(userId, data))) return;
   if (isWanted) store.dispatch(deviceRegistered());
   // At once, as the signal may not last for the collection that follows.
   if (!enabled) await setReminders([]);
