@@ -57,15 +57,23 @@ export const takenText = (development) => ({
   body: "They have all been reserved since.",
 });
 
+const wasDue = (subject, at) =>
+  `${subject} due for release at ${toUkClock(at).time}. Tap to see the latest.`;
+
 // A reminder rings without asking the server, so it says only what was due and what is public.
 export const dueDevelopmentText = (at) => ({
   title: "A new development is due",
-  body: `Its homes were due for release at ${toUkClock(at).time}. Tap to see the latest.`,
+  body: wasDue("Its homes were", at),
+});
+
+export const dueSavedPlotText = (development, at) => ({
+  title: `A saved plot is due at ${development.name}`,
+  body: wasDue("It was", at),
 });
 
 export const duePhaseText = (development, at) => ({
   title: `New homes due at ${development.name}`,
-  body: `They were due for release at ${toUkClock(at).time}. Tap to see the latest.`,
+  body: wasDue("They were", at),
 });
 
 export const offerText = (development, offer, now) => {

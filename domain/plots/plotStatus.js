@@ -8,6 +8,9 @@ export const PLOT_STATUS_LABELS = {
   sold: "Sold",
 };
 
+/** Inside a sentence: "coming soon". */
+export const statusWord = (status) => PLOT_STATUS_LABELS[status].toLowerCase();
+
 const MOVES = {
   coming_soon: ["available"],
   available: ["reserved"],

@@ -1,4 +1,5 @@
 import { readPosition } from "./position.js";
+import { readUpcoming } from "./upcoming.js";
 
 // About 10 KB. Past it each stream is greeted afresh, on which every device asks for its alerts.
 const MOST_PLOTS_NAMED = 250;
@@ -26,5 +27,23 @@ export const announceOnStream = async ({ db, catalogue }) => {
       if (plotIds.length <= MOST_PLOTS_NAMED) catalogue.broadcast("alerts", { ...alert, plotIds });
       else catalogue.broadcast("hello", (await catalogue.current()).position);
     }
+  };
+};
+
+const missingFrom = (others) => (release) =>
+  !others.some(({ id, updatedAt }) => id === release.id && updatedAt === release.updatedAt);
+
+/** The same for a timed release that is set, changed or called off, so that reminders follow it. */
+export const announceUpcoming = async ({ db, catalogue }) => {
+  let known = await readUpcoming(db);
+  return async () => {
+    const upcoming = await readUpcoming(db);
+    const changed = [...upcoming.filter(missingFrom(known)), ...known.filter(missingFrom(upcoming))]
+      // One whose time has come has its alert to bring the devices.
+      .filter(({ at }) => Date.parse(at) > Date.now());
+    known = upcoming;
+    const kinds = new Map(changed.map(({ developmentId, kind }) => [developmentId, kind]));
+    for (const [developmentId, kind] of kinds)
+      catalogue.broadcast("upcoming", { kind, developmentId });
   };
 };

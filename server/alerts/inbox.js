@@ -1,11 +1,11 @@
 import { LRUCache } from "lru-cache";
-import { wantsAlert, wasListening } from "../../domain/alerts/audience.js";
+import { wasListening } from "../../domain/alerts/audience.js";
 import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { toCursor } from "../catalogue/cursor.js";
 import { gather } from "./gather.js";
 import { NEVER_SET, toPreferences } from "./preferences.js";
 import { readSavedPlotAlerts } from "./savedPlotAlerts.js";
-import { readUpcoming } from "./upcoming.js";
+import { createReminders, readUpcoming } from "./upcoming.js";
 
 const WORDING_KEPT_MS = 1000;
 
@@ -65,6 +65,7 @@ export const createInbox = ({ db, catalogue }) => {
   });
   // Devices that were looked up together arrive here together, so there is nothing to wait for.
   const savedPlotAlerts = gather(0, (devices) => readSavedPlotAlerts(db, devices));
+  const remindersFor = createReminders(db);
 
   return async (device) => {
     const cursor = toCursor(device.epoch, device.version);
@@ -82,9 +83,7 @@ export const createInbox = ({ db, catalogue }) => {
     const alerts = [...shared, ...personal.filter((alert) => wasListening(listeningSince, alert))]
       .sort((a, b) => a.version - b.version)
       .map(({ version, ...alert }) => alert);
-    const upcoming = news.upcoming
-      .filter((entry) => wantsAlert(preferences, entry))
-      .map(({ developmentId, ...entry }) => entry);
+    const upcoming = await remindersFor(news.upcoming, device.userId, preferences);
     return { alerts, upcoming, cursor, preferences };
   };
 };

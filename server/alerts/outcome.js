@@ -1,6 +1,6 @@
 import { SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { takenText } from "../../domain/alerts/wording.js";
-import { dueId, isSameSubject, lateId } from "../catalogue/dueIds.js";
+import { dueId, isSameSubject, lateId, withoutSavedPlots } from "../catalogue/dueIds.js";
 import { readTogether } from "../db/queries.js";
 import { wordAlert } from "./inbox.js";
 import { readUpcoming } from "./upcoming.js";
@@ -34,7 +34,8 @@ const stateWithoutAlert = async (db, id) => {
 };
 
 /** What became of the release that a reminder with this id was set for. */
-export const readOutcome = async ({ db, catalogue }, id) => {
+export const readOutcome = async ({ db, catalogue }, reminderId) => {
+  const id = withoutSavedPlots(reminderId);
   const { row, state } = await readTogether(db, async (trx) => {
     const row = await findAlert(trx, id);
     return row ? { row } : { state: await stateWithoutAlert(trx, id) };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
+import { savedPlotsId } from "../catalogue/dueIds.js";
 import { isPostgres } from "../db/postgres.js";
 import { inBatches, updateById } from "../db/queries.js";
 
@@ -65,25 +66,39 @@ const saveNews = async (trx, rows) => {
   }
 };
 
-/** The news of one development's plots shares one alert, so a buyer hears once of a whole import. */
+/**
+ * The news of one development's plots shares one alert, so a buyer hears once of a whole import.
+ * It is recorded even where a release's alert stands in for it, since 1.0.1 wakes only for this kind.
+ */
 const recordSavedPlots = async (change, developmentId) => {
-  const { trx, version, plotChanges } = change;
+  const { trx, version, plotChanges, timedAlertIds } = change;
   const changed = new Map();
   for (const { before, after } of plotChanges) {
     const news = before && after.developmentId === developmentId && savedPlotNews(before, after);
     if (news) changed.set(after.id, { news, before, after });
   }
-  const alertId = `plots-${randomUUID()}`;
+  const untimedId = `plots-${randomUUID()}`;
+  const alertIdOf = (plotId) =>
+    timedAlertIds.has(plotId) ? savedPlotsId(timedAlertIds.get(plotId)) : untimedId;
   const rows = (await findWatchers(trx, [...changed.keys()])).flatMap((favourite) => {
     const { userId, plotId } = favourite;
     const { news, ...edit } = changed.get(plotId);
     if (!isNewsTo(favourite, news, edit)) return [];
-    return { userId, plotId, news, priceGbp: edit.after.priceGbp, alertId, version };
+    return {
+      userId,
+      plotId,
+      news,
+      priceGbp: edit.after.priceGbp,
+      alertId: alertIdOf(plotId),
+      version,
+    };
   });
-  if (rows.length === 0) return;
   await saveNews(trx, rows);
-  const plotIds = [...new Set(rows.map((row) => row.plotId))];
-  await insertAlert(change, { id: alertId, kind: "saved_plot", developmentId, plotIds });
+  const toldOf = [...new Set(rows.map((row) => row.plotId))];
+  for (const id of new Set(toldOf.map(alertIdOf))) {
+    const plotIds = toldOf.filter((plotId) => alertIdOf(plotId) === id);
+    await insertAlert(change, { id, kind: "saved_plot", developmentId, plotIds });
+  }
 };
 
 /**

@@ -5,15 +5,10 @@ import { alertDevice, optIn } from "../test/builders/alerts.js";
 import { DAY_MS, fromNow } from "../test/builders/catalogue.js";
 import { startServer } from "../test/server.js";
 import { openStream } from "../test/stream.js";
+import { wallClock } from "../test/wallClock.js";
 
 const RELEASE = "New development: Larkfield Rise";
 const OFFER = "New offer at Larkfield Rise";
-
-/** Only the wall clock is set. Timers run as they really do, as after a correction by NTP. */
-const wallClock = (t, now = Date.now()) => {
-  t.mock.timers.enable({ apis: ["Date"], now });
-  return (time, offsetMs = 0) => t.mock.timers.setTime(Date.parse(time) + offsetMs);
-};
 
 /** What is due once the server has looked at the clock again. */
 const dueNow = async (server, device) => {

@@ -25,8 +25,8 @@ const describeCarried = (carried) =>
     .filter(([kind]) => carried[kind] > 0)
     .map(([kind, words]) => countOf(carried[kind], ...words));
 
-const describeHeld = ({ name, publishAt }) =>
-  `${name}, which was timed for ${formatMoment(publishAt, Date.now())}, UK time`;
+const describeHeld = ({ name, at }) =>
+  `${name}, which was timed for ${formatMoment(at, Date.now())}, UK time`;
 
 const standing = ({ priceGbp, status }) =>
   `${PLOT_STATUS_LABELS[status]} ${priceGbp ? `at ${formatPrice(priceGbp)}` : "with no price"}`;

@@ -16,3 +16,8 @@ export const timedAlertId = (subjectId, at, now) => {
   const id = dueId(subjectId, at);
   return Date.parse(now) - Date.parse(at) <= ON_TIME_MS ? id : lateId(id);
 };
+
+/** The id under which someone who follows only their saved plots hears of a timed release. */
+export const savedPlotsId = (id) => `${id}-saved`;
+
+export const withoutSavedPlots = (id) => id.replace(/-saved$/, "");

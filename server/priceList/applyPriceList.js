@@ -1,3 +1,4 @@
+import { findWaitingPlots } from "../catalogue/write/heldPrices.js";
 import { createPlots, updatePlots } from "../catalogue/write/index.js";
 import { readTogether } from "../db/queries.js";
 import { planChanges } from "./planChanges.js";
@@ -5,7 +6,9 @@ import { planChanges } from "./planChanges.js";
 async function planFor(trx, developmentId, rows) {
   const read = (table) =>
     trx.selectFrom(table).selectAll().where("developmentId", "=", developmentId).execute();
-  return planChanges(rows, { plots: await read("plots"), houseTypes: await read("houseTypes") });
+  const waiting = await findWaitingPlots(trx, developmentId);
+  const plots = (await read("plots")).map((plot) => ({ ...plot, ...waiting.get(plot.id) }));
+  return planChanges(rows, { plots, houseTypes: await read("houseTypes") });
 }
 
 export const previewPriceList = (db, developmentId, rows) =>

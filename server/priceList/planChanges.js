@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { PRICE_LIST_FACTS } from "../../domain/catalogue/listingFacts.js";
 import { mapValues } from "../../domain/mapValues.js";
 import { plotNumberKey } from "../../domain/plots/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
+import { canMoveStatus, statusWord } from "../../domain/plots/plotStatus.js";
 import { plotSchema } from "../../domain/schemas/catalogue.js";
 import { wordKey } from "../spreadsheets/readTable.js";
 import { findWarnings } from "./warnings.js";
@@ -34,14 +34,18 @@ function finder(records, nameOf, looseKey) {
   };
 }
 
-const statusWord = (status) => PLOT_STATUS_LABELS[status].toLowerCase();
-
 /** What a row leaves empty stays as it is. A new plot with no status is on sale if it has a price. */
 const valuesAfter = (row, plot) => ({
   priceGbp: row.priceGbp ?? plot?.priceGbp ?? null,
   status: row.status ?? plot?.status ?? (row.priceGbp ? "available" : "coming_soon"),
   ...mapValues(PRICE_LIST_FACTS, (_fact, field) => row[field] ?? plot?.[field] ?? null),
 });
+
+/** A plot that goes on waiting for its release is compared, and repriced, at the release's price. */
+const asListed = (row, plot) =>
+  plot?.releaseId && (row.status ?? plot.status) === "coming_soon"
+    ? { ...plot, priceGbp: plot.releasePriceGbp ?? plot.priceGbp, inRelease: true }
+    : plot;
 
 function houseTypeError({ plotNumber, houseTypeName }, plot, namedTypes, houseTypes) {
   if (!houseTypeName) return plot ? null : `Plot ${plotNumber} is new, so it needs a house type.`;
@@ -77,7 +81,8 @@ export function planChanges(rows, { plots, houseTypes }) {
   };
 
   for (const row of rows) {
-    const [plot, lookalike] = row.plotNumber ? findPlots(row.plotNumber) : [];
+    const [stored, lookalike] = row.plotNumber ? findPlots(row.plotNumber) : [];
+    const plot = asListed(row, stored);
     const namedTypes = row.houseTypeName ? findTypes(row.houseTypeName) : [];
     const place = { row: row.row, plotNumber: plot?.plotNumber ?? row.plotNumber ?? null };
     versions.push(plot?.version);
@@ -108,6 +113,7 @@ export function planChanges(rows, { plots, houseTypes }) {
       houseTypeName: houseType.name,
       before,
       after,
+      ...(plot?.inRelease && { inRelease: true }),
     });
   }
   plan.warnings = findWarnings(goodLines, plots, houseTypes);

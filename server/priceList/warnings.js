@@ -1,4 +1,4 @@
-import { PLOT_STATUS_LABELS } from "../../domain/plots/plotStatus.js";
+import { statusWord } from "../../domain/plots/plotStatus.js";
 import { doubtsAboutPrice, usualPrice } from "../../domain/plots/prices.js";
 import { formatPrice } from "../../domain/formats/money.js";
 
@@ -11,13 +11,16 @@ function* warningsForListedPlot(row, plot, after) {
     const message = `${name} has no price in the list, and keeps ${formatPrice(plot.priceGbp)}.`;
     yield { kind: "price_kept", message };
   }
-  if (
-    !row.status &&
-    row.priceGbp &&
-    row.priceGbp !== plot.priceGbp &&
-    ["coming_soon", "sold"].includes(plot.status)
-  ) {
-    const message = `${name} has a new price but no status, and stays ${PLOT_STATUS_LABELS[plot.status].toLowerCase()}.`;
+  if (plot.releaseId && !plot.inRelease) {
+    const message = `${name} is in a waiting release, and would leave it to be ${statusWord(after.status)} now.`;
+    yield { kind: "leaves_release", message };
+  }
+  if (!row.priceGbp || row.priceGbp === plot.priceGbp) return;
+  if (plot.inRelease) {
+    const message = `${name} is in a waiting release, so ${formatPrice(row.priceGbp)} becomes its release price, which buyers do not see until then.`;
+    yield { kind: "release_price", message };
+  } else if (!row.status && ["coming_soon", "sold"].includes(plot.status)) {
+    const message = `${name} has a new price but no status, and stays ${statusWord(plot.status)}.`;
     yield { kind: "status_kept", message };
   }
 }

@@ -10,6 +10,7 @@ const COLUMNS = {
   viewingRequests: ["id"],
   developments: ["id", "name", "status", "publishAt", "releasedAt"],
   plots: ["id", "developmentId", "plotNumber", "priceGbp", "status"],
+  releases: ["id", "developmentId", "releaseAt", "state", "updatedAt"],
   deletedAccounts: ["userIdHash", "deletedAt"],
   deletedViewingRequests: ["id"],
   endedSignIns: ["id", "endedAt"],

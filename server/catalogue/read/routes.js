@@ -44,7 +44,9 @@ export default async function buyerRoutes(app) {
   app.get(
     "/events",
     {
-      ...route({ summary: "Server-sent events: hello, plots, catalogue, alerts and ping" }),
+      ...route({
+        summary: "Server-sent events: hello, plots, catalogue, alerts, upcoming and ping",
+      }),
       exposeHeadRoute: false,
     },
     async (_request, reply) => {

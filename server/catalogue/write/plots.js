@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { plotNumberKey } from "../../../domain/plots/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/plots/plotStatus.js";
+import { canMoveStatus, statusWord } from "../../../domain/plots/plotStatus.js";
 import { rememberPrice } from "../../../domain/plots/reductions.js";
 import { deleteById, inBatches, insertAll, isUniqueViolation } from "../../db/queries.js";
 import { fieldConflict, invalid, notFound } from "../../http/errors.js";
@@ -29,8 +29,7 @@ const checkHouseTypes = async ({ trx }, developmentId, plots) => {
 
 const checkMove = ({ status: from }, { status: to = from }, options) => {
   if (canMoveStatus(from, to, options)) return;
-  const [fromLabel, toLabel] = [from, to].map((status) => PLOT_STATUS_LABELS[status].toLowerCase());
-  throw fieldConflict("status", `A plot cannot go from ${fromLabel} to ${toLabel}.`);
+  throw fieldConflict("status", `A plot cannot go from ${statusWord(from)} to ${statusWord(to)}.`);
 };
 
 /** Records who changed a price or a status and when, and tells the write's listeners. */
