@@ -7,6 +7,7 @@ import HouseTypeFormScreen from "../screens/editor/forms/HouseTypeFormScreen";
 import MediaFormScreen from "../screens/editor/forms/MediaFormScreen";
 import OfferFormScreen from "../screens/editor/forms/OfferFormScreen";
 import PlotFormScreen from "../screens/editor/forms/PlotFormScreen";
+import ReleaseFormScreen from "../screens/editor/forms/ReleaseFormScreen";
 import ReleaseTimeFormScreen from "../screens/editor/forms/ReleaseTimeFormScreen";
 import SalesSuiteFormScreen from "../screens/editor/forms/SalesSuiteFormScreen";
 import HouseTypesScreen from "../screens/editor/HouseTypesScreen";
@@ -15,6 +16,8 @@ import MediaScreen from "../screens/editor/MediaScreen";
 import OffersScreen from "../screens/editor/OffersScreen";
 import PlotsScreen from "../screens/editor/PlotsScreen";
 import PriceListScreen from "../screens/editor/PriceListScreen";
+import ReleasesScreen from "../screens/editor/ReleasesScreen";
+import PreviewNavigator from "./PreviewNavigator";
 import useStackProps from "./useStackProps";
 
 const Stack = createStackNavigator();
@@ -36,6 +39,9 @@ const EditorNavigator = () => {
       <Stack.Screen name="Plots" component={PlotsScreen} />
       <Stack.Screen name="PlotForm" component={PlotFormScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="Releases" component={ReleasesScreen} />
+      <Stack.Screen name="ReleaseForm" component={ReleaseFormScreen} />
+      <Stack.Screen name="Preview" component={PreviewNavigator} />
       <Stack.Screen name="Offers" component={OffersScreen} />
       <Stack.Screen name="OfferForm" component={OfferFormScreen} />
       <Stack.Screen name="Media" component={MediaScreen} />

@@ -15,6 +15,13 @@ const editorScreens = {
   DetailsForm: `${DEVELOPMENT}/details`,
   SalesSuiteForm: `${DEVELOPMENT}/sales-suite`,
   ReleaseTimeForm: `${DEVELOPMENT}/release-time`,
+  Releases: `${DEVELOPMENT}/releases`,
+  ReleaseForm: `${DEVELOPMENT}/releases/:recordId`,
+  Preview: {
+    path: `${DEVELOPMENT}/preview`,
+    initialRouteName: "Development",
+    screens: { Development: "", Plot: "plot", FloorPlan: "floor-plan", Tour: "tour" },
+  },
   HouseTypes: `${DEVELOPMENT}/house-types`,
   HouseTypeForm: `${DEVELOPMENT}/house-types/:recordId`,
   Plots: `${DEVELOPMENT}/plots`,

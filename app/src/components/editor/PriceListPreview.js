@@ -48,11 +48,12 @@ const toRows = ({ errors, warnings, changes }) => [
     changes.map((change) => ({
       title: dotted(`Plot ${change.plotNumber}`, change.houseTypeName),
       text: describeChange(change),
+      note: change.inRelease && "The price goes to its waiting release. Buyers see it then.",
     })),
   ),
 ];
 
-const Row = ({ heading, title, text, tone }) =>
+const Row = ({ heading, title, text, note, tone }) =>
   heading ? (
     <SectionHeading>{heading}</SectionHeading>
   ) : (
@@ -61,6 +62,11 @@ const Row = ({ heading, title, text, tone }) =>
         {title}
       </Text>
       <Text>{text}</Text>
+      {note && (
+        <Text variant="caption" tone="soon">
+          {note}
+        </Text>
+      )}
     </View>
   );
 

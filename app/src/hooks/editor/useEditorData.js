@@ -4,6 +4,8 @@ import {
   developmentQuery,
   developmentsQuery,
   plotHistoryQuery,
+  previewQuery,
+  reachQuery,
 } from "../../services/editor/developments";
 import { refreshEditorData } from "../../services/editor/editorCache";
 import useEditorQuery from "./useEditorQuery";
@@ -11,6 +13,11 @@ import useEditorQuery from "./useEditorQuery";
 export const useEditorDevelopments = () => useEditorQuery(developmentsQuery());
 
 export const useEditorDevelopment = (id) => useEditorQuery(developmentQuery(id));
+
+export const usePreview = (id) => useEditorQuery(previewQuery(id));
+
+/** How many people each kind of alert would reach. Empty until the server has said. */
+export const useReach = (id) => useEditorQuery(reachQuery(id)).data ?? {};
 
 export const usePlotHistory = (id) => useEditorQuery(plotHistoryQuery(id));
 

@@ -5,8 +5,9 @@ import { formatMoment } from "@new-homes/domain/formats/ukTime";
 import { useNavigation } from "@react-navigation/native";
 import { changeDevelopment, deleteDevelopment } from "../../services/editor/developments";
 import { alertNotice } from "../../services/editor/questions";
-import { developmentFields, releaseFields } from "../../services/editor/fields/recordFields";
+import { developmentFields, releaseTimeFields } from "../../services/editor/fields/recordFields";
 import useAction from "./useAction";
+import { useReach } from "./useEditorData";
 import useRemoval from "./useRemoval";
 import useRecordForm from "./forms/useRecordForm";
 
@@ -17,16 +18,17 @@ export const thingsToDo = (development) =>
     ["Still missing", gapsBeforeRelease(development)],
   ].filter(([, items]) => items.length > 0);
 
-const beforeRelease = (development) => {
+const beforeRelease = (development, reach) => {
   const lists = thingsToDo(development).map(([heading, items]) =>
     [`${heading}:`, ...items.map(({ message }) => `• ${message}`)].join("\n"),
   );
-  return [alertNotice(development), ...lists].join("\n\n");
+  return [alertNotice(development, reach), ...lists].join("\n\n");
 };
 
 export const useRelease = (development) => {
   const { id, name, updatedAt: expectedUpdatedAt } = development;
   const { run, isBusy } = useAction();
+  const reach = useReach(id);
   const navigation = useNavigation();
   const removal = useRemoval({
     fields: developmentFields,
@@ -44,7 +46,7 @@ export const useRelease = (development) => {
       {
         question: {
           title: `Publish ${name} now?`,
-          message: beforeRelease(development),
+          message: beforeRelease(development, reach),
           confirmLabel: "Publish",
         },
         done: `${name} is published`,
@@ -67,16 +69,16 @@ export const useRelease = (development) => {
   };
 };
 
-export const useReleaseTimeForm = (development) =>
+export const useReleaseTimeForm = (development, reach) =>
   useRecordForm({
-    fields: releaseFields,
+    fields: releaseTimeFields,
     schema: releaseTimeSchema,
     record: development,
     save: (body) => changeDevelopment(development.id, body),
     questions: ({ publishAt }) => [
       {
         title: `Publish ${development.name} at ${formatMoment(publishAt, Date.now())}?`,
-        message: beforeRelease(development),
+        message: beforeRelease(development, reach),
         confirmLabel: "Schedule",
       },
     ],

@@ -10,11 +10,14 @@ import MenuRow from "../../components/lists/MenuRow";
 import Pill from "../../components/ui/Pill";
 import SectionHeading from "../../components/lists/SectionHeading";
 import Text from "../../components/ui/Text";
+import useNow from "../../hooks/useNow";
 import { developmentPill } from "../../services/editor/labels";
+import { releasesSummary } from "../../services/editor/releases";
 
 const SCREENS = {
   plots: "Plots",
   priceList: "PriceList",
+  releases: "Releases",
   offers: "Offers",
   details: "DetailsForm",
   salesSuite: "SalesSuiteForm",
@@ -44,19 +47,27 @@ const EditorDevelopmentScreen = ({ development, navigation }) => {
         <SectionHeading>Sales</SectionHeading>
         {row("plots", "grid", "Plots", onSale)}
         {row("priceList", "document-text", "Price list", "Update many plots from a spreadsheet")}
+        <MenuRow
+          icon="time-outline"
+          label="Timed phases"
+          {...releasesSummary(development, useNow())}
+          onPress={() => open("releases")}
+        />
         {row("offers", "pricetag", "Offers", countOf(offers.length, "offer"))}
         <SectionHeading>Listing</SectionHeading>
         {row("details", "create", "Details", "Name, position, hero, site plan and facts")}
         {row("salesSuite", "call", "Sales suite", salesSuite && formatUkPhone(salesSuite.phone))}
         {row("houseTypes", "home", "House types", countOf(houseTypes.length, "house type"))}
         {row("media", "images", "Pictures and tours", countOf(media.length, "item"))}
-        {isVisibleToBuyers(development) && (
-          <MenuRow
-            icon="eye-outline"
-            label="See it as buyers do"
-            onPress={() => navigation.navigate("Development", { developmentId })}
-          />
-        )}
+        <MenuRow
+          icon="eye-outline"
+          label="See it as buyers do"
+          onPress={() =>
+            navigation.navigate(isVisibleToBuyers(development) ? "Development" : "Preview", {
+              developmentId,
+            })
+          }
+        />
         <ReleasePanel development={development} onOpen={open} />
       </ScrollView>
     </EditorPage>

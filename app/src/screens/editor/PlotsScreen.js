@@ -7,6 +7,7 @@ import withDevelopment, { NEW } from "../../components/editor/withDevelopment";
 import TextField from "../../components/form/TextField";
 import StatusPill from "../../components/plot/StatusPill";
 import { editorPriceLabel } from "../../services/editor/labels";
+import { atReleasePrice } from "../../services/editor/releases";
 import { hasHotspot } from "@new-homes/domain/plots/hotspots";
 
 const SEARCH_FROM = 12;
@@ -42,7 +43,9 @@ const PlotsScreen = ({ development, navigation }) => {
         <RecordRow
           title={plotTitle(plot)}
           detail={dotted(
-            editorPriceLabel(plot),
+            plot.releaseId
+              ? `${editorPriceLabel(atReleasePrice(plot))} at release`
+              : editorPriceLabel(plot),
             sitePlanImageUrl && !hasHotspot(plot) && "Not on the plan",
           )}
           pill={<StatusPill status={plot.status} />}

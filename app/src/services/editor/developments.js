@@ -1,7 +1,13 @@
 import client from "../api/client";
 import { changeHeld, editorKey, refreshEditorData } from "./editorCache";
 
-const PART_PATHS = { houseTypes: "house-types", plots: "plots", offers: "offers", media: "media" };
+const PART_PATHS = {
+  houseTypes: "house-types",
+  plots: "plots",
+  offers: "offers",
+  media: "media",
+  releases: "releases",
+};
 
 const pathOf = (id) => `/editor/developments/${encodeURIComponent(id)}`;
 
@@ -13,6 +19,10 @@ const query = (queryKey, path) => ({
 export const developmentsQuery = () => query(editorKey("developments"), "/editor/developments");
 
 export const developmentQuery = (id) => query(editorKey("development", id), pathOf(id));
+
+export const previewQuery = (id) => query(editorKey("preview", id), `${pathOf(id)}/preview`);
+
+export const reachQuery = (id) => query(editorKey("reach", id), `${pathOf(id)}/reach`);
 
 export const plotHistoryQuery = (id) =>
   query(editorKey("history", id), `/editor/plots/${id}/history`);

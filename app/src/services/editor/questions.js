@@ -1,10 +1,18 @@
+import { isVisibleToBuyers } from "@new-homes/domain/catalogue/developments";
+import { formatDayAndTime } from "@new-homes/domain/formats/countdown";
+import { countOf } from "@new-homes/domain/formats/words";
 import { doubtsAboutPrice, usualPrice } from "@new-homes/domain/plots/prices";
+import { releasedPlots } from "./releases";
 
 const MOST_CHANGES_NAMED = 5;
 
-const priceQuestion = (after, before, plots) => {
+const priceDoubts = (after, before, plots) => {
   const usualGbp = usualPrice(plots.filter((plot) => plot.houseTypeId === after.houseTypeId));
-  const doubts = doubtsAboutPrice(after, before, usualGbp);
+  return doubtsAboutPrice(after, before, usualGbp);
+};
+
+const priceQuestion = (after, before, plots) => {
+  const doubts = priceDoubts(after, before, plots);
   return (
     doubts.length > 0 && {
       title: "Is that the right price?",
@@ -48,8 +56,43 @@ export const deleteAnywayQuestion = (name, changes) => {
   };
 };
 
+const alertTo = (whom, count) => {
+  const reach = count === undefined ? "" : `: ${countOf(count, "person", "people")} at present`;
+  return `An alert will go out to ${whom}${reach}.`;
+};
+
 /** Only a development's first release is announced. */
-export const alertNotice = ({ releasedAt }) =>
+export const alertNotice = ({ releasedAt }, reach) =>
   releasedAt
     ? "It has been released before, so no new alert will go out."
-    : "An alert will go out to every buyer who has asked to hear of new developments.";
+    : alertTo("those who asked to hear of new developments", reach.newDevelopment);
+
+export const plotsAlertNotice = (development, reach) =>
+  isVisibleToBuyers(development)
+    ? alertTo("those who follow this development", reach.plotsReleased)
+    : "The release waits, and nobody is told of it, until this development is published.";
+
+/** What to ask before a release of the development's plots is saved as `after`. */
+export const releaseQuestions = (after, before, development, reach) => {
+  const priced = releasedPlots(after, development);
+  const earlier = before ? releasedPlots(before, development) : [];
+  const doubts = priced.flatMap((plot) => {
+    const isThis = ({ id }) => id === plot.id;
+    const was = earlier.find(isThis) ?? development.plots.find(isThis);
+    return priceDoubts(plot, was, development.plots);
+  });
+  const unpriced = priced.filter(({ priceGbp }) => priceGbp === null).length;
+  const when = after.isNow ? "now" : formatDayAndTime(after.releaseAt, Date.now());
+  const warnings = [
+    unpriced > 0 && `${countOf(unpriced, "plot")} will read “Price to be confirmed”.`,
+    ...doubts.slice(0, MOST_CHANGES_NAMED).map(({ message }) => message),
+    doubts.length > MOST_CHANGES_NAMED && "Check the other prices too.",
+  ];
+  return [
+    {
+      title: `Release ${countOf(priced.length, "plot")} ${when}?`,
+      message: [plotsAlertNotice(development, reach), ...warnings].filter(Boolean).join("\n\n"),
+      confirmLabel: after.isNow ? "Release" : "Schedule",
+    },
+  ];
+};

@@ -4,13 +4,14 @@ import useRecordForm from "./useRecordForm";
 
 /**
  * `useRecordForm` for a record in one of a development's lists. One that exists also gets a
- * `removal`, whose `ask(name, consequence)` deletes it once confirmed.
+ * `removal`, whose `ask(name, consequence)` deletes it once confirmed. `toBody` is for
+ * a form whose fields are not quite the route's.
  */
-const usePartForm = ({ development, list, ...options }) => {
+const usePartForm = ({ development, list, toBody = (values) => values, ...options }) => {
   const part = { developmentId: development.id, list, id: options.record?.id };
   const state = useRecordForm({
     ...options,
-    save: (body, formKey) => savePart(part, body, formKey),
+    save: (values, formKey) => savePart(part, toBody(values), formKey),
   });
   const { ask, isBusy } = useRemoval({
     fields: options.fields,

@@ -1,6 +1,6 @@
 import { PLOT_ONLY_FACTS } from "@new-homes/domain/catalogue/listingFacts";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
-import { plotSchema } from "@new-homes/domain/schemas/catalogue";
+import { plotFormSchema } from "@new-homes/domain/schemas/catalogue";
 import HotspotField from "../../../components/editor/fields/HotspotField";
 import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
 import DeleteButton from "../../../components/editor/form/DeleteButton";
@@ -11,21 +11,31 @@ import PlotHistory from "../../../components/editor/PlotHistory";
 import withDevelopment from "../../../components/editor/withDevelopment";
 import usePartForm from "../../../hooks/editor/forms/usePartForm";
 import { plotQuestions } from "../../../services/editor/questions";
+import { atReleasePrice, releasePriceNotice } from "../../../services/editor/releases";
 import { plotFields } from "../../../services/editor/fields/recordFields";
+
+/** The server gives the price of a waiting plot to its release. */
+const withReleasePrice = ({ releasePriceGbp, ...body }) =>
+  releasePriceGbp === undefined
+    ? body
+    : { ...body, priceGbp: releasePriceGbp ?? body.priceGbp ?? null };
 
 const PlotFormScreen = ({ development, record }) => {
   const { houseTypes } = development;
+  const release = development.releases.find(({ id }) => id === record?.releaseId);
   const state = usePartForm({
     development,
     record,
     list: "plots",
     fields: plotFields(development),
-    schema: plotSchema,
+    schema: plotFormSchema,
+    toBody: withReleasePrice,
     defaults: {
       status: "coming_soon",
       houseTypeId: houseTypes.length === 1 ? houseTypes[0].id : null,
     },
-    questions: (after, before) => plotQuestions(after, before, development.plots),
+    questions: (after, before) =>
+      plotQuestions(atReleasePrice(after), before && atReleasePrice(before), development.plots),
   });
   const from = state.form.formState.defaultValues.status;
   const statuses = Object.entries(PLOT_STATUS_LABELS).filter(
@@ -47,7 +57,15 @@ const PlotFormScreen = ({ development, record }) => {
     >
       {!record && identity}
       <RecordField name="status" options={statuses} />
-      <RecordField name="priceGbp" onSubmitEditing={record && state.submit} />
+      {release ? (
+        <RecordField
+          name="releasePriceGbp"
+          hint={releasePriceNotice(release, record)}
+          onSubmitEditing={state.submit}
+        />
+      ) : (
+        <RecordField name="priceGbp" onSubmitEditing={record && state.submit} />
+      )}
       {record && identity}
       {Object.keys(PLOT_ONLY_FACTS).map((name) => (
         <RecordField key={name} name={name} />

@@ -100,13 +100,16 @@ export const toValues = (fields, inputs) =>
 
 /**
  * A list of records, such as a house type's floors. Each is known by its `nameField`, and
- * `describeItem` puts one in words.
+ * `describeItem` puts one in words. `nameOf` names one whose `nameField` is an id.
  */
-export const listOf = (label, { fields, nameField, describeItem }) =>
+export const listOf = (
+  label,
+  { fields, nameField, nameOf = (item) => item[nameField], describeItem },
+) =>
   fieldOf("hidden", {
     toInput: (items) => (items ?? []).map((item) => toInputs(fields, item)),
     toValue: (items) => items.map((item) => toValues(fields, item)),
-    items: { fields, nameField, describe: describeItem },
+    items: { fields, nameField, nameOf, describe: describeItem },
   })(label);
 
 export const isSame = (field, one, other) =>

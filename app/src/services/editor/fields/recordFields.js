@@ -83,6 +83,7 @@ export const houseTypeFields = {
 export const plotFields = ({ houseTypes }) => ({
   status: field.choice("Status", Object.entries(PLOT_STATUS_LABELS)),
   priceGbp: field.pounds("Price (£)", { hint: "Left empty, it reads “Price to be confirmed”." }),
+  releasePriceGbp: field.pounds("Price at release (£)"),
   plotNumber: field.text("Plot number", { autoCapitalize: "characters", autoCorrect: false }),
   houseTypeId: field.choice(
     "House type",
@@ -94,16 +95,14 @@ export const plotFields = ({ houseTypes }) => ({
   ...factFields(SHARED_FACTS, "As the development"),
 });
 
+const plotOptions = (plots) => plots.map(({ id, plotNumber }) => [id, `Plot ${plotNumber}`]);
+
 export const offerFields = ({ plots }) => ({
   title: field.text("Title"),
   body: field.text("Details", LONG),
   startsAt: field.moment("Start"),
   endsAt: field.moment("End", { defaultTime: "23:59" }),
-  plotIds: field.choices(
-    "Applies to",
-    plots.map(({ id, plotNumber }) => [id, `Plot ${plotNumber}`]),
-    { noneLabel: "All plots" },
-  ),
+  plotIds: field.choices("Applies to", plotOptions(plots), { noneLabel: "All plots" }),
 });
 
 export const mediaFields = {
@@ -120,4 +119,20 @@ export const tourAddressField = field.text("Tour page address", {
   ...VERBATIM,
 });
 
-export const releaseFields = { publishAt: field.moment("Release") };
+export const releaseTimeFields = { publishAt: field.moment("Release") };
+
+export const releaseFields = ({ plots }) => {
+  const plotId = field.choice("Plot", plotOptions(plots));
+  const priceGbp = field.pounds("Price (£)");
+  const nameOf = (item) => plotId.describe(item.plotId);
+  return {
+    plots: field.listOf("Plots", {
+      fields: { plotId, priceGbp },
+      nameField: "plotId",
+      nameOf,
+      describeItem: (item) => (item.priceGbp ? priceGbp.describe(item.priceGbp) : nameOf(item)),
+    }),
+    isNow: field.toggle("Release now"),
+    releaseAt: field.moment("Release", { defaultTime: "10:00" }),
+  };
+};

@@ -69,7 +69,7 @@ const within = (place, key, label) => ({
 
 const listChanges = (items, before, after, place) => {
   const { became, added } = trace(items, before, after);
-  const placeOf = (item, key) => within(place, key, item[items.nameField]);
+  const placeOf = (item, key) => within(place, key, items.nameOf(item));
   return [
     ...before.flatMap((item, index) =>
       became.has(item)
