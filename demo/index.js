@@ -3,6 +3,7 @@ import { DEVELOPMENTS } from "./sample/developments.js";
 import { addAccounts } from "./seed/accounts.js";
 import { addPlaces } from "./seed/places.js";
 import { reducePrices, renewOffer } from "./seed/prices.js";
+import { schedulePhase } from "./seed/releases.js";
 
 /** Adds whatever is missing of the sample data, and leaves alone what has been edited since. */
 export async function seedDemo({
@@ -23,6 +24,7 @@ export async function seedDemo({
   for (const development of developments) {
     await reducePrices(db, development, now);
     await renewOffer(db, development, now);
+    await schedulePhase(db, development, now);
   }
   await addPlaces(db, developments);
   return { accounts: await addAccounts(db) };

@@ -95,6 +95,15 @@ test("the printed passwords sign in an editor, and a buyer with a reduced favour
   assert.deepEqual(savings.filter(Boolean), [15_000]);
 });
 
+test("a phase waits for Saturday morning, and a later start adds no second one", async () => {
+  const developments = [{ ...DEVELOPMENTS[0], phaseSize: 2 }];
+  await seed({ developments });
+  await seed({ developments });
+  const { nextReleaseAt, plots } = await larkfield();
+  assert.equal(new Date(nextReleaseAt).getUTCDay(), 6);
+  assert.equal(plots.filter(({ releaseAt }) => releaseAt === nextReleaseAt).length, 2);
+});
+
 test("a later start draws nothing, keeps edits and passwords, and renews an ended offer", async () => {
   const { plots, offers } = await larkfield();
   const reduced = plots.find((plot) => plot.wasPriceGbp);

@@ -5,6 +5,7 @@ import { HOUSE_TYPES as H } from "./houseTypes.js";
 
 // The towns are real; all else is invented. `green`, `streets` and `river` are in metres from the
 // middle of the site. `sales` gives the shares of plots that are sold, reserved and coming soon.
+// `phaseSize` of those coming soon wait in a timed release.
 export const DEVELOPMENTS = [
   {
     name: "Larkfield Rise",
@@ -222,6 +223,7 @@ export const DEVELOPMENTS = [
     releasedDaysAgo: 41,
     poundsPerM2: 5600,
     sales: [0, 0, 1],
+    phaseSize: 8,
     serviceChargeGbp: 340,
     houseTypes: [H.oak, H.birch, H.linden],
     finishes: [F.blackBoard, F.whiteRender, F.tileHung],

@@ -25,23 +25,23 @@ export const releasedPlots = (release, { plots }) => {
     .map((plot) => atReleasePrice({ ...plot, releasePriceGbp: prices.get(plot.id) }));
 };
 
-const leftOutNotice = (numbers, verb) =>
-  numbers.length > 0 &&
-  `${verb} out, as no longer coming soon: ${numbers.length === 1 ? "plot" : "plots"} ${listed(numbers)}.`;
-
-/** What an editor has to know of a release, or a falsy value if all is well. */
-export const releaseWarning = (release, development) => {
-  if (release.state === "done") return leftOutNotice(release.leftOutPlotNumbers, "Left");
-  if (release.state === "held") {
-    return "It is on hold, because the data was restored from a backup. Check it, then release it now or set a new time.";
-  }
-  if (!isVisibleToBuyers(development)) return "It waits until this development is published.";
-  const movedOn = releasedPlots(release, development).filter((p) => p.status !== "coming_soon");
-  return leftOutNotice(
-    movedOn.map(({ plotNumber }) => plotNumber),
-    "To be left",
-  );
+const leftOutNotice = ({ state, leftOutPlotNumbers: numbers }) => {
+  const plots = `${numbers.length === 1 ? "plot" : "plots"} ${listed(numbers)}`;
+  return `${state === "done" ? "Left" : "To be left"} out, as no longer coming soon: ${plots}.`;
 };
+
+/** What an editor has to know of a release. Empty if all is well. */
+export const releaseWarning = (release, development) =>
+  [
+    release.state === "held" &&
+      "It is on hold, because the data was restored from a backup. Check it, then release it now or set a new time.",
+    release.state === "waiting" &&
+      !isVisibleToBuyers(development) &&
+      "It waits until this development is published.",
+    release.leftOutPlotNumbers.length > 0 && leftOutNotice(release),
+  ]
+    .filter(Boolean)
+    .join(" ");
 
 /** Those still to happen, soonest first, and then the others, latest first. */
 export const inReleaseOrder = (releases) => {

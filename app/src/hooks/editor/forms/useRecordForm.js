@@ -11,6 +11,12 @@ import useLeaveGuard from "./useLeaveGuard";
 
 const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
+/** A plot's price in a release changes without the plot's own `updatedAt`. */
+const supersedes = (fields, record, held) =>
+  record.updatedAt === held?.updatedAt
+    ? record !== held && differences(fields, record, held).length > 0
+    : record.updatedAt > (held?.updatedAt ?? "");
+
 /**
  * A form that changes `record`, or makes a new one from `defaults`, and then closes.
  *
@@ -85,8 +91,14 @@ const useRecordForm = (options) => {
 
   // The form may open on a copy that is out of date, so until it is edited it follows the server.
   useEffect(() => {
-    const isNewer = record && record.updatedAt > (base.current?.updatedAt ?? "");
-    if (isNewer && !isDirty && !isUploading && !status.isSubmitting) adopt(record);
+    if (
+      record &&
+      supersedes(fields, record, base.current) &&
+      !isDirty &&
+      !isUploading &&
+      !status.isSubmitting
+    )
+      adopt(record);
   });
 
   return {

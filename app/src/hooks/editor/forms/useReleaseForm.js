@@ -1,4 +1,4 @@
-import { releaseFormSchema } from "@new-homes/domain/schemas/catalogue";
+import { releaseFormSchema } from "@new-homes/domain/schemas/editorForms";
 import { deletePart } from "../../../services/editor/developments";
 import { releaseFields } from "../../../services/editor/fields/recordFields";
 import { releaseQuestions } from "../../../services/editor/questions";

@@ -1,6 +1,7 @@
 import { PLOT_ONLY_FACTS } from "@new-homes/domain/catalogue/listingFacts";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
-import { plotFormSchema } from "@new-homes/domain/schemas/catalogue";
+import { plotFormSchema } from "@new-homes/domain/schemas/editorForms";
+import { useWatch } from "react-hook-form";
 import HotspotField from "../../../components/editor/fields/HotspotField";
 import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
 import DeleteButton from "../../../components/editor/form/DeleteButton";
@@ -14,11 +15,11 @@ import { plotQuestions } from "../../../services/editor/questions";
 import { atReleasePrice, releasePriceNotice } from "../../../services/editor/releases";
 import { plotFields } from "../../../services/editor/fields/recordFields";
 
-/** The server gives the price of a waiting plot to its release. */
+/** The server gives a waiting plot's price to its release. One that is new or moves is in none. */
 const withReleasePrice = ({ releasePriceGbp, ...body }) =>
-  releasePriceGbp === undefined
-    ? body
-    : { ...body, priceGbp: releasePriceGbp ?? body.priceGbp ?? null };
+  releasePriceGbp === undefined || body.status ? body : { ...body, priceGbp: releasePriceGbp };
+
+const LEAVES_RELEASE = "It will be left out of its release, and buyers will see this price.";
 
 const PlotFormScreen = ({ development, record }) => {
   const { houseTypes } = development;
@@ -35,8 +36,11 @@ const PlotFormScreen = ({ development, record }) => {
       houseTypeId: houseTypes.length === 1 ? houseTypes[0].id : null,
     },
     questions: (after, before) =>
-      plotQuestions(atReleasePrice(after), before && atReleasePrice(before), development.plots),
+      release && after.status === "coming_soon"
+        ? plotQuestions(atReleasePrice(after), atReleasePrice(before), development.plots)
+        : plotQuestions(after, before, development.plots),
   });
+  const isComingSoon = useWatch({ control: state.form.control, name: "status" }) === "coming_soon";
   const from = state.form.formState.defaultValues.status;
   const statuses = Object.entries(PLOT_STATUS_LABELS).filter(
     ([status]) => !record || canMoveStatus(from, status),
@@ -57,14 +61,19 @@ const PlotFormScreen = ({ development, record }) => {
     >
       {!record && identity}
       <RecordField name="status" options={statuses} />
-      {release ? (
+      {release && isComingSoon ? (
         <RecordField
+          key="release"
           name="releasePriceGbp"
           hint={releasePriceNotice(release, record)}
           onSubmitEditing={state.submit}
         />
       ) : (
-        <RecordField name="priceGbp" onSubmitEditing={record && state.submit} />
+        <RecordField
+          name="priceGbp"
+          {...(release && { hint: LEAVES_RELEASE })}
+          onSubmitEditing={record && state.submit}
+        />
       )}
       {record && identity}
       {Object.keys(PLOT_ONLY_FACTS).map((name) => (

@@ -30,7 +30,7 @@ const ReleaseFormScreen = ({ development, record, navigation }) => {
         <EmptyState
           icon="checkmark-circle-outline"
           title="This release has happened"
-          message={`${releaseTitle(record, now)}. ${warning || ""}`}
+          message={`${releaseTitle(record, now)}. ${warning}`}
           action={{ label: "See the plots", onPress: seePlots }}
         />
       </EditorPage>
@@ -39,7 +39,7 @@ const ReleaseFormScreen = ({ development, record, navigation }) => {
 
   return (
     <FormPage {...page} state={state}>
-      {warning && <Notice icon="alert-circle-outline" message={warning} />}
+      {Boolean(warning) && <Notice icon="alert-circle-outline" message={warning} />}
       <RecordField name="isNow" />
       {!isNow && <RecordField name="releaseAt" min={ukDay(now)} />}
       <Text tone="slate">{plotsAlertNotice(development, reach)}</Text>
