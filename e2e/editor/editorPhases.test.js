@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { fromUkClock, ukDay } from "../../domain/formats/ukTime.js";
 import { holdPhase } from "../../server/catalogue/write/releases.js";
+import { optIn } from "../../server/test/builders/alerts.js";
 import { DAY_MS, fromNow } from "../../server/test/builders/catalogue.js";
 import { startServer } from "../../server/test/server.js";
 import { assertAccessible } from "../support/accessibility.js";
@@ -24,12 +25,7 @@ const pricesOf = ({ plots }) => plots.map(({ priceGbp }) => priceGbp);
 
 test("an editor times a release, changes it and cancels it", async (t) => {
   const { server, path, releases } = await setUp(t);
-  const buyer = await server.make.buyer();
-  await buyer.put("/alert-preferences", {
-    enabled: true,
-    developmentIds: null,
-    pushToken: "t".repeat(43),
-  });
+  await optIn(server);
   const page = await openEditor(server, path, { timezoneId: "Asia/Tokyo" });
   const day = ukDay(fromNow(3 * DAY_MS));
   await press(page, /^Timed phases/);

@@ -127,7 +127,7 @@ test("every screen settles whatever the server does, and loses nothing", async (
 
     await t.test(`${name}, editor, after a first look`, async (sub) => {
       const page = await launch(sub, stored.editor);
-      for (const { path, shows } of screensOf("editor").slice(0, 6))
+      for (const { path, shows } of screensOf("editor").slice(0, 7))
         await settle(page, path, shows);
       server.faults.add(fault);
       await page.evaluate((isOn) => (window.isImpatient = isOn), fault.hang);

@@ -48,16 +48,15 @@ test("an open screen turns to the prices at the time, with the stream blocked", 
   const page = await openApp(server, path, withClock);
   await see(page, /to go$/);
 
-  // The phone's clock is ahead of the server's. Stopping it there keeps the 60 s poll out of this.
+  // The phone's clock is ahead of the server's. After this poll, the next is too late to help.
   const polled = page.waitForResponse(/\/api\/plots\?since=/);
   await page.clock.pauseAt(Date.parse(release.releaseAt));
   await polled;
   await page.clock.runFor(1000);
   await see(page, "Checking for the prices…");
   await server.change.release(release.id, { releaseAt: null });
-  await page.clock.runFor(8000);
   await page.clock.resume();
-  await page.getByText("From £410,000").waitFor({ timeout: 30_000 });
+  await see(page, "From £410,000");
   await seeNo(page, /^New homes/);
 });
 

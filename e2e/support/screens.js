@@ -79,6 +79,7 @@ export const everyScreen = ({ development, offer, tour }) => {
       ["/editor/new", /^Latitude$/],
       ...within([
         [edit, /^See it as buyers do$/],
+        [`${edit}/preview`, /^Family homes/],
         [`${edit}/details`, /^Longitude$/],
         [`${edit}/sales-suite`, /^Opening hours$/],
         [`${edit}/release-time`, /^Release time$/],
@@ -89,7 +90,6 @@ export const everyScreen = ({ development, offer, tour }) => {
         [`${edit}/price-list`, /^Upload a spreadsheet$/],
         [`${edit}/releases`, /^No releases yet$/],
         [`${edit}/releases/new`, /^Release now$/],
-        [`${edit}/preview`, /^Family homes/],
         [`${edit}/offers`, /^Stamp duty paid/],
         [`${edit}/offers/${offer.id}`, /^Delete this offer$/],
         [`${edit}/media`, /^The show home/],

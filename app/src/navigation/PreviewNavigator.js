@@ -1,6 +1,7 @@
 import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
 import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import EditorPage from "../components/editor/EditorPage";
 import Pending from "../components/editor/Pending";
 import Text from "../components/ui/Text";
@@ -17,6 +18,8 @@ const Stack = createStackNavigator();
 const PreviewNavigator = ({ route }) => {
   const { developmentId } = route.params;
   const stackProps = useStackProps();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   const query = usePreview(developmentId);
   // Those screens would go on naming the draft in the browser's title after the session has ended.
   const draft = useSession().isEditor && !query.error?.isRefusal && query.data;
@@ -31,7 +34,11 @@ const PreviewNavigator = ({ route }) => {
   }
   return (
     <PreviewContext value={catalogue}>
-      <Stack.Navigator {...stackProps}>{listingScreens(Stack, { developmentId })}</Stack.Navigator>
+      <SafeAreaInsetsContext value={aboveTabBar}>
+        <Stack.Navigator {...stackProps}>
+          {listingScreens(Stack, { developmentId })}
+        </Stack.Navigator>
+      </SafeAreaInsetsContext>
       <View className="bg-reserved-wash px-4 py-2">
         <Text variant="caption" tone="reserved" className="text-center">
           A preview, without saving, sharing or alerts
