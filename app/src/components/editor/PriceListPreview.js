@@ -48,7 +48,10 @@ const toRows = ({ errors, warnings, changes }) => [
     changes.map((change) => ({
       title: dotted(`Plot ${change.plotNumber}`, change.houseTypeName),
       text: describeChange(change),
-      note: change.inRelease && "The price goes to its waiting release. Buyers see it then.",
+      note:
+        change.inRelease &&
+        change.before.priceGbp !== change.after.priceGbp &&
+        "The price goes to its waiting release. Buyers see it then.",
     })),
   ),
 ];
