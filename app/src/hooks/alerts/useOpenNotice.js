@@ -15,8 +15,12 @@ const isShowing = ({ name, params }) => {
 /** A screen is pushed, so that Back returns to whatever the alert interrupted, typed text included. */
 const follow = (action) => {
   const { name, params } = action.payload;
+  // An editor's preview has screens of the same names, and would take the push for itself.
+  const target = navigationRef.getRootState().key;
   if (name === "Tabs") navigationRef.dispatch(action);
-  else if (!isShowing(action.payload)) navigationRef.dispatch(StackActions.push(name, params));
+  else if (!isShowing(action.payload)) {
+    navigationRef.dispatch({ ...StackActions.push(name, params), target });
+  }
 };
 
 /** A tap that launches the app can come before the navigator. */
