@@ -40,9 +40,10 @@ export const prepareRecords = async (server) => {
     const ids = {
       developments: development.id,
       draft: (await make.development({ status: "draft" })).id,
+      // Before the house type, which must be one that no plot uses.
+      comingSoon: (await comingSoon()).id,
       "house-types": (await make.houseType(development)).id,
       plots: plot.id,
-      comingSoon: (await comingSoon()).id,
       releases: release.id,
       alerts: `release-${development.id}`,
       favourites: plot.id,

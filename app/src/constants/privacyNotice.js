@@ -10,7 +10,8 @@ export const privacyNotice = (supportContact) => [
   {
     heading: "With an account",
     paragraphs: [
-      "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a reset code.",
+      "We keep your e-mail address, when you joined, and a scrambled form of your password that cannot be turned back into it. We e-mail you only to send a code that you asked for, or alerts if you switch on “Also by e-mail”.",
+      "For alerts by e-mail we keep when you asked for them and confirmed your address, and for three days which alerts we sent you. The e-mails do not track you, and each has an unsubscribe link.",
       "We keep your favourites with when you saved them and the price and status that you last saw. So that no change to them is applied twice, we keep a random code for each one for a year or so.",
       "We keep your alert choices and when you made them, news of your saved plots, and a scrambled random code for each device that you are signed in on, by which it collects any alerts.",
       "Signing out removes your favourites, comparison, filters, drafts and alerts from that device. With no signal, the device holds its sign-in until it can tell our server to end it. The server then keeps a random code for that sign-in, so that it cannot be used again.",
@@ -26,7 +27,7 @@ export const privacyNotice = (supportContact) => [
   {
     heading: "Viewing requests",
     paragraphs: [
-      "The sales team for that development sees your name, phone number, preferred date, message and the plot you asked about. If you are signed in, the request is linked to your account. Until it has been sent, it waits on this device.",
+      "The sales team for that development sees your name, phone number, preferred date, message and the plot you asked about. If you are signed in, the request is linked to your account. Until it has been sent, it waits on this device. The e-mail that tells the team of it holds none of your details.",
     ],
   },
   {

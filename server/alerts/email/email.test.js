@@ -153,3 +153,26 @@ test("the demo prints its mail, with links to where it listens", async (t) => {
   const { id } = await server.make.development();
   assert.ok((await printed()).includes(`${server.origin}/developments/${id}`));
 });
+
+test("a phase is one mail, with no price that is still held, and plots that join it bring none", async (t) => {
+  const { server, delivered, subjects, subscribe } = await startMailing(t);
+  const development = await server.make.development({
+    plots: Array(4).fill({ status: "coming_soon", priceGbp: null }),
+  });
+  const [first, second, joining, held] = development.plots;
+  const { buyer } = await subscribe({ savedPlots: true });
+  await buyer.put(`/favourites/${first.id}`, { savedStatus: "coming_soon" });
+  await server.make.release(development, { plots: [{ plotId: held.id, priceGbp: 333_000 }] });
+  assert.deepEqual(await subjects(), []);
+
+  const plots = [first, second].map(({ id }) => ({ plotId: id, priceGbp: 410_000 }));
+  await server.make.release(development, { plots, releaseAt: null });
+  const [mail, ...more] = await delivered();
+  assert.deepEqual(more, []);
+  assert.match(mail.text, /^2 new homes at Larkfield Rise[^]*£410,000/);
+  assert.ok(mail.text.includes(`/developments/${development.id}?plots=${first.id},${second.id}`));
+  assert.doesNotMatch(mail.text + mail.html, /£333/);
+
+  await server.change.plot(joining.id, { status: "available", priceGbp: 400_000 });
+  assert.deepEqual(await subjects(), []);
+});

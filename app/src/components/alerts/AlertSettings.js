@@ -9,6 +9,7 @@ import Notice from "../states/Notice";
 import Text from "../ui/Text";
 import AlertScope from "./AlertScope";
 import AlertTiming from "./AlertTiming";
+import EmailAlerts from "./EmailAlerts";
 import PermissionNotice from "./PermissionNotice";
 
 const AlertSettings = () => {
@@ -53,6 +54,7 @@ const AlertSettings = () => {
         detail="Tell me when a favourite is released, reduced, reserved or available again."
         {...switchFor("savedPlots")}
       />
+      <EmailAlerts />
       <View className="gap-3 pt-1">
         {user && (isListening || permission === "denied") && <PermissionNotice />}
         {user ? (

@@ -50,7 +50,7 @@ const detailOf = (preferences, user) => {
     return "E-mail me the same alerts at once, even with the app closed. Each has an unsubscribe link.";
   }
   return wantsAnyAlerts(preferences)
-    ? `Your alerts also go to ${user.email}, at once.`
+    ? `Your alerts also go to ${user.email}.`
     : "Nothing is e-mailed until you switch on an alert above.";
 };
 

@@ -11,7 +11,7 @@ const useEmailCode = (userId) => {
     defaultValues: { code: "" },
     send: async ({ code }) => {
       await confirmEmail(userId, code);
-      showToast("Your alerts will come by e-mail too");
+      showToast("Address confirmed", { icon: "checkmark-circle" });
     },
   });
   const { mutate, isPending } = useMutation({

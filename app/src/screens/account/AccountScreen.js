@@ -1,5 +1,6 @@
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import AccountHeader from "../../components/account/AccountHeader";
 import InfoRow from "../../components/account/InfoRow";
 import AlertSettings from "../../components/alerts/AlertSettings";
@@ -51,7 +52,7 @@ const AccountScreen = ({ navigation }) => {
     navigation.navigate("Development", { developmentId, tab: "contact" });
   return (
     <Page>
-      <ScrollView>
+      <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled">
         <PageTitle title="Account" />
         <View className="px-4 pb-6">
           <AccountHeader />
@@ -75,7 +76,7 @@ const AccountScreen = ({ navigation }) => {
           />
           {user && <LeavingRows />}
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Page>
   );
 };
