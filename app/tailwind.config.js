@@ -13,6 +13,8 @@ const spacing = Object.fromEntries(
 
 module.exports = {
   content: ["./App.js", "./src/**/*.js"],
+  // A value of the fontVariant style, which would be taken for a class that phones cannot draw.
+  blocklist: ["tabular-nums"],
   presets: [require("nativewind/preset")],
   // The app is always light; with the default, NativeWind refuses Expo's attempt to say so.
   darkMode: "class",

@@ -39,10 +39,12 @@ const PlotRow = ({ plot, place }) => {
           <PriceAndStatus plot={plot} />
         </View>
       </Touchable>
-      {plot.status === "coming_soon" && (
-        <BellButton isFlat developmentId={plot.developmentId} about={`plot ${plot.plotNumber}`} />
-      )}
-      <HeartButton plot={plot} isFlat />
+      <View>
+        {plot.status === "coming_soon" && (
+          <BellButton isFlat developmentId={plot.developmentId} about={`plot ${plot.plotNumber}`} />
+        )}
+        <HeartButton plot={plot} isFlat />
+      </View>
     </View>
   );
 };
