@@ -24,7 +24,6 @@ const useAlertPreferences = () => {
   return {
     preferences: withEdits(data, unsaved),
     isKnown: !user || data !== undefined,
-    isSaving: unsaved.length > 0,
     error: data ? null : error,
     retry: () => refetch(),
     change: changePreferences,
