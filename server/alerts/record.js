@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { ALERT_KINDS, SHARED_KINDS } from "../../domain/alerts/kinds.js";
 import { isNewsTo, savedPlotNews } from "../../domain/alerts/savedPlots.js";
+import { savedPlotsId } from "../catalogue/dueIds.js";
 import { isPostgres } from "../db/postgres.js";
-import { inBatches } from "../db/queries.js";
+import { inBatches, updateById } from "../db/queries.js";
 
 const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...alert }) => {
   await trx
@@ -11,6 +12,25 @@ const insertAlert = async ({ trx, now, epoch, version }, { plotIds = [], ...aler
     // An offer that a wrong clock started early is announced again at its true start.
     .onConflict((conflict) => conflict.column("id").doUpdateSet({ epoch, version, createdAt: now }))
     .execute();
+};
+
+/** Adds an alert's plots to the latest of its kind, if that is recent. Says whether it was. */
+const joinRecent = async ({ trx, now, epoch, version }, alert, withinMs) => {
+  const { kind, developmentId, plotIds } = alert;
+  const recent = await trx
+    .selectFrom("alerts")
+    .selectAll()
+    .where((eb) => eb.and({ kind, developmentId, epoch }))
+    .where("createdAt", ">", new Date(Date.parse(now) - withinMs).toISOString())
+    .orderBy("version", "desc")
+    .executeTakeFirst();
+  if (!recent) return false;
+  await updateById(trx, "alerts", recent.id, {
+    plotIds: JSON.stringify([...JSON.parse(recent.plotIds), ...plotIds]),
+    firstVersion: recent.firstVersion ?? recent.version,
+    version,
+  });
+  return true;
 };
 
 const findWatchers = async (trx, plotIds) => {
@@ -46,25 +66,39 @@ const saveNews = async (trx, rows) => {
   }
 };
 
-/** The news of one development's plots shares one alert, so a buyer hears once of a whole import. */
+/**
+ * The news of one development's plots shares one alert, so a buyer hears once of a whole import.
+ * It is recorded even where a release's alert stands in for it, since 1.0.1 wakes only for this kind.
+ */
 const recordSavedPlots = async (change, developmentId) => {
-  const { trx, version, plotChanges } = change;
+  const { trx, version, plotChanges, timedAlertIds } = change;
   const changed = new Map();
   for (const { before, after } of plotChanges) {
     const news = before && after.developmentId === developmentId && savedPlotNews(before, after);
     if (news) changed.set(after.id, { news, before, after });
   }
-  const alertId = `plots-${randomUUID()}`;
+  const untimedId = `plots-${randomUUID()}`;
+  const alertIdOf = (plotId) =>
+    timedAlertIds.has(plotId) ? savedPlotsId(timedAlertIds.get(plotId)) : untimedId;
   const rows = (await findWatchers(trx, [...changed.keys()])).flatMap((favourite) => {
     const { userId, plotId } = favourite;
     const { news, ...edit } = changed.get(plotId);
     if (!isNewsTo(favourite, news, edit)) return [];
-    return { userId, plotId, news, priceGbp: edit.after.priceGbp, alertId, version };
+    return {
+      userId,
+      plotId,
+      news,
+      priceGbp: edit.after.priceGbp,
+      alertId: alertIdOf(plotId),
+      version,
+    };
   });
-  if (rows.length === 0) return;
   await saveNews(trx, rows);
-  const plotIds = [...new Set(rows.map((row) => row.plotId))];
-  await insertAlert(change, { id: alertId, kind: "saved_plot", developmentId, plotIds });
+  const toldOf = [...new Set(rows.map((row) => row.plotId))];
+  for (const id of new Set(toldOf.map(alertIdOf))) {
+    const plotIds = toldOf.filter((plotId) => alertIdOf(plotId) === id);
+    await insertAlert(change, { id, kind: "saved_plot", developmentId, plotIds });
+  }
 };
 
 /**
@@ -74,8 +108,11 @@ const recordSavedPlots = async (change, developmentId) => {
  */
 export const recordAlerts = async (change) => {
   for (const kind of SHARED_KINDS) {
-    for (const alert of ALERT_KINDS[kind].causes(change))
-      await insertAlert(change, { ...alert, kind });
+    for (const { joinsWithinMs, ...cause } of ALERT_KINDS[kind].causes(change)) {
+      const alert = { ...cause, kind };
+      const hasJoined = joinsWithinMs && (await joinRecent(change, alert, joinsWithinMs));
+      if (!hasJoined) await insertAlert(change, alert);
+    }
   }
   for (const id of new Set(change.plotChanges.map(({ after }) => after.developmentId))) {
     await recordSavedPlots(change, id);

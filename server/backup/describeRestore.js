@@ -14,6 +14,7 @@ const CARRIED = {
   signIns: ["ended sign-in"],
   editors: ["removed or narrowed editor"],
   consents: ["withdrawal of consent to alerts", "withdrawals of consent to alerts"],
+  unsubscribes: ["unsubscription from e-mail", "unsubscriptions from e-mail"],
 };
 
 const section = (heading, lines) =>
@@ -24,8 +25,8 @@ const describeCarried = (carried) =>
     .filter(([kind]) => carried[kind] > 0)
     .map(([kind, words]) => countOf(carried[kind], ...words));
 
-const describeHeld = ({ name, publishAt }) =>
-  `${name}, which was timed for ${formatMoment(publishAt, Date.now())}, UK time`;
+const describeHeld = ({ name, at }) =>
+  `${name}, which was timed for ${formatMoment(at, Date.now())}, UK time`;
 
 const standing = ({ priceGbp, status }) =>
   `${PLOT_STATUS_LABELS[status]} ${priceGbp ? `at ${formatPrice(priceGbp)}` : "with no price"}`;

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { plotNumberKey } from "../../../domain/plots/plots.js";
-import { canMoveStatus, PLOT_STATUS_LABELS } from "../../../domain/plots/plotStatus.js";
+import { canMoveStatus, statusWord } from "../../../domain/plots/plotStatus.js";
 import { rememberPrice } from "../../../domain/plots/reductions.js";
 import { deleteById, inBatches, insertAll, isUniqueViolation } from "../../db/queries.js";
 import { fieldConflict, invalid, notFound } from "../../http/errors.js";
+import { holdPrices } from "./heldPrices.js";
 import { removePlotFromOffers } from "./offers.js";
 import { mustFind, toColumns, touch, updateRecord } from "./records.js";
 
@@ -28,8 +29,7 @@ const checkHouseTypes = async ({ trx }, developmentId, plots) => {
 
 const checkMove = ({ status: from }, { status: to = from }, options) => {
   if (canMoveStatus(from, to, options)) return;
-  const [fromLabel, toLabel] = [from, to].map((status) => PLOT_STATUS_LABELS[status].toLowerCase());
-  throw fieldConflict("status", `A plot cannot go from ${fromLabel} to ${toLabel}.`);
+  throw fieldConflict("status", `A plot cannot go from ${statusWord(from)} to ${statusWord(to)}.`);
 };
 
 /** Records who changed a price or a status and when, and tells the write's listeners. */
@@ -89,7 +89,7 @@ export const updatePlots = async (change, developmentId, plots, { skipForward, s
   await checkHouseTypes(change, developmentId, plots);
   const stored = await findPlots(change, developmentId, plots);
   const saves = [];
-  for (const { id, ...fields } of plots) {
+  for (const { id, ...fields } of await holdPrices(change, developmentId, plots)) {
     const before = stored.get(id);
     if (!before) throw notFound("That plot");
     checkMove(before, fields, { skipForward });
@@ -97,6 +97,7 @@ export const updatePlots = async (change, developmentId, plots, { skipForward, s
     const after = await updateRecord(change, "plots", before, {
       ...fields,
       ...(isRepriced && rememberPrice(before, visibleSince, change.now)),
+      ...(fields.status && fields.status !== "coming_soon" && { releaseAt: null }),
       plotNumberKey: fields.plotNumber && plotNumberKey(fields.plotNumber),
       version: change.version,
     }).catch(explainDuplicate);

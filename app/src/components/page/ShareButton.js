@@ -2,6 +2,7 @@ import { shareLink } from "../../services/shareLink";
 import { showToast } from "../../services/toast";
 import { reportError } from "../../utils/crashes/crashReports";
 import RoundButton from "../ui/RoundButton";
+import outsidePreview from "./outsidePreview";
 
 const share = (link) =>
   shareLink(link).catch((error) => {
@@ -13,4 +14,4 @@ const ShareButton = (link) => (
   <RoundButton label="Share" icon="share-outline" onPress={() => share(link)} />
 );
 
-export default ShareButton;
+export default outsidePreview(ShareButton);

@@ -1,8 +1,10 @@
 import { formatMoment } from "@new-homes/domain/formats/ukTime";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import AccountHeader from "../../components/account/AccountHeader";
 import InfoRow from "../../components/account/InfoRow";
 import AlertSettings from "../../components/alerts/AlertSettings";
+import RecentAlerts from "../../components/alerts/RecentAlerts";
 import UnsentRequests from "../../components/contact/UnsentRequests";
 import Page from "../../components/page/Page";
 import PageTitle from "../../components/page/PageTitle";
@@ -50,12 +52,14 @@ const AccountScreen = ({ navigation }) => {
     navigation.navigate("Development", { developmentId, tab: "contact" });
   return (
     <Page>
-      <ScrollView>
+      <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled">
         <PageTitle title="Account" />
         <View className="px-4 pb-6">
           <AccountHeader />
           <UnsentRequests className="pt-6" onEdit={openForm} />
+          <SectionHeading>Alerts</SectionHeading>
           <AlertSettings />
+          <RecentAlerts />
           <SectionHeading>This app</SectionHeading>
           <LastSynced />
           {isSample && (
@@ -72,7 +76,7 @@ const AccountScreen = ({ navigation }) => {
           />
           {user && <LeavingRows />}
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Page>
   );
 };
