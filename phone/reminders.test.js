@@ -127,6 +127,16 @@ phoneTest("a tap says when there is no signal or no release yet, and waits", asy
   await app.see("released-plots");
 });
 
+phoneTest("an open app sets a reminder as soon as a draft is timed", async (phone) => {
+  const { at } = await awaitPhase(phone);
+  const publishAt = fromNow(2 * HOUR_MS);
+
+  await phone.server.make.development({ status: "draft", publishAt });
+
+  await until(() => phone.device.scheduled.size === 2);
+  assert.deepEqual(timesSet(phone.device), [at, publishAt]);
+});
+
 phoneTest("a reminder rings in an open app that has no signal", async (phone) => {
   const { app, at } = await awaitPhase(phone);
   app.goOffline();

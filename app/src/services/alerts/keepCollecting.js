@@ -37,20 +37,9 @@ const onPolledChange = (listener) => {
   });
 };
 
-const releaseTimes = () =>
-  Object.values(getCatalogue().entries)
-    .flatMap(({ summary }) => summary.nextReleaseAt ?? [])
-    .join();
-
 /** Setting, moving or cancelling a release makes no alert, but it does change the reminders. */
-const onRetiming = (listener) => {
-  let times = releaseTimes();
-  return subscribeToCatalogue(() => {
-    const before = times;
-    times = releaseTimes();
-    if (times !== before && thisDevice().isListening) listener();
-  });
-};
+const changesReminders = (release, preferences) =>
+  concernsThisDevice(release, preferences) || preferences?.savedPlots;
 
 /** Collects now and whenever an alert may be waiting, until the returned function is called. */
 const keepCollecting = () => {
@@ -73,8 +62,8 @@ const keepCollecting = () => {
   const stops = [
     onStreamEvent("hello", collect),
     onStreamEvent("alerts", (alert) => concernsThisDevice(alert, preferences) && collect()),
+    onStreamEvent("upcoming", (release) => changesReminders(release, preferences) && collect()),
     onPolledChange(collect),
-    onRetiming(collect),
     onPreferencesChanged(collect),
     requests.subscribe(collect),
     watchStore(selectUserId, collect),
