@@ -4,6 +4,8 @@ import { claimDue } from "./queue.js";
 import { sendBatch } from "./sendBatch.js";
 
 const LOOK_EVERY_MS = 250;
+// A query for each mail would take its time from buyers' reads.
+const COMPOSE_WAIT_MS = 40;
 const LONGEST_PAUSE_MS = 30_000;
 
 /** One instance's share of the mail queue. Nothing that a request does waits for it. */
@@ -28,7 +30,7 @@ export class Outbox {
    * `{to, subject, text, html?, unsubscribeUrl?}`, and leaves out any that should no longer go.
    */
   compose(kind, composeAll) {
-    this.#composers[kind] = gather(0, async (ids) => {
+    this.#composers[kind] = gather(COMPOSE_WAIT_MS, async (ids) => {
       const letters = await composeAll(ids);
       return ids.map((id) => letters.get(id));
     });

@@ -5,7 +5,7 @@ export const MAIL_KEPT_MS = 3 * 24 * 60 * 60 * 1000;
 /** How long a claim lasts unless it is renewed, and so how long a killed instance's mail waits. */
 export const CLAIM_MS = 15_000;
 
-const CLAIMED_AT_ONCE = 250;
+const CLAIMED_AT_ONCE = 500;
 const LONGEST_RETRY_MS = 10 * 60_000;
 
 /** Queues `{id, kind, …}` once. Someone is waiting for it, so it goes ahead of any alerts. */

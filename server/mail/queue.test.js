@@ -25,7 +25,7 @@ const untilFailed = (db) => until(async () => (await unsentMail(db)).some((m) =>
 test("two instances send each mail once", async (t) => {
   const { server, mailbox, env } = await startMailing(t);
   await startServer(t, { sharing: server, env });
-  const addresses = await addSubscribers(server.db, 400);
+  const addresses = await addSubscribers(server.db, 600);
   await server.make.development();
   await untilMailed(server.db);
   assert.deepEqual(recipients(mailbox), addresses.sort());

@@ -5,10 +5,12 @@ import { CLAIM_MS, dropMails, markDone, putOff, retryLater } from "./queue.js";
 import { faultOf, safeToLog } from "./smtp.js";
 
 // Mails that go within this time share a commit. A kill in between sends those few again.
-const SETTLE_WAIT_MS = 10;
+const SETTLE_WAIT_MS = 40;
+// Enough worded ahead that no connection waits for the next few to be looked up.
+const READY_PER_CONNECTION = 8;
 
 /**
- * Sends the claimed `mails` through `pool`. `compose(mail)` words each just before its turn, or
+ * Sends the claimed `mails` through `pool`. `compose(mail)` words each shortly before its turn, or
  * gives nothing if it is no longer true. Resolves to false if the mail server cannot be used.
  */
 export const sendBatch = async ({ db, log }, mails, { pool, compose, signal }) => {
@@ -34,8 +36,7 @@ export const sendBatch = async ({ db, log }, mails, { pool, compose, signal }) =
     }
   };
 
-  // Two for each connection: one on its way, and one ready to follow.
-  const inTurn = pLimit(pool.connections * 2);
+  const inTurn = pLimit(pool.connections * READY_PER_CONNECTION);
   const deliver = async (mail) => {
     const settle = await inTurn(attempt, mail).catch(({ stack }) => {
       log.error({ stack }, "a mail could not be worded");
