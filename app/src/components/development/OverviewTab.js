@@ -24,7 +24,7 @@ import ListingFacts from "./ListingFacts";
 
 const EMPTY_HERO_HEIGHT = 200;
 /** The least room that the heading, the tabs and the bottom bar take, and that a plot's row does. */
-const LEAST_HEIGHTS = { aroundRows: 320, row: 100 };
+const LEAST_HEIGHTS = { aroundRows: 345, row: 100 };
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 const plotKey = (plot) => plot.id;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import useMeasuredSize from "../../hooks/useMeasuredSize";
 import OnceAppeared from "../ui/OnceAppeared";
-import { cameraToFit, cameraToFitAboveButtons } from "./camera";
+import { cameraToFit, cameraToFitAboveButtons, viewWithin } from "./camera";
 import MapContext from "./MapContext";
 import MapSurface from "./MapSurface";
 
@@ -31,9 +31,7 @@ const MapCanvas = ({ ref, fitTo, maxFitZoom, insets, onSettle, onPress, ...props
 
   const { top, right, bottom, left } = { ...NO_INSETS, ...insets };
   const edges = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const width = size.width - left - right;
-  const height = size.height - top - bottom;
-  const view = useMemo(() => ({ width, height }), [width, height]);
+  const view = useMemo(() => viewWithin(size, edges), [size, edges]);
 
   const { lat, lng, zoom } = cameraToFitAboveButtons(fitTo, view, maxFitZoom);
   const fitted = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);

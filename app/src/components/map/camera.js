@@ -37,6 +37,12 @@ export const centreOf = (positions) => {
   return unproject({ x: left + width / 2, y: top + height / 2 }, 0);
 };
 
+/** The size of the part of a map that nothing covers. */
+export const viewWithin = ({ width, height }, { top, right, bottom, left }) => ({
+  width: width - left - right,
+  height: height - top - bottom,
+});
+
 /** Room at each edge for half a pin and a little air. */
 const MARGIN = { x: 52, y: 28 };
 

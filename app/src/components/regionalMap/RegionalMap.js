@@ -5,7 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SOUTHERN_REGION } from "../../constants/region";
 import useNearMe from "../../hooks/map/useNearMe";
-import { centreOf } from "../map/camera";
+import { cameraToFitAboveButtons, viewWithin } from "../map/camera";
 import MapCanvas from "../map/MapCanvas";
 import DevelopmentPins from "./DevelopmentPins";
 import ListPanel, { panelReach } from "../developmentList/ListPanel";
@@ -28,7 +28,8 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
   const pinned = useMemo(() => developments.filter(isInUk), [developments]);
   const unseenPins = unseen.filter(isInUk);
   const map = useRef(null);
-  const [camera, setCamera] = useState(null);
+  // Null while the map keeps every development in view by itself.
+  const [movedTo, setMovedTo] = useState(null);
   const [stop, setStop] = useState(STOPS.half);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const sheetTop = useSharedValue(0);
@@ -50,7 +51,13 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
   };
 
   const places = pinned.length > 0 ? pinned : SOUTHERN_REGION;
-  const centre = camera ? measuredFrom(camera, nearMe.position) : centreOf(places);
+  // Worked out here too, so that the list has its order and its miles before the map has loaded.
+  const fitted = cameraToFitAboveButtons(
+    places,
+    viewWithin({ width, height }, insets),
+    CLOSEST_FIT,
+  );
+  const centre = measuredFrom(movedTo ?? fitted, nearMe.position);
   const list = { catalogue, unseen, onOpen, centre, nearMe };
 
   return (
@@ -64,14 +71,14 @@ const RegionalMap = ({ size: { width, height }, catalogue, unseen, onOpen }) => 
             fitTo={places}
             maxFitZoom={CLOSEST_FIT}
             insets={insets}
-            onSettle={setCamera}
+            onSettle={(camera) => setMovedTo(camera.wasMoved ? camera : null)}
           >
             <DevelopmentPins developments={pinned} unseen={unseen} onOpen={onOpen} />
             {nearMe.position && <YouAreHere {...nearMe.position} />}
           </MapCanvas>
           <MapButtons
             nearMe={nearMe}
-            onShowAll={camera?.wasMoved && (() => map.current.reset())}
+            onShowAll={movedTo && (() => map.current.reset())}
             right={safe.right}
             bottom={heights[STOPS.half]}
             sheetTop={sheetTop}
