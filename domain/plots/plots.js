@@ -1,4 +1,7 @@
 import { formatPrice } from "../formats/money.js";
+import { formatSquareFeet } from "../formats/units.js";
+import { dotted } from "../formats/words.js";
+import { bedroomsTag } from "../homes/bedrooms.js";
 import { PLOT_STATUS_LABELS } from "./plotStatus.js";
 
 /** The price that a buyer may know, sort by or filter on. */
@@ -10,6 +13,9 @@ export const plotPriceLabel = (plot) => {
 };
 
 export const plotTitle = (plot) => `Plot ${plot.plotNumber} · ${plot.houseTypeName}`;
+
+export const plotSizeLabel = ({ bedrooms, bathrooms, areaM2 }) =>
+  dotted(bedroomsTag(bedrooms), `${bathrooms} bath`, formatSquareFeet(areaM2));
 
 const PLOT_WORDS = /^(?:plot(?![a-z])[\s.:-]*(?:(?:no|number)(?![a-z])[\s.:]*)?|#\s*)+/i;
 

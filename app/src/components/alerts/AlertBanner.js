@@ -33,7 +33,7 @@ const AlertBanner = ({ notice, onOpen, onClose }) => {
               <Text variant="strong" numberOfLines={3}>
                 {title}
               </Text>
-              <Text variant="caption" tone="slate" numberOfLines={4}>
+              <Text variant="note" numberOfLines={4}>
                 {body}
               </Text>
             </View>

@@ -50,7 +50,7 @@ const AlertScope = ({ developmentIds, onChange }) => {
           onPress={() => setHasOpenedChoice(true)}
         />
       </View>
-      <Text variant="caption" tone="slate" aria-live="polite">
+      <Text variant="note" aria-live="polite">
         {isChoosing ? HINTS[hasChosen ? "some" : "none"] : HINTS.all}
       </Text>
       {isChoosing && (

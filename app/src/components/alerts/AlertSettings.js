@@ -60,7 +60,7 @@ const AlertSettings = () => {
         {user ? (
           <AlertTiming hearsOfReleases={preferences.enabled} />
         ) : (
-          <Text variant="caption" tone="slate">
+          <Text variant="note">
             Alerts need an account. Switch one on to sign in or create one.
           </Text>
         )}

@@ -22,9 +22,7 @@ const AlertTiming = ({ hearsOfReleases }) => {
           onPress={allowExactAlarms}
         />
       )}
-      <Text variant="caption" tone="slate">
-        {TIMING}
-      </Text>
+      <Text variant="note">{TIMING}</Text>
     </>
   );
 };

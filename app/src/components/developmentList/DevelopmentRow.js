@@ -30,15 +30,13 @@ const DevelopmentRow = ({ development, distance, isNew, isUnseen, onOpen }) => {
           </View>
         )}
         <Text variant="heading">{name}</Text>
-        <Text variant="caption" tone="slate">
+        <Text variant="note">
           {distance ? `${town}, ${county}\n${distance}` : `${town}, ${county}`}
         </Text>
         <Text variant="price" className="mt-0.5">
           {fromPriceLabel(development)}
         </Text>
-        <Text variant="caption" tone="slate">
-          {availabilityLabel(development)}
-        </Text>
+        <Text variant="note">{availabilityLabel(development)}</Text>
         {nextReleaseAt && <ReleaseLine at={nextReleaseAt} hasCountdown />}
         {offers.length > 0 && (
           <View className="mt-0.5 flex-row items-center gap-1">

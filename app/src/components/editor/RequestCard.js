@@ -11,7 +11,7 @@ import { showToast } from "../../services/toast";
 import Button from "../ui/Button";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
-import ChipGroup from "./fields/ChipGroup";
+import ChipGroup from "../ui/ChipGroup";
 
 const RequestCard = ({ request }) => {
   const { name, plotNumber, message } = request;

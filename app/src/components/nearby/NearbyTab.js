@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import useDevelopment from "../../hooks/catalogue/useDevelopment";
 import useNearby from "../../hooks/useNearby";
 import hasMap from "../map/hasMap";
-import Chip from "../ui/Chip";
+import ChipGroup from "../ui/ChipGroup";
 import EmptyState from "../states/EmptyState";
 import Skeleton, { Bone } from "../states/Skeleton";
 import Text from "../ui/Text";
@@ -11,7 +11,7 @@ import NearbyList from "./NearbyList";
 import NearbyMap from "./NearbyMap";
 import outsidePreview from "../page/outsidePreview";
 
-const VIEWS = ["List", "Map"];
+const VIEWS = ["List", "Map"].map((name) => [name, name]);
 
 const Loading = () => (
   <Skeleton className="w-full max-w-page gap-4 self-center px-4 pt-6">
@@ -52,17 +52,7 @@ const NearbyTab = ({ developmentId, isActive }) => {
           Within 2 km
         </Text>
         {hasMap() && (
-          <View role="radiogroup" aria-label="Show places as" className="flex-row gap-2">
-            {VIEWS.map((name) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={name}
-                isChosen={view === name}
-                onPress={() => setView(name)}
-              />
-            ))}
-          </View>
+          <ChipGroup label="Show places as" options={VIEWS} value={view} onChange={setView} />
         )}
       </View>
       {view === "Map" ? (

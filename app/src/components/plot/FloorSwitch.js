@@ -1,19 +1,14 @@
-import { View } from "react-native";
-import Chip from "../ui/Chip";
+import ChipGroup from "../ui/ChipGroup";
 
 /** Chooses among `labels` by index. */
 const FloorSwitch = ({ labels, index, onChoose }) => (
-  <View role="radiogroup" aria-label="Floor" className="flex-row flex-wrap justify-center gap-x-2">
-    {labels.map((label, floor) => (
-      <Chip
-        key={floor}
-        role="radio"
-        label={label}
-        isChosen={floor === index}
-        onPress={() => onChoose(floor)}
-      />
-    ))}
-  </View>
+  <ChipGroup
+    label="Floor"
+    options={[...labels.entries()]}
+    value={index}
+    onChange={onChoose}
+    className="shrink-0 justify-center"
+  />
 );
 
 export default FloorSwitch;

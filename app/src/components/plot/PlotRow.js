@@ -1,7 +1,4 @@
-import { bedroomsTag } from "@new-homes/domain/homes/bedrooms";
-import { plotTitle } from "@new-homes/domain/plots/plots";
-import { formatSquareFeet } from "@new-homes/domain/formats/units";
-import { dotted } from "@new-homes/domain/formats/words";
+import { plotSizeLabel, plotTitle } from "@new-homes/domain/plots/plots";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
@@ -24,18 +21,8 @@ const PlotRow = ({ plot, place }) => {
         <Picture url={plot.imageUrl} className="h-[76px] w-[76px] rounded-[20px]" />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
-          {place && (
-            <Text variant="caption" tone="slate">
-              {place}
-            </Text>
-          )}
-          <Text variant="caption" tone="slate">
-            {dotted(
-              bedroomsTag(plot.bedrooms),
-              `${plot.bathrooms} bath`,
-              formatSquareFeet(plot.areaM2),
-            )}
-          </Text>
+          {place && <Text variant="note">{place}</Text>}
+          <Text variant="note">{plotSizeLabel(plot)}</Text>
           <PriceAndStatus plot={plot} />
         </View>
       </Touchable>

@@ -1,7 +1,4 @@
-import { bedroomsTag } from "@new-homes/domain/homes/bedrooms";
-import { plotTitle } from "@new-homes/domain/plots/plots";
-import { formatSquareFeet } from "@new-homes/domain/formats/units";
-import { dotted } from "@new-homes/domain/formats/words";
+import { plotSizeLabel, plotTitle } from "@new-homes/domain/plots/plots";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
@@ -31,13 +28,7 @@ const PlotCard = ({ plot }) => {
         />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{plotTitle(plot)}</Text>
-          <Text variant="note">
-            {dotted(
-              bedroomsTag(plot.bedrooms),
-              `${plot.bathrooms} bath`,
-              formatSquareFeet(plot.areaM2),
-            )}
-          </Text>
+          <Text variant="note">{plotSizeLabel(plot)}</Text>
           <PriceAndStatus plot={plot} variant="price" className="pt-1" />
         </View>
       </Touchable>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import EditorPage from "../../components/editor/EditorPage";
-import ChipGroup from "../../components/editor/fields/ChipGroup";
+import ChipGroup from "../../components/ui/ChipGroup";
 import Pending from "../../components/editor/Pending";
 import RequestCard from "../../components/editor/RequestCard";
 import Button from "../../components/ui/Button";

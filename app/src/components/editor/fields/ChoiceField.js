@@ -1,5 +1,5 @@
 import Field from "../../form/Field";
-import ChipGroup from "./ChipGroup";
+import ChipGroup from "../../ui/ChipGroup";
 
 const ChoiceField = ({ label, error, hint, onChange, onChosen, ...group }) => (
   <Field label={label} error={error} hint={hint}>

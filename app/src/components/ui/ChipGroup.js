@@ -1,12 +1,13 @@
 import { View } from "react-native";
-import Chip from "../../ui/Chip";
+import Chip from "./Chip";
 
 /**
  * Chips for `[value, label]` options: one of them, or with `isMultiple` a list. `noneLabel` adds a
  * chip for choosing none.
  */
-const ChipGroup = ({ label, options, value, onChange, isMultiple, noneLabel, disabled }) => {
-  const chosen = new Set(isMultiple ? value : [value].filter(Boolean));
+const ChipGroup = ({ label, options, value, onChange, isMultiple, noneLabel, ...rest }) => {
+  const { disabled, className = "" } = rest;
+  const chosen = new Set(isMultiple ? value : [value].filter((one) => one || one === 0));
   const toggled = (option) =>
     chosen.has(option) ? value.filter((other) => other !== option) : [...value, option].sort();
   const chip = { role: isMultiple ? "checkbox" : "radio", disabled };
@@ -14,7 +15,7 @@ const ChipGroup = ({ label, options, value, onChange, isMultiple, noneLabel, dis
     <View
       role={isMultiple ? "group" : "radiogroup"}
       aria-label={label}
-      className="shrink flex-row flex-wrap gap-x-2"
+      className={`shrink flex-row flex-wrap gap-x-2 ${className}`}
     >
       {noneLabel && (
         <Chip
