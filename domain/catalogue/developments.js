@@ -33,12 +33,15 @@ export const fromPriceLabel = ({ fromPriceGbp, availableCount }) => {
   return fromPriceGbp === null ? "Prices to be confirmed" : `From ${formatPrice(fromPriceGbp)}`;
 };
 
-export const availabilityLabel = ({ status, availableCount, reservedCount, comingSoonCount }) => {
+/** With `isBrief`, all three counts fit one line of a list's row. */
+export const availabilityLabel = (development, { isBrief } = {}) => {
+  const { status, availableCount, reservedCount, comingSoonCount } = development;
+  const hasOthers = availableCount + reservedCount > 0;
   if (status === "sold_out")
     return reservedCount > 0 ? `Sold out · ${reservedCount} reserved` : "Sold out";
   const counts = dotted(
-    availableCount + reservedCount > 0 && `${availableCount} available · ${reservedCount} reserved`,
-    comingSoonCount > 0 && `${comingSoonCount} coming soon`,
+    hasOthers && `${availableCount} available · ${reservedCount} reserved`,
+    comingSoonCount > 0 && `${comingSoonCount} ${isBrief && hasOthers ? "soon" : "coming soon"}`,
   );
   return counts || "Coming soon";
 };

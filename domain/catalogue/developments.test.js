@@ -70,3 +70,12 @@ test("plots that are coming soon are counted, whatever has become of the others"
   assert.equal(label("coming_soon", "reserved"), "0 available · 1 reserved · 1 coming soon");
   assert.equal(label("available", "sold"), "1 available · 0 reserved");
 });
+
+test("a list's row shortens the coming-soon count only beside the others", () => {
+  const label = (counts) => availabilityLabel({ reservedCount: 0, ...counts }, { isBrief: true });
+  assert.equal(
+    label({ availableCount: 13, comingSoonCount: 6 }),
+    "13 available · 0 reserved · 6 soon",
+  );
+  assert.equal(label({ availableCount: 0, comingSoonCount: 6 }), "6 coming soon");
+});

@@ -36,7 +36,7 @@ const DevelopmentRow = ({ development, distance, isNew, isUnseen, onOpen }) => {
         <Text variant="price" className="mt-0.5">
           {fromPriceLabel(development)}
         </Text>
-        <Text variant="note">{availabilityLabel(development)}</Text>
+        <Text variant="note">{availabilityLabel(development, { isBrief: true })}</Text>
         {nextReleaseAt && <ReleaseLine at={nextReleaseAt} hasCountdown />}
         {offers.length > 0 && (
           <View className="mt-0.5 flex-row items-center gap-1">
