@@ -115,6 +115,15 @@ test("it waits, unannounced, while its development is hidden, and rings on its r
   assert.notEqual(alert.id, reminder.id);
 });
 
+test("it rings too when the clock brings its development back", async (t) => {
+  const { server, development, release, passTo } = await startWithPhase(t);
+  const phone = await optIn(server);
+  await release([410_000], SATURDAY);
+  await server.change.development(development.id, { status: "draft", publishAt: SATURDAY });
+  await passTo(SATURDAY);
+  assert.deepEqual(await phone.titles(), ["1 new home at Larkfield Rise, £410,000"]);
+});
+
 test("it happens once across two instances and their restarts", async (t) => {
   const { server, development, editor, release, plotIds, setClock, passTo } =
     await startWithPhase(t);

@@ -47,8 +47,10 @@ const settle = async (change) => {
   for (const { id } of change.startedOffers) {
     await updateById(change.trx, "offers", id, { announcedAt: change.now });
   }
-  for (const { id } of returned) {
-    change.startedOffers.push(...(await markOffersAnnounced(change, id)));
+  for (const development of returned) {
+    change.startedOffers.push(...(await markOffersAnnounced(change, development.id)));
+    // A return has no alert of its own to cover a phase that was waiting for it.
+    onShow.set(development.id, development);
   }
   change.plotChanges = change.plotChanges
     .map((news) => ({ ...news, development: onShow.get(news.after.developmentId) }))
