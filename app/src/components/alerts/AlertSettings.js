@@ -58,7 +58,7 @@ const AlertSettings = () => {
       <View className="gap-3 pt-1">
         {user && (isListening || permission === "denied") && <PermissionNotice />}
         {user ? (
-          <AlertTiming hearsOfReleases={preferences.enabled} />
+          <AlertTiming hearsOfReleases={isListening} />
         ) : (
           <Text variant="note">
             Alerts need an account. Switch one on to sign in or create one.
