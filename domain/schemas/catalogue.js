@@ -141,7 +141,9 @@ export const plotSchema = z.object({
   ...mapValues(LISTING_FACTS, factSchema),
 });
 
-export const plotChangesSchema = changesTo(plotSchema);
+export const plotFormSchema = plotSchema.extend({ releasePriceGbp: plotSchema.shape.priceGbp });
+
+export const plotChangesSchema = changesTo(plotFormSchema);
 
 export const releaseSchema = z.object({
   releaseAt: instant("The release time").nullish(),

@@ -1,8 +1,6 @@
 // Forms that ask for more than their route takes. The app turns the extra answer into the route's.
 import { z } from "zod";
-import { plotSchema, releaseSchema } from "./catalogue.js";
-
-export const plotFormSchema = plotSchema.extend({ releasePriceGbp: plotSchema.shape.priceGbp });
+import { releaseSchema } from "./catalogue.js";
 
 export const releaseFormSchema = releaseSchema
   .extend({ isNow: z.boolean() })

@@ -87,6 +87,7 @@ const knownValues = ({ ids, pushToken, cursor }) => ({
   createdAt: fromNow(0),
   publishAt: null,
   byEmail: false,
+  releasePriceGbp: undefined,
   expectedUpdatedAt: undefined,
   pushToken,
   cursor,

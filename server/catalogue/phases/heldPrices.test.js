@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { optIn } from "../../test/builders/alerts.js";
+import { startMailing } from "../../test/builders/mail.js";
 import { SATURDAY, startWithPhase } from "../../test/builders/phases.js";
 import { createClient } from "../../test/client.js";
 import { listRoutes } from "../../test/routes.js";
@@ -10,10 +10,10 @@ const GUIDED = Array(3).fill({ status: "coming_soon", priceGbp: 699_000 });
 // Nothing else in an answer looks like these, as a number or as words. An id may hold any digits.
 const SECRET = /(?<![\da-f])654,?32\d(?![\da-f])|£655k/;
 
-test("a held price is on no buyer's route, stream, page or alert, until its release", async (t) => {
-  const phase = await startWithPhase(t, { plots: GUIDED });
+test("a held price is on no buyer's route, stream, page, alert or mail, until its release", async (t) => {
+  const phase = await startWithPhase(t, { plots: GUIDED }, startMailing);
   const { server, editor, development, plotIds, release, applyList, passTo } = phase;
-  const phone = await optIn(server, { savedPlots: true });
+  const phone = await phase.subscribe({ savedPlots: true });
   const seen = { savedPriceGbp: 699_000, savedStatus: "coming_soon" };
   for (const id of plotIds) await phone.buyer.put(`/favourites/${id}`, seen);
   const stream = await openStream(server);
@@ -42,14 +42,18 @@ test("a held price is on no buyer's route, stream, page or alert, until its rele
       const { body } = await client.get(path, { headers: { "x-push-token": phone.pushToken } });
       if (SECRET.test(JSON.stringify(body))) leaks.push(path);
     }
-    return SECRET.test(JSON.stringify(stream.events)) ? [...leaks, "/api/events"] : leaks;
+    const mails = await phase.delivered();
+    assert.ok(mails.length > 0);
+    if (SECRET.test(JSON.stringify(mails))) leaks.push("mail");
+    if (SECRET.test(JSON.stringify(stream.events))) leaks.push("/api/events");
+    return leaks;
   };
   assert.deepEqual(await findLeaks(), []);
   assert.equal((await phase.forBuyers()).plots[0].priceGbp, 699_000);
 
   await passTo(SATURDAY);
   const told = await findLeaks();
-  for (const path of ["/api/developments", "/api/plots", "/api/alerts", "/api/events"]) {
+  for (const path of ["/api/developments", "/api/plots", "/api/alerts", "/api/events", "mail"]) {
     assert.ok(told.includes(path), `The scan would not have seen a price on ${path}`);
   }
 });
@@ -90,4 +94,16 @@ test("so does a price list, which also warns of a plot that it takes out of the 
     ],
   );
   assert.deepEqual((await applyList(list)).body.changes, []);
+});
+
+test("a price that is meant for a release is refused once the plot has left it", async (t) => {
+  const { editor, release, plotIds, forBuyers } = await startWithPhase(t, { plots: GUIDED });
+  const { id } = (await release([410_000, 420_000], SATURDAY)).body;
+  const price = (fields) => editor.patch(`/editor/plots/${plotIds[0]}`, fields);
+  assert.equal((await price({ releasePriceGbp: 415_000 })).body.releasePriceGbp, 415_000);
+  assert.equal((await price({ releasePriceGbp: null })).body.releasePriceGbp, null);
+  assert.equal((await price({ releasePriceGbp: 415_000, status: "available" })).status, 409);
+  await editor.delete(`/editor/releases/${id}`);
+  assert.equal((await price({ releasePriceGbp: 415_000 })).status, 409);
+  assert.equal((await forBuyers()).plots[0].priceGbp, 699_000);
 });

@@ -8,16 +8,19 @@ export const FRIDAY = "2030-06-07T12:00:00.000Z";
 export const SATURDAY = "2030-06-08T09:00:00.000Z";
 export const SUNDAY = "2030-06-09T09:00:00.000Z";
 
+const startPlainly = async (t) => ({ server: await startServer(t) });
+
 /** A server on Friday, with a listed development of three unpriced coming-soon plots. */
-export const startWithPhase = async (t, fields) => {
+export const startWithPhase = async (t, fields, start = startPlainly) => {
   const setClock = wallClock(t, Date.parse(FRIDAY));
-  const server = await startServer(t);
+  const { server, ...extras } = await start(t);
   const plots = Array(3).fill({ status: "coming_soon", priceGbp: null });
   const development = await server.make.development({ plots, ...fields });
   const editor = await server.make.editor();
   const site = `/editor/developments/${development.id}`;
   const plotIds = development.plots.map(({ id }) => id);
   return {
+    ...extras,
     server,
     development,
     editor,

@@ -1,6 +1,6 @@
 import { PLOT_ONLY_FACTS } from "@new-homes/domain/catalogue/listingFacts";
 import { canMoveStatus, PLOT_STATUS_LABELS } from "@new-homes/domain/plots/plotStatus";
-import { plotFormSchema } from "@new-homes/domain/schemas/editorForms";
+import { plotFormSchema } from "@new-homes/domain/schemas/catalogue";
 import { useWatch } from "react-hook-form";
 import HotspotField from "../../../components/editor/fields/HotspotField";
 import ListingFactFields from "../../../components/editor/fields/ListingFactFields";
@@ -15,9 +15,9 @@ import { plotQuestions } from "../../../services/editor/questions";
 import { atReleasePrice, releasePriceNotice } from "../../../services/editor/releases";
 import { plotFields } from "../../../services/editor/fields/recordFields";
 
-/** The server gives a waiting plot's price to its release. One that is new or moves is in none. */
+/** A plot that is new, or whose status moves, is in no release. */
 const withReleasePrice = ({ releasePriceGbp, ...body }) =>
-  releasePriceGbp === undefined || body.status ? body : { ...body, priceGbp: releasePriceGbp };
+  releasePriceGbp === undefined || body.status ? body : { ...body, releasePriceGbp };
 
 const LEAVES_RELEASE = "It will be left out of its release, and buyers will see this price.";
 
