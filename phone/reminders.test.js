@@ -109,7 +109,7 @@ phoneTest("a cancelled release says so when its reminder is tapped", async (phon
 
   await bothReach(phone, at);
 
-  await phone.launch({ tapped: REMINDER }).see("That release has been cancelled");
+  await phone.launch({ tapped: REMINDER }).see("That release has been cancelled or put on hold");
 });
 
 phoneTest("a tap says when there is no signal or no release yet, and waits", async (phone) => {

@@ -25,7 +25,10 @@ export const OUTCOME_TEXTS = {
     title: "That release has been moved",
     body: "It did not go ahead at that time. You will hear when it does.",
   },
-  cancelled: { title: "That release has been cancelled", body: "It is no longer going ahead." },
+  cancelled: {
+    title: "That release has been cancelled or put on hold",
+    body: "You will hear if it goes ahead.",
+  },
   unknown: {
     title: "We couldn’t check that release",
     body: "The map shows every home that is on sale.",
