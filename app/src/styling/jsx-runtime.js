@@ -11,6 +11,14 @@ const STYLE_PROPS = { className: "style", contentContainerClassName: "contentCon
 const takesClasses = (type) =>
   type === View || type === Text || type === Pressable || type === ScrollView || type === TextInput;
 
+const styles = new Map();
+
+/** Always the same object too, by which react-native-web remembers what it made of a style. */
+const knownStyleOf = (className) => {
+  if (!styles.has(className)) styles.set(className, styleOf(className));
+  return styles.get(className);
+};
+
 const watchers = new Map();
 
 /** NativeWind's version of a component, which follows whatever its classes depend on. */
@@ -26,8 +34,8 @@ export const jsx = (type, props, key) => {
   if (!hasClasses || !takesClasses(type)) return createPlain(type, props, key);
 
   const { className, contentContainerClassName, ...styled } = props;
-  const outer = className && styleOf(className);
-  const inner = contentContainerClassName && styleOf(contentContainerClassName);
+  const outer = className && knownStyleOf(className);
+  const inner = contentContainerClassName && knownStyleOf(contentContainerClassName);
   if (outer === null || inner === null) return createPlain(watching(type), props, key);
   if (outer) styled.style = joined(outer, props.style);
   if (inner) styled.contentContainerStyle = joined(inner, props.contentContainerStyle);

@@ -11,7 +11,11 @@ const readFixed = ({ n: [rule, ...others] = [], warnings: _, ...triggers }) => {
   return isFixed ? { order, values: declarations.flat() } : null;
 };
 
-const resolve = (className) => {
+/**
+ * The style that NativeWind compiled for these classes. It is null if any of them depends on
+ * something that can change, such as the screen's width.
+ */
+const styleOf = (className) => {
   const rules = className
     .split(/\s+/)
     .map((name) => StyleSheet.getGlobalStyle(name))
@@ -21,17 +25,6 @@ const resolve = (className) => {
   // As in CSS, a class that comes later in the stylesheet wins.
   rules.sort((a, b) => a.order - b.order);
   return Object.assign({}, ...rules.flatMap(({ values }) => values));
-};
-
-const styles = new Map();
-
-/**
- * The style that NativeWind compiled for these classes, worked out once. It is null if any of them
- * depends on something that can change, such as the screen's width.
- */
-const styleOf = (className) => {
-  if (!styles.has(className)) styles.set(className, resolve(className));
-  return styles.get(className);
 };
 
 export default styleOf;

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { colours } from "../../constants/theme";
 
 const VARIANTS = {
@@ -13,6 +13,10 @@ const VARIANTS = {
   note: "text-caption",
   tag: "text-tag font-semibold",
 };
+
+const TONES = StyleSheet.create(
+  Object.fromEntries(Object.entries(colours).map(([tone, color]) => [tone, { color }])),
+);
 
 const HEADING_VARIANTS = { 1: "title", 2: "heading" };
 
@@ -28,7 +32,7 @@ const Text = ({ variant, tone, level, className = "", style, ...props }) => {
       {...(level && { role: "heading", "aria-level": level })}
       {...props}
       className={`font-inter min-w-0 ${look} ${className}`}
-      style={{ color: colours[tone ?? usualTone], ...style }}
+      style={[TONES[tone ?? usualTone], style]}
     />
   );
 };
